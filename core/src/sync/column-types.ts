@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+/** A lower-case UUID, so that ids compare equal in JavaScript whenever they do in PostgreSQL. */
+export const idSchema = z.uuid().lowercase();
+
+/** An instant in the form of `Date.toISOString()`, so that string order is time order. Stored as `timestamptz`. */
+export const instantSchema = z.iso.datetime({ precision: 3 });
+
+/** A calendar date, `YYYY-MM-DD`, that belongs to no time zone. Stored as `date`. */
+export const dateSchema = z.iso.date('Choose a date.');
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const timeZoneSchema = z.string().max(64).refine(isTimeZone, 'Choose a time zone from the list.');

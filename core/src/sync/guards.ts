@@ -1,0 +1,44 @@
+import type { CommandContext } from './command';
+import { refuseUnless } from './errors';
+import { members, type Member } from './system-tables';
+import { MODERATOR_AUDIENCE_ID, type AnyTable, type Audience, type ReadableRow } from './table';
+
+interface Viewer {
+  actor: { id: string };
+  forum: { moderatorId: string };
+}
+
+export function isModerator({ actor, forum }: Viewer): boolean {
+  return actor.id === forum.moderatorId;
+}
+
+/** Returns the ids under which an `Audience` can name the viewer. */
+export function getAudienceIds(viewer: Viewer): string[] {
+  return isModerator(viewer) ? [viewer.actor.id, MODERATOR_AUDIENCE_ID] : [viewer.actor.id];
+}
+
+export function isInAudience(audience: Audience, audienceIds: readonly string[]): boolean {
+  return audience === null || audience.some((id) => audienceIds.includes(id));
+}
+
+/** `action` completes "Only the Moderator can …". */
+export function requireModerator(context: Viewer, action: string): void {
+  refuseUnless(isModerator(context), `Only the Moderator can ${action}.`);
+}
+
+/** Returns the row if the actor is in its audience. A missing row and a forbidden row get the same refusal. */
+export async function requireRow<T extends AnyTable>(
+  context: CommandContext,
+  table: T,
+  id: string,
+): Promise<ReadableRow<T>> {
+  const row = await context.read.getRow(table, id);
+  refuseUnless(row && isInAudience(table.getAudience(row), getAudienceIds(context)), 'It is no longer there.');
+  return row;
+}
+
+export async function requireActiveMember({ read }: Pick<CommandContext, 'read'>, memberId: string): Promise<Member> {
+  const member = await read.getRow(members, memberId);
+  refuseUnless(member?.active, 'That member is no longer in the forum.');
+  return member;
+}

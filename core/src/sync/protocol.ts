@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import { idSchema } from './column-types';
+import type { RawRow } from './table';
+
+export const SYNC_PATH = '/api/sync';
+export const PROTOCOL_VERSION = 1;
+export const MAX_FRAME_BYTES = 16 * 1024 * 1024;
+
+/** A row's `sequence` is `version * MAX_CHANGES_PER_COMMIT + index of the change`. Part of the stored format. */
+export const MAX_CHANGES_PER_COMMIT = 65_536;
+
+/** A position in a forum's history. `commitId` tells a restored database from the one that issued the cursor. */
+const cursorSchema = z.object({ version: z.int().min(0), commitId: idSchema });
+export type Cursor = z.output<typeof cursorSchema>;
+
+export const clientFrameSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('hello'),
+    protocolVersion: z.int(),
+    token: z.string().max(2048),
+    forumId: idSchema,
+    generation: z.string().max(64).nullable(),
+    cursor: cursorSchema.nullable(),
+    /** The head of the outbox, whose receipt may have been lost. */
+    pendingCommandId: idSchema.nullable(),
+  }),
+  z.object({ type: z.literal('command'), id: idSchema, name: z.string().max(100), args: z.unknown() }),
+  z.object({ type: z.literal('backfill'), table: z.string().max(100), before: z.int().min(0) }),
+  /** With `flush`, the server sends everything committed so far before it answers. */
+  z.object({ type: z.literal('ping'), id: z.int(), flush: z.boolean() }),
+]);
+
+export type ClientFrame = z.output<typeof clientFrameSchema>;
+export type HelloFrame = Extract<ClientFrame, { type: 'hello' }>;
+export type CommandFrame = Extract<ClientFrame, { type: 'command' }>;
+
+export interface Receipt {
+  commandId: string;
+  /** The reason, if the command was refused. */
+  refusal: string | null;
+}
+
+/** Removals apply before rows. A frame without a cursor is part of a catch-up that a later frame completes. */
+export interface ChangesFrame {
+  type: 'changes';
+  /** Set when the frame replaces the replica. It then holds every table but the paged ones. */
+  generation?: string;
+  cursor?: Cursor;
+  removals: [table: string, id: string][];
+  rows: [table: string, row: RawRow][];
+  receipt?: Receipt;
+}
+
+export interface BackfillFrame {
+  type: 'backfill';
+  table: string;
+  /** Newest first. */
+  rows: RawRow[];
+  isLast: boolean;
+}
+
+/** Why a command got no receipt. The device keeps it at the head of the outbox. */
+export type RetryReason = 'stale-key' | 'unavailable' | 'outdated';
+
+export type AccessEndReason = 'token-expired' | 'device-revoked' | 'membership-ended';
+
+export type ServerFrame =
+  | ChangesFrame
+  | BackfillFrame
+  | { type: 'ready' }
+  | { type: 'retry'; reason: RetryReason }
+  | { type: 'pong'; id: number; serverTime: number }
+  | { type: 'access-ended'; reason: AccessEndReason };
