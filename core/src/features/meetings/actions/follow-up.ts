@@ -1,0 +1,32 @@
+import { sortBy } from 'es-toolkit/array';
+import { findNextMeeting, type ScheduleEntry } from '../schedule';
+import type { ActionItem } from './tables';
+
+type TrackedItem = Pick<ActionItem, 'dueDate' | 'doneAt'>;
+
+/** Sorts after every real due date. */
+const NO_DUE_DATE = '9999-99-99';
+
+export function isOverdue({ dueDate, doneAt }: TrackedItem, today: string): boolean {
+  return doneAt === null && dueDate !== null && dueDate < today;
+}
+
+/** Earliest first; items without a due date come last. */
+export function sortByDueDate<Item extends TrackedItem>(items: readonly Item[]): Item[] {
+  return sortBy(items, [({ dueDate }) => dueDate ?? NO_DUE_DATE]);
+}
+
+/**
+ * Returns the items that `meetingId` reviews. Only the next meeting has any: every open item, and those completed
+ * since it started, so that an item stays in view once it is ticked off in the room.
+ */
+export function listCarriedItems<Item extends TrackedItem>(
+  items: readonly Item[],
+  meetings: readonly ScheduleEntry[],
+  meetingId: string,
+  now: string,
+): Item[] {
+  const nextMeeting = findNextMeeting(meetings, now);
+  if (nextMeeting?.id !== meetingId) return [];
+  return sortByDueDate(items.filter(({ doneAt }) => doneAt === null || doneAt >= nextMeeting.startsAt));
+}

@@ -1,0 +1,58 @@
+import { isModerator } from '../../sync/guards';
+import type { ReadableMeeting } from './tables';
+
+const MILLISECONDS_PER_MINUTE = 60_000;
+
+export type ScheduleEntry = Pick<ReadableMeeting, 'id' | 'startsAt' | 'endsAt' | 'status'>;
+
+export function getDurationMinutes({ startsAt, endsAt }: Pick<ScheduleEntry, 'startsAt' | 'endsAt'>): number {
+  return Math.round((Date.parse(endsAt) - Date.parse(startsAt)) / MILLISECONDS_PER_MINUTE);
+}
+
+export function addMinutes(instant: string, minuteCount: number): string {
+  return new Date(Date.parse(instant) + minuteCount * MILLISECONDS_PER_MINUTE).toISOString();
+}
+
+/** Whether the meeting's details, agenda, roles and minutes can still change. */
+export function isEditable({ status }: ScheduleEntry): boolean {
+  return status === 'scheduled' || status === 'in_progress';
+}
+
+export function canEditMeeting(viewer: Parameters<typeof isModerator>[0], meeting: ReadableMeeting): boolean {
+  return isEditable(meeting) && (meeting.schedulerId === viewer.actor.id || isModerator(viewer));
+}
+
+export function hasStarted(meeting: ScheduleEntry, now: string): boolean {
+  if (meeting.status === 'cancelled') return false;
+  return meeting.status !== 'scheduled' || meeting.startsAt <= now;
+}
+
+export function isPast(meeting: ScheduleEntry, now: string): boolean {
+  if (meeting.status === 'in_progress') return false;
+  return meeting.status === 'minutes_locked' || meeting.endsAt <= now;
+}
+
+/** Meetings that start together keep their order in `meetings`. */
+export function sortByStart<Entry extends ScheduleEntry>(meetings: readonly Entry[]): Entry[] {
+  return [...meetings].sort((first, second) => Date.parse(first.startsAt) - Date.parse(second.startsAt));
+}
+
+/** Returns the meeting that is under way, else the first one to come. */
+export function findNextMeeting<Entry extends ScheduleEntry>(
+  meetings: readonly Entry[],
+  now: string,
+): Entry | undefined {
+  return sortByStart(meetings.filter((meeting) => isEditable(meeting) && !isPast(meeting, now)))[0];
+}
+
+/** Both lists start with the meeting nearest to `now`. */
+export function partitionSchedule<Entry extends ScheduleEntry>(
+  meetings: readonly Entry[],
+  now: string,
+): { upcoming: Entry[]; past: Entry[] } {
+  const sortedMeetings = sortByStart(meetings);
+  return {
+    upcoming: sortedMeetings.filter((meeting) => !isPast(meeting, now)),
+    past: sortedMeetings.filter((meeting) => isPast(meeting, now)).reverse(),
+  };
+}
