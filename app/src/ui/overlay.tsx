@@ -1,0 +1,41 @@
+import { createContext, use, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+import { ToastOutlet } from './toast';
+
+/** Overlays are drawn above the whole app, so a lock screen provides `true` to hide those that it covers. */
+export const OverlaysHiddenContext = createContext(false);
+
+interface OverlayProps {
+  /** The dialog's name for screen readers. */
+  label: string;
+  /** Called on Escape, Android's back button and VoiceOver's escape gesture. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * A modal layer that fills the window while it is mounted. iOS presents only one Modal per view controller, and none
+ * while another is closing, so there the layer is a view of the window instead.
+ */
+export function Overlay({ label, onClose, children }: OverlayProps): ReactElement | null {
+  const isHidden = use(OverlaysHiddenContext);
+
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
+
+  if (isHidden) return null;
+  const content = (
+    <View style={StyleSheet.absoluteFill} onAccessibilityEscape={onClose}>
+      {children}
+      <ToastOutlet />
+    </View>
+  );
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
+  return (
+    <Modal aria-label={label} transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+      {content}
+    </Modal>
+  );
+}
