@@ -1,0 +1,66 @@
+import type { CalendarEntry } from '@forum/core/features/meetings/calendar/calendar-entry';
+import type { Bytes, Platform } from '@forum/core/platform';
+
+/**
+ * Everything that the app needs from a phone or a browser. Each part has a phone version (`NAME.ts`), a browser version
+ * (`NAME.web.ts`) and a line in `create-device.ts`.
+ */
+export interface Device extends Platform {
+  calendar: Calendar;
+  clipboard: Clipboard;
+  haptics: Haptics;
+  localization: Localization;
+  /** How a member recognises this device in a list, such as "iPhone 16" or "Chrome on macOS". */
+  name: string;
+  sharing: Sharing;
+}
+
+export interface CalendarWrite {
+  entry: CalendarEntry;
+  /** The event that an earlier write returned for the same `entry.uid`. */
+  eventId: string | null;
+}
+
+export interface Calendar {
+  /** Whether `writeEntries` needs neither a prompt nor a download. */
+  canWriteSilently: () => Promise<boolean>;
+  /** Prompts if needed, and resolves to whether access is granted. */
+  requestAccess: () => Promise<boolean>;
+  /** Creates, updates or deletes one event per write. Returns their ids, with `null` for a cancelled entry. */
+  writeEntries: (writes: readonly CalendarWrite[]) => Promise<(string | null)[]>;
+}
+
+export interface Clipboard {
+  /** Rejects if the system refuses the write. */
+  copyText: (text: string) => Promise<void>;
+}
+
+export type HapticFeedback = 'selection' | 'impact' | 'success' | 'warning' | 'error';
+
+export interface Haptics {
+  /** Never fails: without a haptic engine it does nothing. */
+  playFeedback: (feedback: HapticFeedback) => void;
+}
+
+export interface Localization {
+  /** A BCP 47 tag, such as `en-GB`. */
+  getLocale: () => string;
+  /** An IANA name, such as `Europe/Berlin`. */
+  getTimeZone: () => string;
+}
+
+export interface SharedFile {
+  fileName: string;
+  mimeType: string;
+  /** A string is written as UTF-8. */
+  content: Bytes | string;
+}
+
+export interface Sharing {
+  /** Whether `shareText` has a share sheet to open. Some desktop browsers have none. */
+  canShareText: () => boolean;
+  /** Opens the share sheet. Dismissing it is not an error. */
+  shareText: (text: string) => Promise<void>;
+  /** Opens the share sheet on a phone, and downloads the file in a browser. */
+  shareFile: (file: SharedFile) => Promise<void>;
+}

@@ -1,0 +1,44 @@
+// Draws the app's icons into app/assets. Run it with `npm run icons`.
+import { writeFile } from 'node:fs/promises';
+import { Resvg } from '@resvg/resvg-js';
+
+interface Icon {
+  fileName: string;
+  size: number;
+  /** The ring's radius, in hundredths of `size`. */
+  radius: number;
+  memberColor: string;
+  accentColor: string;
+  background?: { color: string; cornerRadius: number };
+}
+
+const MEMBER_COUNT = 8;
+const BRAND_COLOR = '#173D31';
+const ON_BRAND = { memberColor: '#FAF6EC', accentColor: '#D2B06A' };
+
+const ICONS: Icon[] = [
+  { fileName: 'icon.png', size: 1024, radius: 26, ...ON_BRAND, background: { color: BRAND_COLOR, cornerRadius: 0 } },
+  { fileName: 'favicon.png', size: 96, radius: 29, ...ON_BRAND, background: { color: BRAND_COLOR, cornerRadius: 22 } },
+  { fileName: 'adaptive-icon.png', size: 1024, radius: 18, ...ON_BRAND },
+  { fileName: 'splash.png', size: 640, radius: 26, memberColor: BRAND_COLOR, accentColor: '#805F1E' },
+  { fileName: 'splash-dark.png', size: 640, radius: 26, memberColor: '#A9CDB9', accentColor: '#D2B06A' },
+];
+
+/** The mark is a ring of eight members, with the viewer in the accent colour. */
+function renderSvg({ size, radius, memberColor, accentColor, background }: Icon): string {
+  const circles = Array.from({ length: MEMBER_COUNT }, (_, index) => {
+    const fill = index === 0 ? accentColor : memberColor;
+    const rotation = `rotate(${(360 * index) / MEMBER_COUNT} 50 50)`;
+    return `<circle cx="50" cy="${50 - radius}" r="${radius / 4}" fill="${fill}" transform="${rotation}"/>`;
+  });
+  const rectangle = background
+    ? `<rect width="100" height="100" rx="${background.cornerRadius}" fill="${background.color}"/>`
+    : '';
+  const attributes = `xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100" width="${size}" height="${size}"`;
+  return `<svg ${attributes}>${rectangle}${circles.join('')}</svg>`;
+}
+
+for (const icon of ICONS) {
+  const png = new Resvg(renderSvg(icon), { font: { loadSystemFonts: false } }).render().asPng();
+  await writeFile(new URL(`../app/assets/${icon.fileName}`, import.meta.url), png);
+}

@@ -1,0 +1,31 @@
+/** Packages that ship JSX, Flow or only ES modules, by name prefix. */
+const TRANSFORMED_PACKAGES = [
+  '@?expo',
+  '@?react-native',
+  '@react-navigation',
+  '@scure',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'standard-navigation',
+  'uuid',
+];
+
+function createProject(platform) {
+  const babelOptions = { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } };
+  return {
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/app/src', '<rootDir>/test/phone'],
+    testMatch: ['**/*.test.tsx'],
+    testEnvironment: '<rootDir>/test/phone/support/environment.ts',
+    setupFilesAfterEnv: ['<rootDir>/test/phone/support/setup.ts'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/app/src/$1' },
+    transform: { '\\.[jt]sx?$': ['babel-jest', babelOptions], '\\.mjs$': ['babel-jest', babelOptions] },
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`, '/@react-native/babel-preset/'],
+  };
+}
+
+export default {
+  projects: [createProject('ios'), createProject('android')],
+  maxWorkers: 2,
+  testTimeout: 120_000,
+};

@@ -1,0 +1,5 @@
+import type { Haptics } from '@/device/device';
+
+export function createTestHaptics() {
+  return { playFeedback: jest.fn() } satisfies Haptics;
+}
