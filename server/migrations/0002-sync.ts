@@ -23,6 +23,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       version bigint not null,
       table_name text not null,
       row_id uuid not null,
+      sequence bigint not null,
+      partition text not null,
       audience uuid[],
       primary key (forum_id, version, table_name, row_id)
     )`.execute(db);

@@ -2,15 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { openDatabase, type Database } from '@forum/server/db/database';
 import { migrateDatabase } from '@forum/server/db/migrate';
 import pg from 'pg';
-
-function getDatabaseUrl(databaseName: string): string {
-  const url = new URL(process.env.DATABASE_URL ?? 'postgresql://localhost');
-  url.pathname = databaseName;
-  return url.href;
-}
+import { getDevDatabaseUrl, replaceDatabaseName } from '../../dev/database-url';
 
 async function runAdminStatement(statement: string): Promise<void> {
-  const client = new pg.Client(getDatabaseUrl('postgres'));
+  const client = new pg.Client(replaceDatabaseName(getDevDatabaseUrl(), 'postgres'));
   await client.connect();
   try {
     await client.query(statement);
@@ -23,7 +18,7 @@ async function runAdminStatement(statement: string): Promise<void> {
 export async function createTestDatabase(): Promise<Database> {
   const name = `forum_test_${randomUUID().replaceAll('-', '')}`;
   await runAdminStatement(`create database ${name}`);
-  const db = openDatabase(getDatabaseUrl(name));
+  const db = openDatabase(replaceDatabaseName(getDevDatabaseUrl(), name));
   await migrateDatabase(db);
   return {
     ...db,

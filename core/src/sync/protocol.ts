@@ -40,15 +40,28 @@ export interface Receipt {
   refusal: string | null;
 }
 
-/** Removals apply before rows. A frame without a cursor is part of a catch-up that a later frame completes. */
+/** What a device needs to find a stored row. */
+export interface RowLocator {
+  id: string;
+  sequence: number;
+  partition: string;
+}
+
+/** Removals apply before rows. */
 export interface ChangesFrame {
   type: 'changes';
-  /** Set when the frame replaces the replica. It then holds every table but the paged ones. */
+  /** Set when the changes replace the replica. They then hold every table but the paged ones. */
   generation?: string;
   cursor?: Cursor;
-  removals: [table: string, id: string][];
+  removals: [table: string, locator: RowLocator][];
   rows: [table: string, row: RawRow][];
   receipt?: Receipt;
+}
+
+/** Rows that belong to the next `changes` frame, sent ahead so that no frame outlasts the heartbeat on a slow link. */
+interface PartialRowsFrame {
+  type: 'partial-rows';
+  rows: ChangesFrame['rows'];
 }
 
 export interface BackfillFrame {
@@ -66,6 +79,7 @@ export type AccessEndReason = 'token-expired' | 'device-revoked' | 'membership-e
 
 export type ServerFrame =
   | ChangesFrame
+  | PartialRowsFrame
   | BackfillFrame
   | { type: 'ready' }
   | { type: 'retry'; reason: RetryReason }

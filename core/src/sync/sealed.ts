@@ -10,6 +10,8 @@ export interface SealedOptions<Value> {
   maxBytes?: number;
   /** Replaces a value that fails to open. Without it, the whole row is hidden. */
   fallback?: Value;
+  /** Returns the typed text to offer back after a refusal. Defaults to every string in the value. */
+  getTexts?(value: Value): string[];
 }
 
 export class SealedColumn<Schema extends z.ZodType = z.ZodType> {

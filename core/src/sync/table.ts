@@ -114,3 +114,8 @@ export function defineTable<C extends Columns>(name: string, options: TableOptio
 export function matchesWhere(row: Readonly<Record<string, unknown>>, where: object): boolean {
   return Object.entries(where).every(([columnName, value]) => row[columnName] === value);
 }
+
+/** Returns the value of the row's partition column, or `''` if `table` has none. */
+export function getPartition(table: AnyTable, row: Readonly<Record<string, unknown>>): string {
+  return table.partitionBy === undefined ? '' : String(row[table.partitionBy]);
+}

@@ -37,8 +37,7 @@ export function defineCommandEffect<Schema extends z.ZodType>(
 }
 
 export type SocketAuthentication =
-  | { userId: string; deviceId: string }
-  | { failure: Exclude<AccessEndReason, 'membership-ended'> };
+  { userId: string; deviceId: string } | { failure: Exclude<AccessEndReason, 'membership-ended'> };
 
 export interface SyncEngineOptions {
   db: Database;

@@ -1,0 +1,95 @@
+import type { ListKeyRows } from '../sealer';
+import type { SyncClientOptions } from '../sync-client-types';
+import type { AnyTable, RawRow } from '../table';
+import { getSegmentNumber, listWholeTableSegmentKeys, parseSegmentKey } from './segment-keys';
+import type { ChangedSegments, SegmentStore } from './segment-store';
+
+const MAX_SEGMENTS_PER_READ = 16;
+
+/** Selects rows of a paged table. `before` and `after` are exclusive bounds on `sequence`. */
+export interface RowScan {
+  partition: string | undefined;
+  before: number;
+  after: number;
+  /** The scan stops once it has at least this many rows. */
+  minCount: number;
+  includesRow: (row: RawRow) => boolean;
+}
+
+/** Reads the rows that the server has confirmed, including those whose sealed columns do not open. */
+export class ConfirmedRows {
+  /** The eager tables and the lazy tables in use: rows by id, in creation order. */
+  private readonly wholeTables = new Map<AnyTable, ReadonlyMap<string, RawRow>>();
+
+  constructor(
+    private readonly options: SyncClientOptions,
+    private readonly store: SegmentStore,
+  ) {
+    for (const table of options.registry.tables.values()) {
+      if (table.loading === 'eager') this.wholeTables.set(table, new Map());
+    }
+  }
+
+  getWholeTable(table: AnyTable): ReadonlyMap<string, RawRow> | undefined {
+    return this.wholeTables.get(table);
+  }
+
+  /** Call only while holding the replica's lock, so that no write falls between the read and its caching. */
+  async loadWholeTable(table: AnyTable): Promise<ReadonlyMap<string, RawRow>> {
+    if (!this.wholeTables.has(table)) await this.readWholeTables([table]);
+    return this.wholeTables.get(table) ?? new Map();
+  }
+
+  /** Reloads the keys and the tables in memory after `segments` were written. Returns the tables that changed. */
+  async refresh(segments: ChangedSegments): Promise<Set<AnyTable>> {
+    const { registry, sealer } = this.options;
+    const tables = new Set(
+      segments === 'all' ? registry.tables.values() : segments.map((key) => this.store.getTable(key)),
+    );
+    if (sealer.keyTables.some((table) => tables.has(table))) {
+      await this.readWholeTables(sealer.keyTables);
+      const listRows = (table: AnyTable): readonly RawRow[] => [...(this.wholeTables.get(table)?.values() ?? [])];
+      await sealer.loadKeys(listRows as ListKeyRows);
+      for (const key of await this.store.retrySealedRows()) tables.add(this.store.getTable(key));
+    }
+    await this.readWholeTables([...tables].filter((table) => this.wholeTables.has(table)));
+    return tables;
+  }
+
+  async findPagedRow(table: AnyTable, id: string): Promise<RawRow | undefined> {
+    const segments = await this.store.readSegments(await this.store.findPagedSegmentKeys(table, id));
+    return segments.flat().find((row) => row.id === id);
+  }
+
+  /** Reads segments newest first and returns the included rows, unordered. No newer included row is left out. */
+  async scanPagedRows(table: AnyTable, scan: RowScan): Promise<RawRow[]> {
+    const keysByNumber = new Map<number, string[]>();
+    for (const key of (await this.store.listPagedSegmentKeys(table)).sort().reverse()) {
+      const { segmentNumber, partition } = parseSegmentKey(key);
+      if (scan.partition !== undefined && scan.partition !== partition) continue;
+      if (segmentNumber < getSegmentNumber(scan.after)) break;
+      if (segmentNumber > getSegmentNumber(scan.before)) continue;
+      keysByNumber.set(segmentNumber, [...(keysByNumber.get(segmentNumber) ?? []), key]);
+    }
+
+    const unreadKeys = [...keysByNumber.values()];
+    const rows: RawRow[] = [];
+    let batchSize = 1;
+    while (unreadKeys.length > 0 && rows.length < scan.minCount) {
+      const segments = await this.store.readSegments(unreadKeys.splice(0, batchSize).flat());
+      for (const segment of segments) for (const row of segment) if (scan.includesRow(row)) rows.push(row);
+      batchSize = Math.min(batchSize * 2, MAX_SEGMENTS_PER_READ);
+    }
+    return rows;
+  }
+
+  private async readWholeTables(tables: readonly AnyTable[]): Promise<void> {
+    // One read for all tables fills the cache in a single storage transaction.
+    await this.store.readSegments(tables.flatMap(listWholeTableSegmentKeys));
+    for (const table of tables) {
+      const rows = (await this.store.readSegments(listWholeTableSegmentKeys(table))).flat();
+      rows.sort((first, second) => first.sequence - second.sequence);
+      this.wholeTables.set(table, new Map(rows.map((row) => [row.id, row])));
+    }
+  }
+}

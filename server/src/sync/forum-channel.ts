@@ -1,0 +1,114 @@
+import type { Reader } from '@forum/core/sync/command';
+import { RefusalError, refuseUnless } from '@forum/core/sync/errors';
+import { MAX_CHANGES_PER_COMMIT, type AccessEndReason, type Cursor, type Receipt } from '@forum/core/sync/protocol';
+import pg from 'pg';
+import { buildCommit } from './build-commit';
+import type { CommitWriter } from './commit-writer';
+import type { Delta } from './delta';
+import type { CommitPlan, SyncEngineOptions } from './engine-types';
+import { ForumReader } from './forum-reader';
+import type { ForumHistory } from './history';
+
+export interface Subscriber {
+  deliverDelta: (delta: Delta, receipt?: Receipt) => void;
+  endAccess: (reason: AccessEndReason) => void;
+  /** Drops the socket. The device reconnects and catches up. */
+  disconnect: () => void;
+}
+
+export interface ChannelDependencies extends SyncEngineOptions {
+  history: ForumHistory;
+  writer: CommitWriter;
+  /** Tells other processes that the forum changed. */
+  announceChange: (forumId: string) => void;
+}
+
+interface CommitRequest<Plan> {
+  commitId: string;
+  actorId: string | null;
+  /** Receives the receipt together with the changes. */
+  sender?: Subscriber;
+  /** Runs again after each version conflict. Returning `undefined` writes nothing. */
+  createPlan: (context: { read: Reader; now: string }) => Promise<Plan | undefined> | Plan;
+}
+
+const MAX_COMMIT_ATTEMPTS = 20;
+
+/** SQLSTATE classes 22 (data exception) and 23 (integrity constraint violation): a retry would fail again. */
+function isInvalidDataError(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && /^2[23]/.test(error.code ?? '');
+}
+
+/**
+ * One forum in one process. `ForumChannels` runs its operations one at a time, which keeps the invariant that every
+ * subscriber has been sent everything up to `head`.
+ */
+export class ForumChannel {
+  readonly subscribers = new Set<Subscriber>();
+  readonly read: ForumReader;
+  /** `undefined` before the first `refresh` and for a forum that does not exist. */
+  head: Cursor | undefined;
+
+  constructor(
+    readonly forumId: string,
+    private readonly dependencies: ChannelDependencies,
+  ) {
+    this.read = new ForumReader(dependencies.db.pool, forumId);
+  }
+
+  /** Delivers what other processes have committed. */
+  async refresh(): Promise<void> {
+    const { history, registry } = this.dependencies;
+    const latest = (await history.readHeads([this.forumId])).get(this.forumId);
+    if (latest?.commitId === this.head?.commitId) return;
+    if (this.head && (await history.containsCursor(this.forumId, this.head))) {
+      return this.publishDelta(await history.readChanges(this.forumId, this.head.version));
+    }
+
+    // First use, a deleted forum or a restored database: no delta leads from `head` to `latest`.
+    for (const subscriber of this.subscribers) subscriber.disconnect();
+    this.subscribers.clear();
+    this.read.invalidateTables(registry.tables.values());
+    this.head = latest;
+  }
+
+  async commit(request: CommitRequest<CommitPlan & { refusal?: string }>): Promise<void> {
+    try {
+      for (let attempt = 0; attempt < MAX_COMMIT_ATTEMPTS; attempt += 1) {
+        if (await this.attemptCommit(request)) return;
+        await this.refresh();
+      }
+    } catch (error) {
+      if (!isInvalidDataError(error)) throw error;
+      throw new RefusalError('It does not fit with what the forum already holds.', { cause: error });
+    }
+    throw new Error(`Commit to forum ${this.forumId} conflicted ${MAX_COMMIT_ATTEMPTS} times`);
+  }
+
+  /** Returns `false` on a version conflict. */
+  private async attemptCommit(request: CommitRequest<CommitPlan & { refusal?: string }>): Promise<boolean> {
+    const { db, clock, writer, announceChange } = this.dependencies;
+    const { commitId, actorId, sender } = request;
+    const plan = await request.createPlan({ read: this.read, now: new Date(clock.now()).toISOString() });
+    if (!plan) return true;
+    refuseUnless(plan.changes.length <= MAX_CHANGES_PER_COMMIT, 'That changes too much at once.');
+
+    const version = (this.head?.version ?? 0) + 1;
+    const refusal = plan.refusal ?? null;
+    const { writes, delta } = await buildCommit(db.pool, this.forumId, { version, commitId }, plan.changes);
+    const receipt = { forum_id: this.forumId, id: commitId, version, actor_id: actorId, refusal };
+    if (!(await writer.writeCommit({ receipt, writes }, plan.inTransaction))) return false;
+
+    this.publishDelta(delta, sender, { commandId: commitId, refusal });
+    announceChange(this.forumId);
+    return true;
+  }
+
+  private publishDelta(delta: Delta, sender?: Subscriber, receipt?: Receipt): void {
+    this.head = delta.cursor;
+    this.read.invalidateTables([...delta.rows, ...delta.removals].map((entry) => entry.table));
+    for (const subscriber of this.subscribers) {
+      subscriber.deliverDelta(delta, subscriber === sender ? receipt : undefined);
+    }
+  }
+}

@@ -1,0 +1,64 @@
+import { Mutex } from 'async-mutex';
+import { ForumChannel, type ChannelDependencies } from './forum-channel';
+
+interface ChannelEntry {
+  channel: ForumChannel;
+  mutex: Mutex;
+  taskCount: number;
+  isRefreshQueued: boolean;
+}
+
+/** The forums that have a socket or a running operation in this process. */
+export class ForumChannels {
+  private readonly entries = new Map<string, ChannelEntry>();
+
+  constructor(private readonly dependencies: ChannelDependencies) {}
+
+  /** Runs `task` after every earlier task of the same forum has finished. */
+  async runExclusive<Result>(
+    forumId: string,
+    task: (channel: ForumChannel) => Promise<Result> | Result,
+  ): Promise<Result> {
+    const entry = this.entries.get(forumId) ?? this.createEntry(forumId);
+    entry.taskCount += 1;
+    try {
+      return await entry.mutex.runExclusive(() => task(entry.channel));
+    } finally {
+      entry.taskCount -= 1;
+      if (entry.taskCount === 0 && entry.channel.subscribers.size === 0) this.entries.delete(forumId);
+    }
+  }
+
+  /** Queues a refresh of the forum, if this process holds it. A failed refresh is repeated by the next poll. */
+  requestRefresh(forumId: string): void {
+    const entry = this.entries.get(forumId);
+    if (!entry || entry.isRefreshQueued) return;
+    entry.isRefreshQueued = true;
+    this.runExclusive(forumId, (channel) => {
+      entry.isRefreshQueued = false;
+      return channel.refresh();
+    }).catch((error: unknown) => this.dependencies.logger.warn({ err: error, forumId }, 'Forum refresh failed'));
+  }
+
+  /** Finds commits whose notification was lost, as when a process dies between its commit and its NOTIFY. */
+  async pollHeads(): Promise<void> {
+    const forumIds = [...this.entries.keys()];
+    if (forumIds.length === 0) return;
+    const heads = await this.dependencies.history.readHeads(forumIds);
+    for (const forumId of forumIds) {
+      const knownHead = this.entries.get(forumId)?.channel.head;
+      if (heads.get(forumId)?.commitId !== knownHead?.commitId) this.requestRefresh(forumId);
+    }
+  }
+
+  async waitUntilIdle(): Promise<void> {
+    await Promise.all([...this.entries.keys()].map((forumId) => this.runExclusive(forumId, () => undefined)));
+  }
+
+  private createEntry(forumId: string): ChannelEntry {
+    const channel = new ForumChannel(forumId, this.dependencies);
+    const entry = { channel, mutex: new Mutex(), taskCount: 0, isRefreshQueued: false };
+    this.entries.set(forumId, entry);
+    return entry;
+  }
+}

@@ -1,0 +1,54 @@
+import type { Reader } from '@forum/core/sync/command';
+import { SealedColumn } from '@forum/core/sync/sealed';
+import type { AnyTable, RawRow, ReadableRow } from '@forum/core/sync/table';
+import type { Pool } from 'pg';
+import { buildSelectSql, toSnakeCase } from './table-sql';
+
+const MAX_CACHED_QUERIES_PER_TABLE = 64;
+const MAX_CACHED_ROWS_PER_QUERY = 32;
+
+/**
+ * Reads one forum and caches small results. A stale result is harmless: a commit is conditional on the forum's
+ * version, and a conflict invalidates the tables that changed before the command runs again.
+ */
+export class ForumReader implements Reader {
+  private readonly cache = new Map<AnyTable, Map<string, readonly RawRow[]>>();
+
+  constructor(
+    private readonly pool: Pool,
+    private readonly forumId: string,
+  ) {}
+
+  getRow = async <T extends AnyTable>(table: T, id: string): Promise<ReadableRow<T> | undefined> =>
+    (await this.listRows(table, { id }))[0];
+
+  listRows = async <T extends AnyTable>(table: T, where: object = {}): Promise<readonly ReadableRow<T>[]> => {
+    const conditions: [string, unknown][] = Object.entries(where);
+    const cacheKey = JSON.stringify(conditions);
+    const queries = this.cache.get(table) ?? new Map<string, readonly RawRow[]>();
+    this.cache.set(table, queries);
+
+    let rows = queries.get(cacheKey);
+    if (!rows) {
+      rows = await this.queryRows(table, conditions);
+      if (queries.size >= MAX_CACHED_QUERIES_PER_TABLE) queries.clear();
+      if (rows.length <= MAX_CACHED_ROWS_PER_QUERY) queries.set(cacheKey, rows);
+    }
+    return rows as readonly ReadableRow<T>[];
+  };
+
+  invalidateTables(tables: Iterable<AnyTable>): void {
+    for (const table of tables) this.cache.delete(table);
+  }
+
+  private async queryRows(table: AnyTable, conditions: [string, unknown][]): Promise<RawRow[]> {
+    const readableNames = table.columnNames.filter((name) => !(table.columns[name] instanceof SealedColumn));
+    const values: unknown[] = [this.forumId];
+    const clauses = conditions.map(([name, value]) => {
+      if (name !== 'id' && !readableNames.includes(name)) throw new Error(`${table.name} has no such readable column`);
+      return `and "${toSnakeCase(name)}" ${value === null ? 'is null' : `= $${values.push(value)}`}`;
+    });
+    const text = `${buildSelectSql(table, readableNames)} ${clauses.join(' ')} order by sequence`;
+    return (await this.pool.query<RawRow>(text, values)).rows;
+  }
+}

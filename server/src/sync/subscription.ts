@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+import { updateRow } from '@forum/core/sync/changes';
+import { isModerator } from '@forum/core/sync/guards';
+import type { HelloFrame } from '@forum/core/sync/protocol';
+import { forums, members, type Forum, type Member } from '@forum/core/sync/system-tables';
+import type { Delta } from './delta';
+import type { ForumChannel } from './forum-channel';
+import type { ForumHistory } from './history';
+
+/** A device further behind than this rebuilds, newest rows first, instead of catching up in one piece. */
+const MAX_CATCH_UP_VERSIONS = 25_000;
+/** Devices that were ahead of one restore return over days. They raise one notice, not one each. */
+const RESTORE_NOTICE_INTERVAL_MS = 24 * 60 * 60 * 1000;
+
+export interface Viewer {
+  actor: Member;
+  forum: Forum;
+}
+
+/** Changes whenever the set of existing rows that the viewer may see changes. */
+export function getGeneration(viewer: Viewer): string {
+  return `${viewer.actor.syncGeneration}-${isModerator(viewer) ? 'moderator' : 'member'}`;
+}
+
+/** Returns the viewer as of the end of `delta`. */
+export function advanceViewer(viewer: Viewer, delta: Delta): Viewer {
+  let { actor, forum } = viewer;
+  for (const { table, row } of delta.rows) {
+    if (table === forums) forum = { ...forum, ...row };
+    if (table === members && row.id === actor.id) actor = { ...actor, ...row };
+  }
+  return { actor, forum };
+}
+
+async function recordRestore(channel: ForumChannel, { id, restoredAt }: Forum): Promise<void> {
+  await channel.commit({
+    commitId: randomUUID(),
+    actorId: null,
+    createPlan: ({ now }) => {
+      const isKnown = restoredAt !== null && Date.parse(now) - Date.parse(restoredAt) < RESTORE_NOTICE_INTERVAL_MS;
+      return Promise.resolve(isKnown ? undefined : { changes: [updateRow(forums, id, { restoredAt: now })] });
+    },
+  });
+}
+
+/** Returns what the user's device lacks, or `undefined` if the user is not an active member. */
+export async function readCatchUp(
+  history: ForumHistory,
+  channel: ForumChannel,
+  userId: string,
+  { cursor, generation }: Pick<HelloFrame, 'cursor' | 'generation'>,
+): Promise<{ viewer: Viewer; delta: Delta; isRebuild: boolean } | undefined> {
+  const { forumId } = channel;
+  await channel.refresh();
+  const [actor] = await channel.read.listRows(members, { userId, active: true });
+  const forum = await channel.read.getRow(forums, forumId);
+  if (!channel.head || !actor || !forum) return undefined;
+
+  if (cursor && !(await history.containsCursor(forumId, cursor))) {
+    await recordRestore(channel, forum);
+  } else if (cursor && channel.head.version - cursor.version <= MAX_CATCH_UP_VERSIONS) {
+    const delta = await history.readChanges(forumId, cursor.version);
+    const viewer = advanceViewer({ actor, forum }, delta);
+    if (viewer.actor.active && getGeneration(viewer) === generation) return { viewer, delta, isRebuild: false };
+  }
+
+  const delta = await history.readSnapshot(forumId);
+  const viewer = advanceViewer({ actor, forum }, delta);
+  return viewer.actor.active ? { viewer, delta, isRebuild: true } : undefined;
+}
