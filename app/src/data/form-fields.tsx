@@ -15,23 +15,27 @@ type BoundProps<Values extends FieldValues, Props> = Omit<Props, 'value' | 'onCh
   name: Path<Values>;
 };
 
-/** Enter in a single-line field submits the form. */
+/** Enter in a single-line field moves to `nextField`, or submits the form if there is none. */
 export function FormTextField<Values extends FieldValues>({
   form,
   name,
+  nextField,
   ...props
-}: BoundProps<Values, TextFieldProps>): ReactElement {
+}: BoundProps<Values, TextFieldProps> & { nextField?: Path<Values> }): ReactElement {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control: form.control, name });
+  const enterKeyProps: Partial<TextFieldProps> = nextField
+    ? { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: () => form.setFocus(nextField) }
+    : { onSubmitEditing: () => void form.submit() };
   return (
     <TextField
       ref={ref}
       value={value}
       onChangeText={onChange}
       onBlur={onBlur}
-      onSubmitEditing={props.multiline ? undefined : () => void form.submit()}
+      {...(!props.multiline && enterKeyProps)}
       error={fieldState.error?.message}
       {...props}
     />

@@ -5,7 +5,8 @@ import { useToast } from '@/ui/toast';
 import { useDescribeError } from './failure';
 import { useSync } from './sync-context';
 
-function useRunWithErrorToast(): (task: () => unknown) => Promise<boolean> {
+/** Returns a stable function that runs `task` and resolves to whether it succeeded. */
+export function useRunWithErrorToast(): (task: () => unknown) => Promise<boolean> {
   const describeError = useDescribeError();
   const showToast = useToast();
   return useCallback(

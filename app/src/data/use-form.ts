@@ -1,3 +1,4 @@
+import { FieldError } from '@forum/core/http/errors';
 import type { Command } from '@forum/core/sync/command';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
@@ -18,11 +19,12 @@ export interface Form<Values extends FieldValues> extends UseFormReturn<Values> 
 interface FormOptions<Values extends FieldValues> {
   defaultValues: NoInfer<Values>;
   onSuccess?: (values: NoInfer<Values>) => void;
-  /** Describes an error of this form's own. Return `undefined` for the standard description. */
-  describeError?: (error: unknown) => Failure | { field: Path<NoInfer<Values>>; message: string } | undefined;
 }
 
-/** A form validated by `schema`. `onSubmit` receives the values as typed, not the schema's output. */
+/**
+ * A form validated by `schema`. `onSubmit` receives the values as typed, not the schema's output. A `FieldError` that
+ * it throws is shown beside its field.
+ */
 export function useSchemaForm<Values extends FieldValues>(
   schema: z.ZodType<unknown, Values>,
   options: FormOptions<Values> & { onSubmit: (values: NoInfer<Values>) => unknown },
@@ -55,10 +57,11 @@ export function useSchemaForm<Values extends FieldValues>(
     try {
       await form.handleSubmit(submitValues)();
     } catch (error) {
-      const description = options.describeError?.(error) ?? describeError(error);
-      if ('field' in description)
-        form.setError(description.field, { message: description.message }, { shouldFocus: true });
-      else setFailure(description);
+      if (error instanceof FieldError && error.field in form.getValues()) {
+        form.setError(error.field as Path<Values>, { message: error.message }, { shouldFocus: true });
+      } else {
+        setFailure(describeError(error));
+      }
     } finally {
       isSubmissionRunning.current = false;
     }
@@ -68,11 +71,10 @@ export function useSchemaForm<Values extends FieldValues>(
 }
 
 /** A form whose fields are the arguments of `command`. */
-export function useCommandForm<Schema extends z.ZodType<unknown, FieldValues>>(
-  command: Command<Schema>,
-  options: FormOptions<z.input<Schema>>,
-): Form<z.input<Schema>> {
+export function useCommandForm<Args, Values extends FieldValues>(
+  command: Command<z.ZodType<Args, Values>>,
+  options: FormOptions<Values>,
+): Form<Values> {
   const sync = useSync();
-  const schema = command.args as z.ZodType<unknown, z.input<Schema>>;
-  return useSchemaForm(schema, { ...options, onSubmit: (args) => sync.execute(command, args) });
+  return useSchemaForm(command.args, { ...options, onSubmit: (args) => sync.execute(command, args) });
 }

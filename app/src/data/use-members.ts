@@ -1,5 +1,6 @@
-import { getMemberNames } from '@forum/core/features/forum/member-names';
+import { getMemberName } from '@forum/core/features/forum/member-name';
 import { members, type Member } from '@forum/core/sync/system-tables';
+import { memoize } from 'es-toolkit/function';
 import { useMemo } from 'react';
 import { useSync } from './sync-context';
 import { useForum } from './use-forum';
@@ -24,8 +25,8 @@ export function useCurrentMember(): ActiveMember {
 export function useMemberName(): (memberId: string) => string {
   const allMembers = useRows(members);
   const { timeZone } = useForum();
-  return useMemo(() => {
-    const names = getMemberNames(allMembers, timeZone);
-    return (memberId) => names.get(memberId) ?? 'Former member';
-  }, [allMembers, timeZone]);
+  return useMemo(
+    () => memoize((memberId: string) => getMemberName(allMembers, memberId, timeZone)),
+    [allMembers, timeZone],
+  );
 }

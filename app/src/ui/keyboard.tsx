@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import type { ScrollViewProps, ViewProps } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TabBarHeightContext } from './tab-bar-height';
 
 export { KeyboardProvider } from 'react-native-keyboard-controller';
 
@@ -28,5 +29,6 @@ export function KeyboardScrollView(props: ScrollViewProps): ReactElement {
 /** Stays directly above the keyboard. */
 export function KeyboardStickyFooter(props: ViewProps): ReactElement {
   const insets = useSafeAreaInsets();
-  return <KeyboardStickyView offset={{ opened: insets.bottom }} {...props} />;
+  const tabBarHeight = use(TabBarHeightContext);
+  return <KeyboardStickyView offset={{ opened: insets.bottom + tabBarHeight }} {...props} />;
 }

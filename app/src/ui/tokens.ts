@@ -66,6 +66,7 @@ export const sizes = {
   touchTarget: 44,
   control: 48,
   compactControl: 36,
+  tabBar: 56,
   sidebar: 236,
   listPane: 332,
   dialog: 480,

@@ -1,0 +1,1 @@
+export { NeedsUnlockLayout as default } from '@/shell/entry-layouts';

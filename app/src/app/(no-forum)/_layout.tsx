@@ -1,0 +1,1 @@
+export { NoForumLayout as default } from '@/shell/entry-layouts';

@@ -1,0 +1,1 @@
+export { CreateForumScreen as default } from '@/features/forum/create-forum-screen';

@@ -1,0 +1,1 @@
+export { PasswordSignInScreen as default } from '@/features/accounts/password-sign-in-screen';

@@ -1,0 +1,35 @@
+import { passwordSignInFormSchema } from '@forum/core/features/accounts/forms';
+import type { ReactElement } from 'react';
+import { useClient } from '@/data/client-context';
+import { FormTextField } from '@/data/form-fields';
+import { SubmitButton } from '@/data/submit-button';
+import { useSchemaForm } from '@/data/use-form';
+import { Button } from '@/ui/button';
+import { EntryScreen } from './entry-screen';
+import { EMAIL_FIELD_PROPS, PASSWORD_FIELD_PROPS } from './field-props';
+import { useExpiredAccount } from './use-expired-account';
+
+export function PasswordSignInScreen(): ReactElement {
+  const client = useClient();
+  const expiredAccount = useExpiredAccount();
+  const form = useSchemaForm(passwordSignInFormSchema, {
+    defaultValues: { email: expiredAccount?.email ?? '', password: '' },
+    onSubmit: client.signInWithPassword,
+  });
+  return (
+    <EntryScreen
+      title="Sign in"
+      subtitle="Welcome back to your forum."
+      back={{ label: 'Welcome', href: '/welcome' }}
+      footer={
+        <>
+          <SubmitButton form={form} label="Sign in" />
+          <Button variant="text" label="Send me a code instead" href="/sign-in-code" />
+        </>
+      }
+    >
+      <FormTextField form={form} name="email" {...EMAIL_FIELD_PROPS} nextField="password" />
+      <FormTextField form={form} name="password" {...PASSWORD_FIELD_PROPS} />
+    </EntryScreen>
+  );
+}

@@ -1,0 +1,57 @@
+import { formatActionLabel, getActionSummary } from '@forum/core/features/audit/event-description';
+import { registry } from '@forum/core/registry';
+import { auditEvents } from '@forum/core/sync/system-tables';
+import type { Row } from '@forum/core/sync/table';
+import { formatRelativeDateTime } from '@forum/core/time/format';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import { useMemberName } from '@/data/use-members';
+import { useNow, useTimeZone } from '@/data/use-now';
+import { usePagedRows } from '@/data/use-paged-rows';
+import { MemberAvatar } from '@/features/forum/member-avatar';
+import { Button } from '@/ui/button';
+import { Divider } from '@/ui/divider';
+import { EmptyState } from '@/ui/empty-state';
+import { ListRow } from '@/ui/list-row';
+import { LoadingState } from '@/ui/loading-state';
+import { Pill } from '@/ui/pill';
+import { Text } from '@/ui/text';
+
+export type AuditEvent = Row<typeof auditEvents>;
+
+export function AuditEventList({ filter }: { filter: (event: AuditEvent) => boolean }): ReactElement {
+  const { rows, hasMore, isLoading, loadMore } = usePagedRows(auditEvents, { filter });
+  const getMemberName = useMemberName();
+  const now = useNow();
+  const timeZone = useTimeZone();
+
+  if (rows.length === 0) {
+    if (isLoading || hasMore)
+      return <LoadingState label={hasMore ? 'Older events arrive while you are online' : undefined} />;
+    return <EmptyState icon={ScrollText} title="Nothing recorded" message="Try a different filter." />;
+  }
+  return (
+    <FlatList
+      tabIndex={0}
+      data={rows}
+      renderItem={({ item: event }) => (
+        <ListRow
+          leading={<MemberAvatar memberId={event.actorId} size="sm" />}
+          title={
+            <Text>
+              <Text weight="semibold">{getMemberName(event.actorId)}</Text> {getActionSummary(registry, event.action)}
+            </Text>
+          }
+          subtitle={`${formatActionLabel(event.action)} · ${formatRelativeDateTime(event.at, now, timeZone)}`}
+          trailing={event.isPrivate && <Pill tone="muted" label="Only you" />}
+        />
+      )}
+      ItemSeparatorComponent={Divider}
+      ListFooterComponent={
+        hasMore ? <Button variant="text" label="Show older" busy={isLoading} onPress={loadMore} /> : null
+      }
+      onEndReached={loadMore}
+    />
+  );
+}

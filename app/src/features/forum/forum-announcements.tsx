@@ -1,0 +1,47 @@
+import { findNewInvites, findNewMembers } from '@forum/core/features/forum/announcements';
+import { invites } from '@forum/core/features/forum/tables';
+import Ticket from 'lucide-react-native/icons/ticket';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useDeviceValue } from '@/data/use-device-value';
+import { useCurrentMember, useMembers } from '@/data/use-members';
+import { useNow } from '@/data/use-now';
+import { useRows } from '@/data/use-rows';
+import { Stack } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+
+/** Returns "A", "A and B" or "A, B and C". Hermes has no Intl.ListFormat. */
+function joinNames(names: readonly string[]): string {
+  return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
+}
+
+/** Tells the member who joined and that someone may join, until they dismiss it on this device. */
+export function ForumAnnouncements(): ReactElement | null {
+  const viewer = useCurrentMember();
+  const now = useNow();
+  const [dismissedIds, setDismissedIds] = useDeviceValue<string[]>('forum/dismissed-announcements', []);
+  const isUndismissed = ({ id }: { id: string }): boolean => !dismissedIds.includes(id);
+  const dismissRows = (rows: { id: string }[]): void => setDismissedIds([...dismissedIds, ...rows.map(({ id }) => id)]);
+  const newMembers = findNewMembers(useMembers(), viewer, now).filter(isUndismissed);
+  const newInvites = findNewInvites(useRows(invites), viewer, now).filter(isUndismissed);
+
+  if (newMembers.length === 0 && newInvites.length === 0) return null;
+  return (
+    <Stack gap="sm">
+      {newMembers.length > 0 && (
+        <Notice
+          icon={Users}
+          message={`${joinNames(newMembers.map(({ displayName }) => displayName))} joined the forum.`}
+          onDismiss={() => dismissRows(newMembers)}
+        />
+      )}
+      {newInvites.length > 0 && (
+        <Notice
+          icon={Ticket}
+          message="An invite code was issued. Whoever joins can read what the forum has shared."
+          onDismiss={() => dismissRows(newInvites)}
+        />
+      )}
+    </Stack>
+  );
+}

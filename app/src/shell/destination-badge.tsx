@@ -1,0 +1,20 @@
+import { Suspense, type ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+import type { Destination } from './destinations';
+
+export function DestinationBadge({
+  destination: { Badge },
+  style,
+}: {
+  destination: Destination;
+  style?: ViewProps['style'];
+}): ReactElement | null {
+  if (!Badge) return null;
+  return (
+    <View style={style}>
+      <Suspense>
+        <Badge />
+      </Suspense>
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import { DefaultTheme, ThemeProvider as NavigationThemeProvider, Slot, SplashScreen } from 'expo-router';
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { ClientProvider } from '@/data/client-context';
+import { DeferredLinksProvider } from '@/data/deferred-links';
+import { ConfirmProvider } from '@/ui/confirm';
+import { KeyboardProvider } from '@/ui/keyboard';
+import { Stack } from '@/ui/layout';
+import { ThemeProvider, useColors } from '@/ui/theme';
+import { ToastProvider } from '@/ui/toast';
+import { useAppFonts } from '@/ui/use-app-fonts';
+import { useSystemTheme } from '@/ui/use-system-theme';
+
+void SplashScreen.preventAutoHideAsync();
+
+function Routes(): ReactElement {
+  const { background } = useColors();
+  const navigationTheme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  );
+  useSystemTheme();
+  useEffect(() => void SplashScreen.hideAsync(), []);
+  return (
+    <NavigationThemeProvider value={navigationTheme}>
+      <DeferredLinksProvider>
+        <Slot />
+      </DeferredLinksProvider>
+    </NavigationThemeProvider>
+  );
+}
+
+export function RootLayout(): ReactElement {
+  const hasFonts = useAppFonts();
+  return (
+    <ThemeProvider>
+      <KeyboardProvider>
+        <Stack grow background="background">
+          <ClientProvider>
+            <ToastProvider>
+              <ConfirmProvider>{hasFonts && <Routes />}</ConfirmProvider>
+            </ToastProvider>
+          </ClientProvider>
+        </Stack>
+      </KeyboardProvider>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,2 @@
+// Metro bundles a stylesheet that a .web file imports.
+declare module '*.css';
