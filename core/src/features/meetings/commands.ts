@@ -4,17 +4,14 @@ import { refuseUnless } from '../../sync/errors';
 import { listCancellationChanges } from '../meeting-cancellation';
 import { requireEditableMeeting } from './guards';
 import { withRolesReassigned } from './roles/reassignment';
-import { canEditMeeting, getDurationMinutes } from './schedule';
+import { canEditMeeting, findDurationError } from './schedule';
 import { meetings } from './tables';
-
-const MAX_DURATION_MINUTES = 14 * 24 * 60;
 
 const meetingDetailsArgs = meetings.args
   .pick({ id: true, title: true, location: true, startsAt: true, endsAt: true, timeZone: true })
-  .refine((times) => getDurationMinutes(times) > 0, { path: ['endsAt'], error: 'End after the start.' })
-  .refine((times) => getDurationMinutes(times) <= MAX_DURATION_MINUTES, {
-    path: ['endsAt'],
-    error: 'A meeting can last 14 days at most.',
+  .superRefine((times, context) => {
+    const message = findDurationError(times);
+    if (message) context.addIssue({ code: 'custom', path: ['endsAt'], message });
   });
 
 export const scheduleMeeting = defineCommand('meeting.scheduled', {

@@ -1,16 +1,23 @@
 import { isModerator } from '../../sync/guards';
+import { MINUTE_MS } from '../../time/plain-date';
 import type { ReadableMeeting } from './tables';
 
-const MILLISECONDS_PER_MINUTE = 60_000;
+const MAX_DURATION_MINUTES = 14 * 24 * 60;
 
 export type ScheduleEntry = Pick<ReadableMeeting, 'id' | 'startsAt' | 'endsAt' | 'status'>;
 
 export function getDurationMinutes({ startsAt, endsAt }: Pick<ScheduleEntry, 'startsAt' | 'endsAt'>): number {
-  return Math.round((Date.parse(endsAt) - Date.parse(startsAt)) / MILLISECONDS_PER_MINUTE);
+  return Math.round((Date.parse(endsAt) - Date.parse(startsAt)) / MINUTE_MS);
+}
+
+export function findDurationError(times: Pick<ScheduleEntry, 'startsAt' | 'endsAt'>): string | undefined {
+  const durationMinutes = getDurationMinutes(times);
+  if (durationMinutes <= 0) return 'End after the start.';
+  return durationMinutes > MAX_DURATION_MINUTES ? 'A meeting can last 14 days at most.' : undefined;
 }
 
 export function addMinutes(instant: string, minuteCount: number): string {
-  return new Date(Date.parse(instant) + minuteCount * MILLISECONDS_PER_MINUTE).toISOString();
+  return new Date(Date.parse(instant) + minuteCount * MINUTE_MS).toISOString();
 }
 
 /** Whether the meeting's details, agenda, roles and minutes can still change. */

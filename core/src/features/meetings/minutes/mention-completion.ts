@@ -1,4 +1,4 @@
-import { MAX_MENTION_LENGTH, normalizeName, type NamedMember } from './mentions';
+import { buildNameIndex, findMentions, MAX_MENTION_LENGTH, normalizeName, type NamedMember } from './mentions';
 
 export interface MentionCompletion {
   member: NamedMember;
@@ -24,15 +24,20 @@ export function listMentionCompletions(
 
   const prefix = text.slice(0, caretIndex - partialName.length);
   const suffix = text.slice(caretIndex).replace(WORD_REMAINDER_PATTERN, '');
-  const typedName = normalizeName(text.slice(prefix.length, prefix.length + MAX_MENTION_LENGTH));
-  return members
-    .filter((member) => {
-      const name = normalizeName(member.name);
-      const isAlreadyComplete = typedName.startsWith(name);
-      return !isAlreadyComplete && ` ${name}`.includes(` ${normalizeName(partialName)}`);
-    })
-    .map((member) => {
-      const completedText = `${prefix}${member.name} `;
-      return { member, text: completedText + suffix, caretIndex: completedText.length };
-    });
+  const typedName = normalizeName(partialName);
+  const candidates = members.filter(({ name }) => ` ${normalizeName(name)}`.includes(` ${typedName}`));
+
+  // A mention that already identifies its member needs no completion, so Enter after it starts a new line.
+  const [mention] = findMentions(
+    text.slice(prefix.length - 1, caretIndex + MAX_MENTION_LENGTH),
+    buildNameIndex(members),
+  );
+  const isComplete =
+    mention?.start === 0 && mention.memberIds.length === 1 && mention.end > partialName.trimEnd().length;
+  if (isComplete) return [];
+
+  return candidates.map((member) => {
+    const completedText = `${prefix}${member.name} `;
+    return { member, text: completedText + suffix, caretIndex: completedText.length };
+  });
 }
