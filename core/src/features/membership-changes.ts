@@ -1,4 +1,4 @@
-import { applyChange, type Change } from '../sync/changes';
+import type { Change } from '../sync/changes';
 import type { CommandContext, Reader } from '../sync/command';
 import { members, type Member } from '../sync/system-tables';
 import { matchesWhere, type AnyTable, type ReadableRow, type Where } from '../sync/table';
@@ -24,7 +24,7 @@ function overlayMember(read: Reader, member: Member): Reader {
     async listRows<T extends AnyTable>(table: T, where?: Where<T>) {
       if (table.name !== members.name) return read.listRows(table, where);
       const membersById = new Map((await read.listRows(members)).map((row) => [row.id, row])).set(member.id, member);
-      return [...membersById.values()].filter((row) => matchesWhere(row, where ?? {})) as ReadableRow<T>[];
+      return [...membersById.values()].filter((row) => matchesWhere({ ...row }, where ?? {})) as ReadableRow<T>[];
     },
   };
 }
@@ -35,7 +35,8 @@ export async function collectMembershipChanges(
   memberChange: Change,
 ): Promise<Change[]> {
   const previous = await read.getRow(members, memberChange.id);
-  const member = applyChange(previous, memberChange, { version: 0, sequence: Number.MAX_SAFE_INTEGER }) as Member;
+  const newRow = { id: memberChange.id, version: 0, sequence: Number.MAX_SAFE_INTEGER };
+  const member = { ...(previous ?? newRow), ...memberChange.values } as Member;
   const context = { read: overlayMember(read, member), now };
   const changes = [memberChange];
   for (const handler of membershipHandlers) {

@@ -1,0 +1,41 @@
+import { isEqual } from 'es-toolkit/predicate';
+import { renewSessionRoute } from '../features/accounts/routes';
+import type { Unsubscribe } from '../platform';
+import { logUnexpectedError } from './background-errors';
+import { buildSessionRecord } from './grants';
+import type { Session } from './session';
+
+const RENEWAL_INTERVAL_MS = 60 * 60 * 1000;
+
+/** Loads the stored sign-in. It makes no request, so this device's clock decides whether the token has expired. */
+export function restoreSession(session: Session): Promise<void> {
+  const now = session.platform.clock.now();
+  return session.updateRecord((stored) =>
+    stored?.token && stored.tokenExpiresAt <= now ? { ...stored, token: null } : stored,
+  );
+}
+
+/** Renews the token, and adopts changes to the account or membership that were made on other devices. */
+export async function renewSession(session: Session): Promise<void> {
+  const record = session.getRecord();
+  if (!record?.token || !record.accountKey || !record.sealedKeys) return;
+  const renewed = await buildSessionRecord(session, await session.api.call(renewSessionRoute, {}), record.accountKey);
+  // If the record changed during the request, the response may predate that change.
+  await session.updateRecord((stored) => (isEqual(stored, record) ? renewed : stored));
+}
+
+/** Renews now, every hour, and whenever the device comes online. */
+export function startSessionRenewal(session: Session): Unsubscribe {
+  function renewInBackground(): void {
+    renewSession(session).catch(logUnexpectedError(session, 'Failed to renew the session'));
+  }
+  renewInBackground();
+  const timer = setInterval(renewInBackground, RENEWAL_INTERVAL_MS);
+  const unsubscribe = session.platform.network.subscribeToConnectivity((isOnline) => {
+    if (isOnline) renewInBackground();
+  });
+  return () => {
+    clearInterval(timer);
+    unsubscribe();
+  };
+}

@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+import {
+  codeSignInRoute,
+  passwordSignInRoute,
+  requestEmailCodeRoute,
+  signUpRoute,
+} from '@forum/core/features/accounts/routes';
+import { FieldError } from '@forum/core/http/errors';
+import type { RateLimit } from '../http/rate-limiter';
+import { defineRouteHandler } from '../http/route-handler';
+import { getInstant } from '../server-context';
+import { composeCodeMail } from './code-mail';
+import { createDevice } from './devices';
+import { createEmailCode, redeemEmailCode } from './email-codes';
+import { issueGrant, issueLockedGrant } from './grants';
+import { findUserByEmail, hashKeyVerifier, hashLoginSecret, verifyLoginSecret } from './users';
+
+// The limits per IP address leave room for a whole forum on one network.
+const CODES_PER_EMAIL: RateLimit = { name: 'codes-per-email', maxCount: 6, windowSeconds: 3600 };
+const CODES_PER_IP: RateLimit = { name: 'codes-per-ip', maxCount: 60, windowSeconds: 3600 };
+const SIGN_INS_PER_IP: RateLimit = { name: 'sign-ins-per-ip', maxCount: 100, windowSeconds: 900 };
+const PASSWORD_FAILURES_PER_EMAIL: RateLimit = { name: 'password-failures', maxCount: 10, windowSeconds: 900 };
+
+const INVALID_CODE_MESSAGE = 'Code not valid';
+
+const requestEmailCode = defineRouteHandler(requestEmailCodeRoute, async (context, { body, request }) => {
+  const { email, purpose } = body;
+  await context.rateLimiter.consume(CODES_PER_IP, request.ip);
+  await context.rateLimiter.consume(CODES_PER_EMAIL, email);
+  const hasAccount = (await findUserByEmail(context.db, email)) !== undefined;
+  const code = await createEmailCode(context, purpose, email);
+  await context.mailer.sendMail({ to: email, ...composeCodeMail(purpose, hasAccount, code) });
+});
+
+const signUp = defineRouteHandler(signUpRoute, async (context, { body, request }) => {
+  await context.rateLimiter.consume(SIGN_INS_PER_IP, request.ip);
+  if (!(await redeemEmailCode(context, 'sign-up', body))) throw new FieldError('code', INVALID_CODE_MESSAGE);
+  const user = await context.db.kysely
+    .insertInto('users')
+    .values({
+      id: randomUUID(),
+      email: body.email,
+      displayName: body.displayName,
+      loginSecretHash: await hashLoginSecret(body.loginSecret),
+      keyVerifierHash: hashKeyVerifier(body.keyVerifier),
+      passwordWrap: body.passwordWrap,
+      sealedKeyring: body.sealedKeyring,
+      createdAt: getInstant(context.clock),
+    })
+    .onConflict((conflict) => conflict.column('email').doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  if (!user) throw new FieldError('code', INVALID_CODE_MESSAGE);
+  return issueGrant(context, user, await createDevice(context, user.id));
+});
+
+const signInWithPassword = defineRouteHandler(passwordSignInRoute, async (context, { body, request }) => {
+  await context.rateLimiter.consume(SIGN_INS_PER_IP, request.ip);
+  return context.rateLimiter.limitFailures(PASSWORD_FAILURES_PER_EMAIL, body.email, async () => {
+    const user = await findUserByEmail(context.db, body.email);
+    const isValid = await verifyLoginSecret(user, body.loginSecret);
+    if (!user || !isValid) throw new FieldError('password', 'That email and password don’t match.');
+    return issueGrant(context, user, await createDevice(context, user.id));
+  });
+});
+
+const signInWithCode = defineRouteHandler(codeSignInRoute, async (context, { body, request }) => {
+  await context.rateLimiter.consume(SIGN_INS_PER_IP, request.ip);
+  const user = (await redeemEmailCode(context, 'sign-in', body)) && (await findUserByEmail(context.db, body.email));
+  if (!user) throw new FieldError('code', INVALID_CODE_MESSAGE);
+  return issueLockedGrant(context, user, await createDevice(context, user.id));
+});
+
+export const signInRoutes = [requestEmailCode, signUp, signInWithPassword, signInWithCode];

@@ -1,0 +1,60 @@
+import type { Route } from '@forum/core/http/route';
+import { registry as productRegistry } from '@forum/core/registry';
+import { SYNC_PATH } from '@forum/core/sync/protocol';
+import type { Registry } from '@forum/core/sync/registry';
+import type { FastifyInstance } from 'fastify';
+import { authenticateSocket } from './accounts/authentication';
+import { createHttpApp } from './http/create-http-app';
+import { createRateLimiter } from './http/rate-limiter';
+import type { PeriodicJob } from './jobs/periodic-job';
+import { createLogger } from './logger';
+import type { ServerContext, ServerParts, ServerServices } from './server-context';
+import { serverFeatures } from './server-features';
+import { createServerSecret } from './server-secret';
+import { createSyncEngine } from './sync/engine';
+
+export interface Server {
+  /** Not listening yet, so that an entry point can first register its way of serving the web app. */
+  app: FastifyInstance;
+  context: ServerContext;
+  /** Every API route, with its access level. */
+  routes: readonly Route[];
+  /** They run only once an entry point calls `startJobWorker`. */
+  jobs: readonly PeriodicJob[];
+  /** Closes the sockets, and waits for the requests in progress. */
+  close: () => Promise<void>;
+}
+
+/** `parts.db` must be migrated. */
+export async function createServer(parts: ServerParts, registry: Registry = productRegistry): Promise<Server> {
+  const { db, clock, settings } = parts;
+  const logger = createLogger(settings.LOG_LEVEL, parts.logDestination);
+  const secret = await createServerSecret(settings.SERVER_SECRET);
+  const rateLimiter = createRateLimiter(db, secret, settings.RATE_LIMIT_MULTIPLIER);
+  const services: ServerServices = { ...parts, logger, secret, rateLimiter };
+  const engine = await createSyncEngine({
+    db,
+    registry,
+    clock,
+    logger,
+    effects: serverFeatures.flatMap((feature) => feature.createEffects?.(services) ?? []),
+    authenticate: (token) => authenticateSocket(services, token),
+  });
+  const context: ServerContext = { ...services, engine };
+
+  const app = await createHttpApp(services);
+  const handlers = serverFeatures.flatMap((feature) => feature.routes ?? []);
+  for (const handler of handlers) handler.register(app, context);
+  app.get(SYNC_PATH, { websocket: true, schema: { hide: true } }, (socket) => engine.acceptSocket(socket));
+
+  return {
+    app,
+    context,
+    routes: handlers.map(({ route }) => route),
+    jobs: serverFeatures.flatMap((feature) => feature.jobs ?? []),
+    async close() {
+      await app.close();
+      await engine.close();
+    },
+  };
+}

@@ -1,0 +1,110 @@
+import { memberJoined } from '@forum/core/features/forum/commands';
+import { INVALID_CODE_MESSAGE } from '@forum/core/features/forum/invite-code';
+import { getInviteStatus } from '@forum/core/features/forum/invite-status';
+import { joinForumRoute, lookUpInviteRoute } from '@forum/core/features/forum/routes';
+import { forumKeyCopies, invites, memberCards, type Invite } from '@forum/core/features/forum/tables';
+import { collectMembershipChanges } from '@forum/core/features/membership-changes';
+import { FieldError } from '@forum/core/http/errors';
+import { insertRow, updateRow, upsertRow } from '@forum/core/sync/changes';
+import type { CommandContext } from '@forum/core/sync/command';
+import { deriveId } from '@forum/core/sync/ids';
+import { forums, members, type Forum, type Member } from '@forum/core/sync/system-tables';
+import { getUser } from '../../accounts/users';
+import type { RateLimit } from '../../http/rate-limiter';
+import { defineRouteHandler } from '../../http/route-handler';
+import type { ServerContext } from '../../server-context';
+import type { ServerCommitPlan } from '../../sync/engine-types';
+import { deleteInviteSecret, findInviteSecret, type InviteSecret } from './invite-secrets';
+import { requireNoMembership } from './require-no-membership';
+
+const GUESSES_PER_USER: RateLimit = { name: 'invite-guesses-per-user', maxCount: 10, windowSeconds: 900 };
+const GUESSES_PER_IP: RateLimit = { name: 'invite-guesses-per-ip', maxCount: 50, windowSeconds: 900 };
+
+interface Admission {
+  forum: Forum;
+  invite: Invite;
+  memberId: string;
+  /** Set if the user is rejoining. */
+  formerMember: Member | undefined;
+}
+
+function refuseCodeUnless(condition: unknown): asserts condition {
+  if (!condition) throw new FieldError('code', INVALID_CODE_MESSAGE);
+}
+
+function requireInviteSecret(
+  context: ServerContext,
+  lookupToken: string,
+  userId: string,
+  ip: string,
+): Promise<InviteSecret> {
+  const { limitFailures } = context.rateLimiter;
+  return limitFailures(GUESSES_PER_USER, userId, () =>
+    limitFailures(GUESSES_PER_IP, ip, async () => {
+      const inviteSecret = await findInviteSecret(context, lookupToken);
+      refuseCodeUnless(inviteSecret);
+      return inviteSecret;
+    }),
+  );
+}
+
+async function requireAdmission(
+  { read, now }: Pick<CommandContext, 'read' | 'now'>,
+  { forumId, inviteId }: InviteSecret,
+  userId: string,
+): Promise<Admission> {
+  const forum = await read.getRow(forums, forumId);
+  const invite = await read.getRow(invites, inviteId);
+  refuseCodeUnless(forum && invite && getInviteStatus(invite, now) === 'open');
+  refuseCodeUnless(invite.epoch === forum.epoch && !forum.keyRotationRequired);
+  const [formerMember] = await read.listRows(members, { userId });
+  return { forum, invite, formerMember, memberId: formerMember?.id ?? deriveId(members.name, forumId, userId) };
+}
+
+export const lookUpInvite = defineRouteHandler(lookUpInviteRoute, async (context, { body, caller, request }) => {
+  const inviteSecret = await requireInviteSecret(context, body.lookupToken, caller.userId, request.ip);
+  const { forumId, wrappedKey } = inviteSecret;
+  const { forum, memberId } = await context.engine.commit(forumId, async (forumContext) => ({
+    changes: [],
+    ...(await requireAdmission(forumContext, inviteSecret, caller.userId)),
+  }));
+  return { forumId, memberId, forumName: forum.name, epoch: forum.epoch, wrappedKey };
+});
+
+export const joinForum = defineRouteHandler(joinForumRoute, async (context, { body, caller: { userId }, request }) => {
+  const { lookupToken, memberId, epoch, sealedCard, sealedKey } = body;
+  await requireNoMembership(context.db, userId);
+  const inviteSecret = await requireInviteSecret(context, lookupToken, userId, request.ip);
+  const { forumId, inviteId } = inviteSecret;
+  const { displayName } = await getUser(context.db, userId);
+
+  await context.engine.commit(forumId, async (forumContext): Promise<ServerCommitPlan> => {
+    const { now } = forumContext;
+    const { invite, formerMember, ...admission } = await requireAdmission(forumContext, inviteSecret, userId);
+    refuseCodeUnless(memberId === admission.memberId && epoch === invite.epoch);
+    const useCount = invite.useCount + 1;
+    const memberChange = upsertRow(members, {
+      id: memberId,
+      userId,
+      displayName,
+      active: true,
+      joinedAt: formerMember?.joinedAt ?? now,
+      leftAt: null,
+      syncGeneration: formerMember ? formerMember.syncGeneration + 1 : 0,
+    });
+    const cardId = deriveId(memberCards.name, inviteId, useCount);
+    return {
+      changes: [
+        ...(await collectMembershipChanges(forumContext, memberChange)),
+        insertRow(memberCards, { id: cardId, memberId, epoch, sealedCard, createdAt: now }),
+        upsertRow(forumKeyCopies, { memberId, epoch, sealedKey }),
+        updateRow(invites, inviteId, { useCount }),
+      ],
+      audit: { action: memberJoined, actorId: memberId, targetId: memberId },
+      async inTransaction(transaction) {
+        if (useCount === invite.maxUses) await deleteInviteSecret(transaction, forumId, inviteId);
+      },
+    };
+  });
+  return { forumId, memberId };
+});

@@ -1,0 +1,6 @@
+import { accountsFeature } from './accounts/feature';
+import { forumFeature } from './features/forum/feature';
+import type { ServerFeature } from './server-feature';
+
+/** One entry per feature that has server-only work. */
+export const serverFeatures: readonly ServerFeature[] = [accountsFeature, forumFeature];
