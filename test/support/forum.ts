@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { createClient, type Client } from '@forum/core/client/client';
-import type { CryptoProvider, Platform } from '@forum/core/platform';
+import type { CryptoProvider, Network, Platform } from '@forum/core/platform';
 import {
   createHeadlessForum,
   getSyncClient,
@@ -9,7 +9,8 @@ import {
   type HeadlessMember,
   type HeadlessUser,
 } from '../../dev/headless-forum';
-import { createNodePlatform, lowCostCrypto } from '../../dev/node-platform';
+import { createNodeNetwork, createNodePlatform, lowCostCrypto } from '../../dev/node-platform';
+import { createFaultyNetwork } from './faulty-network';
 import type { TestServer } from './server';
 
 export const TEST_PASSWORD = 'lantern-orchard-velvet-compass';
@@ -32,6 +33,12 @@ export interface TestForumOptions extends TestDeviceOptions {
 export function createTestPlatform(server: TestServer, options: TestDeviceOptions = {}): Platform {
   const platform = createNodePlatform(server.url, { crypto: options.crypto ?? lowCostCrypto, clock: server.clock });
   return { ...platform, ...options.overridePlatform?.(platform) };
+}
+
+export function createOfflineNetwork(server: TestServer): Network {
+  const network = createFaultyNetwork(createNodeNetwork(server.url));
+  network.setMode('offline');
+  return network;
 }
 
 /** Opens a client, by default on an empty device. Like every client made here, it closes with the server. */

@@ -50,8 +50,8 @@ async function enterEpoch(
     keysByEpoch[epoch] = key;
     key = (await openRoster(crypto, rows, { ...forumKey, epoch, key })).previousKey;
   }
-  const keyOwners = { ...roster.keyOwners, ...trust.keyOwners };
-  return { epoch: forumKey.epoch, keysByEpoch, activeKeys: roster.activeKeys, keyOwners };
+  // The roster supersedes the cards of earlier epochs, which a removed member could have made since.
+  return { epoch: forumKey.epoch, keysByEpoch, activeKeys: roster.activeKeys, keyOwners: roster.keyOwners };
 }
 
 /**
