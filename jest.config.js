@@ -11,7 +11,11 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 function createProject(platform) {
-  const babelOptions = { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } };
+  const babelOptions = {
+    presets: ['babel-preset-expo'],
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+    caller: { name: 'metro', bundler: 'jest', platform },
+  };
   return {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/app/src', '<rootDir>/test/phone'],
@@ -26,6 +30,10 @@ function createProject(platform) {
 
 export default {
   projects: [createProject('ios'), createProject('android')],
+  globalSetup: '<rootDir>/test/phone/support/global-setup.ts',
+  globalTeardown: '<rootDir>/test/phone/support/global-teardown.ts',
+  // A test that fails before it closes a client leaves that client's timers running.
+  forceExit: true,
   maxWorkers: 2,
   testTimeout: 120_000,
 };

@@ -16,3 +16,9 @@ export const DEMO_MEMBER_NAMES = {
 };
 
 export type DemoMemberKey = keyof typeof DEMO_MEMBER_NAMES;
+
+export const DEMO_ACCOUNTS = Object.entries(DEMO_MEMBER_NAMES).map(([key, displayName]) => ({
+  displayName,
+  email: `${key}@example.com`,
+  password: DEMO_PASSWORD,
+}));

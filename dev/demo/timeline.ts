@@ -1,11 +1,10 @@
 import type { SyncClient } from '@forum/core/sync/sync-client-types';
 import { parseTime, toCalendarDateTime, type CalendarDate } from '@internationalized/date';
+import type { HeadlessMember } from '../headless-forum';
 import { DEMO_TIME_ZONE, type DemoMemberKey } from './members';
 
-export interface DemoMember {
+export interface DemoMember extends HeadlessMember {
   name: string;
-  memberId: string;
-  sync: SyncClient;
 }
 
 export interface DemoForum {

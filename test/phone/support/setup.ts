@@ -7,3 +7,5 @@ jest.mock('react-native-reanimated', () => jest.requireActual('react-native-rean
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
 configure({ asyncUtilTimeout: 20_000 });
+
+globalThis.fetch = globalThis.nodeFetch;

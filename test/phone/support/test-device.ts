@@ -1,0 +1,25 @@
+import type { Device } from '@/device/device';
+import { createAdjustableClock } from '../../../dev/adjustable-clock';
+import { createTestPlatform } from '../../support/forum';
+import { createTestCalendar } from './device/calendar';
+import { createTestClipboard } from './device/clipboard';
+import { createTestHaptics } from './device/haptics';
+import { createTestLocalization } from './device/localization';
+import { createTestNetwork } from './device/network';
+import { createTestSharing } from './device/sharing';
+import { server } from './server';
+
+/** A freshly installed phone, with in-memory storage and low-cost Argon2id. */
+export function createTestDevice() {
+  return {
+    ...createTestPlatform(server),
+    calendar: createTestCalendar(),
+    clipboard: createTestClipboard(),
+    clock: createAdjustableClock(),
+    haptics: createTestHaptics(),
+    localization: createTestLocalization(),
+    name: 'Test phone',
+    network: createTestNetwork(),
+    sharing: createTestSharing(),
+  } satisfies Device;
+}
