@@ -8,6 +8,10 @@ import { withRolesReassigned } from './reassignment';
 import { getRoleSetting } from './rotation';
 import { roleAssignments, roleSettings, rotationParticipants } from './tables';
 
+export function canSwapRole(viewer: Parameters<typeof isModerator>[0], holderId: string | undefined): boolean {
+  return holderId === viewer.actor.id || isModerator(viewer);
+}
+
 /** Gives `role` to `memberId`. If that member holds another role at the meeting, the previous holder takes that one. */
 export const swapRole = defineCommand('role.swapped', {
   args: roleAssignments.args.pick({ meetingId: true, role: true, memberId: true }),
@@ -21,10 +25,7 @@ export const swapRole = defineCommand('role.swapped', {
 
     const assignments = await context.read.listRows(roleAssignments, { meetingId });
     const previousHolderId = assignments.find((assignment) => assignment.role === role)?.memberId;
-    refuseUnless(
-      previousHolderId === context.actor.id || isModerator(context),
-      'Only the Moderator or whoever holds a role can hand it on.',
-    );
+    refuseUnless(canSwapRole(context, previousHolderId), 'Only the Moderator or whoever holds a role can hand it on.');
     if (previousHolderId === memberId) return [];
 
     const changes = [upsertRow(roleAssignments, { meetingId, role, memberId, isManual: true })];

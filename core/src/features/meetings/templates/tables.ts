@@ -23,3 +23,8 @@ export const exerciseTemplates = defineTable('exercise_templates', {
 
 export type ExerciseTemplate = Row<typeof exerciseTemplates>;
 export type Exercise = Pick<ExerciseTemplate, keyof typeof exerciseColumns>;
+
+/** Returns the exercise of a template or an agenda item, without the other columns of its row. */
+export function copyExercise({ title, instructions, durationMinutes, isRound }: Exercise): Exercise {
+  return { title, instructions, durationMinutes, isRound };
+}

@@ -1,0 +1,1 @@
+export { EditMeetingScreen as default } from '@/features/meetings/edit-meeting-screen';

@@ -1,0 +1,1 @@
+export { MinutesScreen as default } from '@/features/meetings/minutes/minutes-screen';

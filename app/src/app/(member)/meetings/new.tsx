@@ -1,0 +1,1 @@
+export { ScheduleMeetingScreen as default } from '@/features/meetings/schedule-meeting-screen';

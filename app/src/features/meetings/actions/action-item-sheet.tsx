@@ -1,0 +1,24 @@
+import { assignActionItem } from '@forum/core/features/meetings/actions/commands';
+import type { ActionItem } from '@forum/core/features/meetings/actions/tables';
+import type { ReactElement } from 'react';
+import { FormDateField, FormSelect } from '@/data/form-fields';
+import { FormSheet } from '@/data/form-sheet';
+import { useCommandForm } from '@/data/use-form';
+import { Text } from '@/ui/text';
+import { useMemberOptions } from '../use-member-options';
+import { formatActionText } from './format-action-text';
+
+export function ActionItemSheet({ item, onClose }: { item: ActionItem; onClose: () => void }): ReactElement {
+  const { id, ownerId, dueDate } = item;
+  const ownerOptions = useMemberOptions('No owner');
+  const form = useCommandForm(assignActionItem, { defaultValues: { id, ownerId, dueDate }, onSuccess: onClose });
+  return (
+    <FormSheet title="Action item" form={form} submitLabel="Save" onClose={onClose}>
+      <Text weight="medium" selectable>
+        {formatActionText(item.text)}
+      </Text>
+      <FormSelect form={form} name="ownerId" label="Owner" options={ownerOptions} />
+      <FormDateField form={form} name="dueDate" label="Due date" clearable />
+    </FormSheet>
+  );
+}

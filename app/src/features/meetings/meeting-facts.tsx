@@ -1,0 +1,33 @@
+import type { Meeting } from '@forum/core/features/meetings/tables';
+import Clock from 'lucide-react-native/icons/clock';
+import Globe from 'lucide-react-native/icons/globe';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import type { ReactElement } from 'react';
+import { useTimeZone, useToday } from '@/data/use-now';
+import { IconText } from '@/ui/icon-text';
+import { Row } from '@/ui/layout';
+import { spacing } from '@/ui/tokens';
+import { useMeetingCalendar } from './calendar/use-meeting-calendar';
+import { formatMeetingTime, formatZoneSuffix } from './format-meeting-time';
+
+export function MeetingFacts({ meeting }: { meeting: Meeting }): ReactElement {
+  const today = useToday();
+  const viewerTimeZone = useTimeZone();
+  const calendarStatus = useMeetingCalendar().getStatus(meeting);
+  const zoneSuffix = formatZoneSuffix(meeting, viewerTimeZone);
+  return (
+    <Row wrap style={{ columnGap: spacing.xxl, rowGap: spacing.xs }}>
+      <IconText icon={Clock}>{formatMeetingTime(meeting, meeting.timeZone, today) + zoneSuffix}</IconText>
+      {zoneSuffix !== '' && (
+        <IconText icon={Globe}>{formatMeetingTime(meeting, viewerTimeZone, today)} your time</IconText>
+      )}
+      {meeting.location !== '' && (
+        <IconText icon={MapPin} selectable>
+          {meeting.location}
+        </IconText>
+      )}
+      {calendarStatus === 'current' && <IconText icon={CalendarCheck}>In your calendar</IconText>}
+    </Row>
+  );
+}

@@ -1,0 +1,81 @@
+import { findNextMeeting, partitionSchedule } from '@forum/core/features/meetings/schedule';
+import { meetings, type Meeting } from '@forum/core/features/meetings/tables';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { useRows } from '@/data/use-rows';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Group } from '@/ui/group';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { MeetingRow } from './meeting-row';
+import { useCurrentInstant } from './use-current-instant';
+
+const PAST_PAGE_SIZE = 24;
+
+export function MeetingListScreen({ selectedId }: { selectedId?: string }): ReactElement {
+  const allMeetings = useRows(meetings);
+  const now = useCurrentInstant();
+  const { upcoming, past } = partitionSchedule(allMeetings, now);
+  const nextMeeting = findNextMeeting(allMeetings, now);
+  const [pastLimit, setPastLimit] = useState(past.findIndex(({ id }) => id === selectedId) + 1 + PAST_PAGE_SIZE);
+
+  if (allMeetings.length === 0) {
+    return (
+      <Screen title="Meetings">
+        <EmptyState
+          icon={CalendarDays}
+          title="No meetings yet"
+          message="Pick a date. Roles are shared out for you, and everyone can add to the agenda."
+          action={{ label: 'Schedule meeting', href: '/meetings/new' }}
+        />
+      </Screen>
+    );
+  }
+
+  const renderRow = (meeting: Meeting): ReactElement => (
+    <MeetingRow
+      key={meeting.id}
+      meeting={meeting}
+      isNext={meeting === nextMeeting}
+      isSelected={meeting.id === selectedId}
+    />
+  );
+  return (
+    <Screen
+      title="Meetings"
+      actions={
+        <Button
+          variant="secondary"
+          compact
+          icon={Plus}
+          label="Schedule"
+          accessibilityLabel="Schedule meeting"
+          href="/meetings/new"
+        />
+      }
+    >
+      <Section title="Upcoming">
+        {upcoming.length > 0 ? (
+          <Group plain>{upcoming.map(renderRow)}</Group>
+        ) : (
+          <Text tone="muted">Nothing is planned. Schedule the next meeting.</Text>
+        )}
+      </Section>
+      {past.length > 0 && (
+        <Section title="Past">
+          <Group plain>{past.slice(0, pastLimit).map(renderRow)}</Group>
+          {past.length > pastLimit && (
+            <Button
+              variant="text"
+              label="Show earlier meetings"
+              onPress={() => setPastLimit(pastLimit + PAST_PAGE_SIZE)}
+            />
+          )}
+        </Section>
+      )}
+    </Screen>
+  );
+}

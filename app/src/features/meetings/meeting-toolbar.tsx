@@ -1,0 +1,55 @@
+import { cancelMeeting } from '@forum/core/features/meetings/commands';
+import { canEditMeeting, isEditable } from '@forum/core/features/meetings/schedule';
+import type { Meeting } from '@forum/core/features/meetings/tables';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+import { useExecute } from '@/data/use-action';
+import { Button } from '@/ui/button';
+import { useConfirm } from '@/ui/confirm';
+import { Menu } from '@/ui/menu';
+import { useIsLaptop } from '@/ui/use-is-laptop';
+import { CalendarMenu } from './calendar/calendar-menu';
+import { useViewer } from './use-viewer';
+
+export function MeetingToolbar({ meeting }: { meeting: Meeting }): ReactElement {
+  const execute = useExecute();
+  const confirm = useConfirm();
+  const isLaptop = useIsLaptop();
+  const canEdit = canEditMeeting(useViewer(), meeting);
+  const editHref = `/meetings/${meeting.id}/edit` as const;
+
+  async function confirmCancellation(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Cancel this meeting?',
+      message: 'Everyone will see it as cancelled, and its roles go back into the rotation. This cannot be undone.',
+      confirmLabel: 'Cancel meeting',
+      cancelLabel: 'Keep meeting',
+      destructive: true,
+    });
+    if (isConfirmed) await execute(cancelMeeting, { id: meeting.id });
+  }
+
+  return (
+    <>
+      {canEdit && isLaptop && (
+        <Button
+          variant="secondary"
+          compact
+          icon={Pencil}
+          label="Edit"
+          accessibilityLabel="Edit meeting"
+          href={editHref}
+        />
+      )}
+      {isEditable(meeting) && <CalendarMenu meeting={meeting} />}
+      <Menu
+        label="Meeting options"
+        items={[
+          canEdit && { label: 'Edit meeting', icon: Pencil, href: editHref },
+          canEdit && { label: 'Cancel meeting', icon: CalendarX, destructive: true, onPress: confirmCancellation },
+        ]}
+      />
+    </>
+  );
+}
