@@ -1,0 +1,19 @@
+import type { KnipConfig } from 'knip';
+
+export default {
+  ignoreExportsUsedInFile: { interface: true, type: true },
+  // These use the workspaces' libraries, at the versions that the workspaces declare.
+  ignoreIssues: { '{bench,dev,test}/**': ['unlisted'], 'jest.config.js': ['unlisted'] },
+  workspaces: {
+    '.': {
+      entry: ['test/phone/**/*.test.tsx', 'test/phone/support/{environment,server-process,setup}.ts'],
+      paths: { '@/*': ['app/src/*'] },
+    },
+    core: { includeEntryExports: true, entry: ['src/**/*.test.ts'] },
+    server: { entry: ['migrations/*.ts', 'src/**/*.test.ts'] },
+    app: {
+      // Metro resolves `.web` files, so nothing imports them by name.
+      entry: ['src/app/**/*.tsx', 'src/**/*.web.{ts,tsx}', 'src/**/*.test.tsx'],
+    },
+  },
+} satisfies KnipConfig;
