@@ -27,13 +27,16 @@ async function requestCodeOnNewDevice() {
 }
 
 describe('sign-up', () => {
-  it.each(['password1234', 'qwertyuiop', 'QuennellAshgrove'])('refuses the guessable password %s', async (password) => {
-    const client = await openTestClient(server);
+  it.each(['password1234', 'qwertyuiop', 'entrepreneurship', 'QuennellAshgrove'])(
+    'refuses the guessable password %s',
+    async (password) => {
+      const client = await openTestClient(server);
 
-    const request = client.requestSignUpCode({ displayName: 'Quennell Ashgrove', email: 'q@example.com', password });
+      const request = client.requestSignUpCode({ displayName: 'Quennell Ashgrove', email: 'q@example.com', password });
 
-    await expect(request).rejects.toMatchObject({ field: 'password' });
-  });
+      await expect(request).rejects.toMatchObject({ field: 'password' });
+    },
+  );
 
   it('refuses an address that was not proved', async () => {
     const client = await openTestClient(server);
