@@ -1,7 +1,8 @@
 import type { ComponentType, ReactElement } from 'react';
+import { CalendarSync } from '@/features/meetings/calendar/calendar-sync';
 
 /** Components that render nothing and stay mounted while a member is signed in. */
-const TASKS: readonly ComponentType[] = [];
+const TASKS: readonly ComponentType[] = [CalendarSync];
 
 export function BackgroundTasks(): ReactElement[] {
   return TASKS.map((Task, index) => <Task key={index} />);

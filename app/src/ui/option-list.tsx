@@ -8,8 +8,8 @@ import { Pressable } from './pressable';
 import { Text, TextSlot } from './text';
 import { TextField } from './text-field';
 
-/** A longer list gets a search field and shows this many matches. */
-const MAX_VISIBLE_OPTIONS = 30;
+const MAX_OPTIONS_WITHOUT_SEARCH = 20;
+const MAX_VISIBLE_OPTIONS = 80;
 
 interface OptionListProps<Value extends OptionValue> {
   /** The group's name for screen readers. */
@@ -32,7 +32,7 @@ export function OptionList<Value extends OptionValue>({
   );
   return (
     <Stack gap="sm">
-      {options.length > MAX_VISIBLE_OPTIONS && (
+      {options.length > MAX_OPTIONS_WITHOUT_SEARCH && (
         <TextField
           label="Search"
           hideLabel

@@ -3,6 +3,9 @@ import { Suspense, type ReactElement } from 'react';
 import { useForum } from '@/data/use-forum';
 import { useToday } from '@/data/use-now';
 import { ForumAnnouncements } from '@/features/forum/forum-announcements';
+import { InvitePrompt } from '@/features/forum/invite-prompt';
+import { MyActionsSection } from '@/features/meetings/actions/my-actions-section';
+import { NextMeetingSection } from '@/features/meetings/next-meeting-section';
 import { Columns, Stack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Shortcuts } from './shortcuts';
@@ -13,8 +16,12 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen overline={formatDate(today, 'long')} title={forum.name} documentTitle="Home" width="wide">
       <Columns gap="xxl" stackOnPhone>
-        <Stack gap="xxl"></Stack>
         <Stack gap="xxl">
+          <NextMeetingSection />
+          <MyActionsSection />
+        </Stack>
+        <Stack gap="xxl">
+          <InvitePrompt />
           <Shortcuts />
           <Suspense>
             <ForumAnnouncements />

@@ -1,5 +1,7 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Footprints from 'lucide-react-native/icons/footprints';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Repeat from 'lucide-react-native/icons/repeat';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Users from 'lucide-react-native/icons/users';
@@ -31,6 +33,8 @@ export function MoreScreen(): ReactElement {
         <Group>
           <ListRow icon={Users} title="Members" href="/members" />
           {isModerator && <ListRow icon={Ticket} title="Invite codes" href="/invites" />}
+          <ListRow icon={Repeat} title="Role rotation" href="/rotation" />
+          <ListRow icon={BookOpen} title="Exercise templates" href="/templates" />
           {isModerator && <ListRow icon={ScrollText} title="Audit trail" href="/audit" />}
         </Group>
       </Section>

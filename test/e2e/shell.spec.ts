@@ -1,0 +1,118 @@
+import { expectAccessible } from './support/accessibility';
+import { expect, test } from './support/fixtures';
+import { captureScreens, VIEWPORTS } from './support/screens';
+import { signIn } from './support/sign-in';
+
+const SIGNED_OUT_HEADINGS = { welcome: 'What is said here', 'sign-up': 'Create your account' };
+const MEMBER_HEADINGS = {
+  '': 'Larkfield Forum',
+  more: 'More',
+  members: 'Members',
+  invites: 'Invite codes',
+  profile: 'Profile',
+  audit: 'Audit trail',
+  activity: 'My activity',
+};
+
+test.describe('shell', { tag: '@meetings' }, () => {
+  test('a deep link survives sign-in', async ({ page, createForum }) => {
+    const [nora] = await createForum(['Nora Ashdown']);
+    await page.goto('/members');
+    await page.getByRole('link', { name: 'Sign in' }).click();
+    await page.getByLabel('Email').fill(nora.email);
+    await page.getByLabel('Password').fill(nora.password);
+    await page.getByLabel('Password').press('Enter');
+
+    await expect(page.getByRole('heading', { name: 'Members' })).toBeVisible();
+  });
+
+  test('the sidebar moves between tabs and pushed screens', async ({ createForum, openAs }) => {
+    const [nora] = await createForum(['Nora Ashdown']);
+    const page = await openAs(nora, { viewport: VIEWPORTS.laptop });
+
+    for (const [name, url] of [
+      ['Members', '/members'],
+      ['More', '/more'],
+      ['Home', '/'],
+    ] as const) {
+      await page.getByRole('navigation').getByRole('link', { name }).click();
+      await expect(page).toHaveTitle(`${name} · Private Forum`);
+      await expect(page).toHaveURL(url);
+    }
+  });
+
+  test('leaving a form asks before discarding its text', async ({ createForum, openAs }) => {
+    const [nora] = await createForum(['Nora Ashdown']);
+    const page = await openAs(nora);
+    await page.goto('/profile');
+    await page.getByLabel('Your name').fill('Nora Quillon');
+    await page.getByRole('link', { name: 'Back to More' }).click();
+    await page.getByRole('button', { name: 'Discard' }).click();
+
+    await expect(page).toHaveURL('/more');
+  });
+
+  test('the browser’s back button does not discard a form’s text unasked', async ({ createForum, openAs }) => {
+    const [nora] = await createForum(['Nora Ashdown']);
+    const page = await openAs(nora);
+    await page.getByRole('link', { name: 'More' }).click();
+    await page.getByRole('link', { name: 'Profile' }).click();
+    await page.getByLabel('Your name').fill('Nora Quillon');
+    await page.goBack();
+    await page.getByRole('button', { name: 'Keep editing' }).click();
+
+    await expect(page.getByLabel('Your name')).toHaveValue('Nora Quillon');
+    await expect(page).toHaveURL('/profile');
+  });
+
+  test('a select works by keyboard', async ({ createForum, openAs }) => {
+    const [nora] = await createForum(['Nora Ashdown']);
+    const page = await openAs(nora);
+    await page.goto('/audit');
+    await page.getByRole('button', { name: 'Member: All members' }).press('Enter');
+    await page.getByRole('radio', { name: 'All members' }).press('ArrowDown');
+    await page.keyboard.press('Space');
+
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await expect(page.getByRole('button', { name: 'Member: Nora Ashdown' })).toBeFocused();
+  });
+
+  test('Escape closes only the topmost sheet', async ({ createForum, openAs }) => {
+    const [nora] = await createForum(['Nora Ashdown']);
+    const page = await openAs(nora);
+    await page.goto('/invites');
+    await page.getByRole('button', { name: 'New invite code' }).click();
+    await page.getByRole('button', { name: 'Expires after' }).click();
+    await expect(page.getByRole('dialog')).toHaveAccessibleName('Expires after');
+    await page.keyboard.press('Escape');
+
+    await expect(page.getByRole('dialog')).toHaveAccessibleName('New invite code');
+  });
+
+  test('an unknown address offers the way Home', async ({ page }) => {
+    await page.goto('/no-such-page');
+    await page.getByRole('link', { name: 'Go to Home' }).click();
+
+    await expect(page).toHaveURL('/welcome');
+  });
+
+  test('the account and forum screens have no accessibility violation', async ({ page, createForum }) => {
+    const [moderator] = await createForum(['Nora Ashdown', 'Idris Okonta', 'Mei Halloran'], {
+      name: 'Larkfield Forum',
+    });
+    await moderator.client.issueInvite();
+
+    async function checkScreens(headings: Record<string, string>) {
+      for (const [route, name] of Object.entries(headings)) {
+        await page.goto(`/${route}`);
+        await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
+        await expectAccessible(page);
+        await captureScreens(page, route || 'home');
+      }
+    }
+
+    await checkScreens(SIGNED_OUT_HEADINGS);
+    await signIn(page, moderator);
+    await checkScreens(MEMBER_HEADINGS);
+  });
+});
