@@ -5,6 +5,8 @@ import path from 'node:path';
 /** Holds what the dev server keeps outside PostgreSQL. Git ignores it. */
 const DATA_DIRECTORY = path.join(import.meta.dirname, '../.data');
 
+export const DEV_BLOB_DIRECTORY = path.join(DATA_DIRECTORY, 'dev-blobs');
+
 /** Returns the same random secret on every start, so that sign-ins survive a restart. */
 export function loadDevSecret(): string {
   const secretPath = path.join(DATA_DIRECTORY, 'server-secret');

@@ -1,7 +1,8 @@
+import { createDiskBlobStore } from '@forum/server/blobs/disk-blob-store';
 import { createServer, type Server } from '@forum/server/create-server';
 import type { ServerParts } from '@forum/server/server-context';
 import { parseServerSettings } from '@forum/server/settings';
-import { loadDevSecret } from './data-directory';
+import { DEV_BLOB_DIRECTORY, loadDevSecret } from './data-directory';
 
 /** Every demo member connects from the same address, so the rate limits are raised. */
 const DEFAULT_SETTINGS = { LOG_LEVEL: 'warn', RATE_LIMIT_MULTIPLIER: '1000' };
@@ -10,6 +11,7 @@ const DEFAULT_SETTINGS = { LOG_LEVEL: 'warn', RATE_LIMIT_MULTIPLIER: '1000' };
 export function createDevServer(parts: Pick<ServerParts, 'db' | 'mailer' | 'clock'>): Promise<Server> {
   return createServer({
     ...parts,
+    blobs: createDiskBlobStore(DEV_BLOB_DIRECTORY),
     settings: parseServerSettings({ ...DEFAULT_SETTINGS, SERVER_SECRET: loadDevSecret(), ...process.env }),
   });
 }

@@ -1,7 +1,17 @@
 import * as forumCommands from './features/forum/commands';
 import * as forumTables from './features/forum/tables';
+import * as mediaTables from './features/media/tables';
 import { meetingModules } from './features/meetings/modules';
+import * as vaultCommands from './features/vault/commands';
+import * as vaultTables from './features/vault/tables';
 import { createRegistry } from './sync/registry';
 
 /** Every table and command of the product. */
-export const registry = createRegistry([forumTables, forumCommands, ...meetingModules]);
+export const registry = createRegistry([
+  forumTables,
+  forumCommands,
+  ...meetingModules,
+  mediaTables,
+  vaultTables,
+  vaultCommands,
+]);

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import path from 'node:path';
+import { createDiskBlobStore } from './blobs/disk-blob-store';
 import { createServer } from './create-server';
 import { openDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
@@ -15,7 +16,8 @@ async function runServer(): Promise<void> {
   const db = openDatabase(settings.DATABASE_URL);
   await migrateDatabase(db);
   const mailer = createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM);
-  const server = await createServer({ db, mailer, clock: Date, settings });
+  const blobs = createDiskBlobStore(settings.BLOB_DIRECTORY);
+  const server = await createServer({ db, mailer, blobs, clock: Date, settings });
   await registerWebApp(server.app, WEB_APP_DIRECTORY);
   const jobWorker = await startJobWorker(server);
   await server.app.listen({ host: settings.HOST, port: settings.PORT });

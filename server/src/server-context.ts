@@ -1,6 +1,7 @@
 import type { Clock } from '@forum/core/platform';
 import type { FastifyBaseLogger } from 'fastify';
 import type { DestinationStream } from 'pino';
+import type { BlobStore } from './blobs/blob-store';
 import type { Database } from './db/database';
 import type { RateLimiter } from './http/rate-limiter';
 import type { Mailer } from './mail/mailer';
@@ -12,6 +13,7 @@ import type { SyncEngine } from './sync/engine-types';
 export interface ServerParts {
   db: Database;
   mailer: Mailer;
+  blobs: BlobStore;
   clock: Clock;
   settings: ServerSettings;
   /** Defaults to standard output. */

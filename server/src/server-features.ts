@@ -1,6 +1,7 @@
 import { accountsFeature } from './accounts/feature';
 import { forumFeature } from './features/forum/feature';
+import { mediaFeature } from './features/media/feature';
 import type { ServerFeature } from './server-feature';
 
 /** One entry per feature that has server-only work. */
-export const serverFeatures: readonly ServerFeature[] = [accountsFeature, forumFeature];
+export const serverFeatures: readonly ServerFeature[] = [accountsFeature, forumFeature, mediaFeature];

@@ -6,12 +6,14 @@ const serverSettingsSchema = z.object({
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   TRUSTED_PROXIES: z.string().optional(),
   RATE_LIMIT_MULTIPLIER: z.coerce.number().int().min(1).max(1_000_000).default(1),
+  FORUM_QUOTA_MB: z.coerce.number().int().min(1).default(51_200),
 });
 
 const productionSettingsSchema = serverSettingsSchema.extend({
   DATABASE_URL: z.string('is required').regex(/^postgres(ql)?:\/\//, 'must be a postgresql:// URL'),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string('is required').includes('@', 'must contain an email address'),
+  BLOB_DIRECTORY: z.string().default('.data/blobs'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
 });

@@ -6,6 +6,7 @@ import { toSnakeCase } from '@forum/server/sync/table-sql';
 import { afterAll, describe, expect, test } from 'vitest';
 import { dumpDatabase } from '../support/database-dump';
 import { createTestForum, createTestUser } from '../support/forum';
+import { readStoredFiles } from '../support/media';
 import { openRawSocket } from '../support/raw-socket';
 import { startTestServer } from '../support/server';
 import { recordScenario } from './support/record-scenario';
@@ -112,6 +113,13 @@ describe('sealed text', () => {
 
   test('leaves no trace in the database', async () => {
     expect(findMarkers(await dumpDatabase(server.db))).toEqual([]);
+  });
+
+  test('leaves no trace in the stored files', async () => {
+    const storedFiles = await readStoredFiles(server);
+
+    expect(storedFiles).not.toEqual([]);
+    expect(findMarkers(storedFiles.map(({ content }) => content.toString('latin1')).join())).toEqual([]);
   });
 
   test('leaves no trace in the logs', () => {

@@ -1,3 +1,7 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { createDiskBlobStore } from '@forum/server/blobs/disk-blob-store';
 import { createServer, type Server } from '@forum/server/create-server';
 import type { Database } from '@forum/server/db/database';
 import { registerWebApp } from '@forum/server/http/web-app';
@@ -23,6 +27,7 @@ export interface TestServerOptions {
 export interface TestServer extends Server {
   url: string;
   db: Database;
+  blobDirectory: string;
   mailbox: MemoryMailbox;
   clock: AdjustableClock;
   /** Every line that the server has logged. */
@@ -35,6 +40,7 @@ export interface TestServer extends Server {
 /** Starts the real server on loopback, with its own database. `close` drops that database. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const db = options.parts?.db ?? (await createTestDatabase());
+  const blobDirectory = await mkdtemp(path.join(tmpdir(), 'forum-test-blobs-'));
   const mailbox = createMemoryMailbox();
   const clock = createAdjustableClock();
   const logs: string[] = [];
@@ -43,6 +49,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     db,
     clock,
     mailer: mailbox,
+    blobs: createDiskBlobStore(blobDirectory),
     settings: parseServerSettings({ ...TEST_SETTINGS, ...options.settings }),
     logDestination: { write: (line) => void logs.push(line) },
     ...options.parts,
@@ -54,6 +61,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     ...server,
     url,
     db,
+    blobDirectory,
     mailbox,
     clock,
     logs,
@@ -66,6 +74,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     async close() {
       await Promise.all(cleanups.map((cleanup) => cleanup()));
       await server.close();
+      await rm(blobDirectory, { recursive: true, force: true });
       if (!options.parts?.db) await db.close();
     },
   };

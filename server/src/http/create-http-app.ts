@@ -37,6 +37,9 @@ export async function createHttpApp({ logger, settings }: ServerServices): Promi
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
+  app.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_request, body, done) =>
+    done(null, body),
+  );
   app.setErrorHandler(sendErrorResponse);
   // Fastify's default handler logs the URL.
   app.setNotFoundHandler((_request, reply) => reply.code(404).send({ message: 'It is no longer there.' }));

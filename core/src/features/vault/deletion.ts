@@ -1,0 +1,11 @@
+import { deleteRow, type Change } from '../../sync/changes';
+import type { Reader } from '../../sync/command';
+import { mediaItems } from '../media/tables';
+import { mediaTags } from './tables';
+
+/** Returns the changes that delete media items together with their tags. */
+export async function listMediaDeletions(read: Reader, mediaIds: readonly string[]): Promise<Change[]> {
+  const deletedIds = new Set(mediaIds);
+  const tags = (await read.listRows(mediaTags)).filter(({ mediaId }) => deletedIds.has(mediaId));
+  return [...tags.map(({ id }) => deleteRow(mediaTags, id)), ...mediaIds.map((id) => deleteRow(mediaItems, id))];
+}
