@@ -16,14 +16,17 @@ function createProject(platform) {
     plugins: ['@babel/plugin-transform-dynamic-import'],
     caller: { name: 'metro', bundler: 'jest', platform },
   };
+  const transformer = ['<rootDir>/test/phone/support/transformer.js', babelOptions];
   return {
+    // Names the transform cache, which checkouts share.
+    id: `private-forum-${platform}`,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/app/src', '<rootDir>/test/phone'],
     testMatch: ['**/*.test.tsx'],
     testEnvironment: '<rootDir>/test/phone/support/environment.ts',
     setupFilesAfterEnv: ['<rootDir>/test/phone/support/setup.ts'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/app/src/$1' },
-    transform: { '\\.[jt]sx?$': ['babel-jest', babelOptions], '\\.mjs$': ['babel-jest', babelOptions] },
+    transform: { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`, '/@react-native/babel-preset/'],
   };
 }

@@ -6,7 +6,7 @@ export default {
   ignoreIssues: { '{bench,dev,test}/**': ['unlisted'], 'jest.config.js': ['unlisted'] },
   workspaces: {
     '.': {
-      entry: ['test/phone/**/*.test.tsx', 'test/phone/support/{environment,server-process,setup}.ts'],
+      entry: ['test/phone/**/*.test.tsx', 'test/phone/support/{environment,server-process,setup,transformer}.{js,ts}'],
       paths: { '@/*': ['app/src/*'] },
     },
     core: { includeEntryExports: true, entry: ['src/**/*.test.ts'] },

@@ -24,18 +24,19 @@ const ICONS: Icon[] = [
   { fileName: 'splash-dark.png', size: 640, radius: 26, memberColor: '#A9CDB9', accentColor: '#D2B06A' },
 ];
 
-/** The mark is a ring of eight members, with the viewer in the accent colour. */
+/** The mark is eight members at a round table, with the viewer in the accent colour. */
 function renderSvg({ size, radius, memberColor, accentColor, background }: Icon): string {
   const circles = Array.from({ length: MEMBER_COUNT }, (_, index) => {
     const fill = index === 0 ? accentColor : memberColor;
     const rotation = `rotate(${(360 * index) / MEMBER_COUNT} 50 50)`;
-    return `<circle cx="50" cy="${50 - radius}" r="${radius / 4}" fill="${fill}" transform="${rotation}"/>`;
+    return `<circle cx="50" cy="${50 - radius}" r="${radius / 4.6}" fill="${fill}" transform="${rotation}"/>`;
   });
+  const table = `<circle cx="50" cy="50" r="${radius * 0.58}" fill="none" stroke="${memberColor}" stroke-width="${radius / 10}"/>`;
   const rectangle = background
     ? `<rect width="100" height="100" rx="${background.cornerRadius}" fill="${background.color}"/>`
     : '';
   const attributes = `xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100" width="${size}" height="${size}"`;
-  return `<svg ${attributes}>${rectangle}${circles.join('')}</svg>`;
+  return `<svg ${attributes}>${rectangle}${table}${circles.join('')}</svg>`;
 }
 
 for (const icon of ICONS) {
