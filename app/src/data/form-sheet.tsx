@@ -4,6 +4,7 @@ import { Sheet, type SheetProps } from '@/ui/sheet';
 import { SubmitButton } from './submit-button';
 import { useConfirmDiscard } from './use-discard-guard';
 import type { Form } from './use-form';
+import { useHistoryGuard } from './use-history-guard';
 import { useUnloadWarning } from './use-unload-warning';
 
 interface FormSheetProps<Values extends FieldValues> extends Omit<SheetProps, 'footer' | 'visible'> {
@@ -20,6 +21,7 @@ export function FormSheet<Values extends FieldValues>({
 }: FormSheetProps<Values>): ReactElement {
   const confirmDiscard = useConfirmDiscard();
   useUnloadWarning(form.isDirty);
+  useHistoryGuard(form.isDirty, confirmDiscard);
 
   async function requestClose(): Promise<void> {
     if (!form.isDirty || (await confirmDiscard())) onClose();

@@ -1,6 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useConfirm } from '@/ui/confirm';
+import { useHistoryGuard } from './use-history-guard';
 import { useUnloadWarning } from './use-unload-warning';
 
 /** Returns a function that asks whether to discard unsaved text. */
@@ -21,6 +22,7 @@ export function useDiscardGuard(isDirty: boolean): void {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   useUnloadWarning(isDirty);
+  useHistoryGuard(isDirty, confirmDiscard);
   usePreventRemove(isDirty, ({ data }) => {
     void confirmDiscard().then((isConfirmed) => {
       if (isConfirmed) navigation.dispatch(data.action);

@@ -35,7 +35,7 @@ function ToastView({ outletId }: { outletId?: string }): ReactElement {
   const insets = useSafeAreaInsets();
   const toast = useStore(store, (state) => (state.outletIds.at(-1) === outletId ? state.toast : null));
   return (
-    <View role="status" style={[styles.area, { top: insets.top + spacing.md }]}>
+    <View role="status" style={[styles.area, { top: insets.top + spacing.xxxl }]}>
       {toast && (
         <Row
           radius="group"
