@@ -6,6 +6,7 @@ import { getDeviceName } from './device-name';
 import { haptics } from './haptics';
 import { createKeyStore } from './key-store';
 import { localization } from './localization';
+import { createMedia } from './media/create-media';
 import { createNetwork } from './network';
 import { createSharing } from './sharing';
 import { createStorage } from './storage';
@@ -21,6 +22,7 @@ export function createDevice(): Device {
     keyStore: createKeyStore(),
     localization,
     logError: (message, error) => console.error(message, error),
+    media: createMedia(),
     name: getDeviceName(),
     network: createNetwork(),
     sharing: createSharing(),

@@ -1,5 +1,6 @@
 import type { CalendarEntry } from '@forum/core/features/meetings/calendar/calendar-entry';
 import type { Bytes, Platform } from '@forum/core/platform';
+import type { DeviceMedia } from './media/device-media';
 
 /**
  * Everything that the app needs from a phone or a browser. Each part has a phone version (`NAME.ts`), a browser version
@@ -10,6 +11,7 @@ export interface Device extends Platform {
   clipboard: Clipboard;
   haptics: Haptics;
   localization: Localization;
+  media: DeviceMedia;
   /** How a member recognises this device in a list, such as "iPhone 16" or "Chrome on macOS". */
   name: string;
   sharing: Sharing;

@@ -1,8 +1,9 @@
 import type { ComponentType, ReactElement } from 'react';
+import { MediaCacheTask } from '@/features/media/media-cache-task';
 import { CalendarSync } from '@/features/meetings/calendar/calendar-sync';
 
 /** Components that render nothing and stay mounted while a member is signed in. */
-const TASKS: readonly ComponentType[] = [CalendarSync];
+const TASKS: readonly ComponentType[] = [MediaCacheTask, CalendarSync];
 
 export function BackgroundTasks(): ReactElement[] {
   return TASKS.map((Task, index) => <Task key={index} />);

@@ -5,6 +5,7 @@ import { createTestCalendar } from './device/calendar';
 import { createTestClipboard } from './device/clipboard';
 import { createTestHaptics } from './device/haptics';
 import { createTestLocalization } from './device/localization';
+import { createTestMedia } from './device/media';
 import { createTestNetwork } from './device/network';
 import { createTestSharing } from './device/sharing';
 import { server } from './server';
@@ -18,6 +19,7 @@ export function createTestDevice() {
     clock: createAdjustableClock(),
     haptics: createTestHaptics(),
     localization: createTestLocalization(),
+    media: createTestMedia(),
     name: 'Test phone',
     network: createTestNetwork(),
     sharing: createTestSharing(),

@@ -1,0 +1,61 @@
+import type { Bytes } from '@forum/core/platform';
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import { createVideoPlayer, type VideoPlayer, type VideoThumbnail } from 'expo-video';
+import type { EncodedPhoto, PickedFile, PixelSize, VideoDetails } from './device-media';
+import { fitToFormat, PHOTO_FORMAT, POSTER_TIME_SECONDS, THUMBNAIL_FORMAT, type JpegFormat } from './jpeg-formats';
+
+// Native bitmaps are released by hand: the garbage collector does not run often enough for a batch of photos.
+
+async function renderImage(source: string | ImageRef | VideoThumbnail, size?: PixelSize): Promise<ImageRef> {
+  const context = ImageManipulator.manipulate(source);
+  try {
+    return await (size ? context.resize(size) : context).renderAsync();
+  } finally {
+    context.release();
+  }
+}
+
+async function encodeJpeg(source: ImageRef | VideoThumbnail, format: JpegFormat): Promise<Bytes> {
+  const image = await renderImage(source, fitToFormat(source, format));
+  const saving = image.saveAsync({ format: SaveFormat.JPEG, compress: format.quality });
+  const file = new File((await saving.finally(() => image.release())).uri);
+  return file.bytes().finally(() => file.delete());
+}
+
+export async function encodePhoto({ uri }: PickedFile): Promise<EncodedPhoto> {
+  const original = await renderImage(uri);
+  try {
+    return {
+      ...fitToFormat(original, PHOTO_FORMAT),
+      jpeg: await encodeJpeg(original, PHOTO_FORMAT),
+      thumbnail: await encodeJpeg(original, THUMBNAIL_FORMAT),
+    };
+  } finally {
+    original.release();
+  }
+}
+
+function loadVideo(player: VideoPlayer, uri: string): Promise<void> {
+  return new Promise((resolve, reject) => {
+    player.addListener('statusChange', ({ status }) => {
+      if (status === 'readyToPlay') resolve();
+      if (status === 'error') reject(new Error('Failed to load the video'));
+    });
+    player.replaceAsync(uri).catch(reject);
+  });
+}
+
+export async function inspectVideo({ uri }: PickedFile): Promise<VideoDetails> {
+  const player = createVideoPlayer(null);
+  try {
+    await loadVideo(player, uri);
+    const [frame] = await player.generateThumbnailsAsync([Math.min(POSTER_TIME_SECONDS, player.duration / 2)]);
+    if (!frame) throw new Error('The video has no frame');
+    const { width, height } = frame;
+    const thumbnail = await encodeJpeg(frame, THUMBNAIL_FORMAT).finally(() => frame.release());
+    return { width, height, thumbnail, durationMs: Math.round(player.duration * 1000) };
+  } finally {
+    player.release();
+  }
+}

@@ -1,0 +1,37 @@
+import type { MediaFile } from '@forum/core/features/media/tables';
+import type { ReactElement, Ref } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { Stack } from '@/ui/layout';
+import { useColors } from '@/ui/theme';
+import { LoadFailureNotice } from '../load-failure-notice';
+import { UncachedImage } from '../uncached-image';
+import { useMediaUri } from '../use-media-uri';
+import { GestureSurface, type GestureSurfaceHandle } from './gesture-surface';
+import type { Swipe } from './gesture-tracker';
+
+interface ZoomablePhotoProps {
+  file: MediaFile;
+  onSwipe: (swipe: Swipe) => void;
+  ref: Ref<GestureSurfaceHandle>;
+}
+
+/** Shows the thumbnail at once, and the full photo above it when that has arrived. */
+export function ZoomablePhoto({ file, onSwipe, ref }: ZoomablePhotoProps): ReactElement {
+  const colors = useColors();
+  const thumbnail = useMediaUri(file, 'thumbnail');
+  const photo = useMediaUri(file, 'full');
+  return (
+    <>
+      <GestureSurface ref={ref} contentSize={file} onSwipe={onSwipe}>
+        <Stack grow accessible role="img" aria-label="Photo">
+          {thumbnail.uri !== undefined && <UncachedImage uri={thumbnail.uri} fit="contain" />}
+          {photo.uri !== undefined && <UncachedImage uri={photo.uri} fit="contain" />}
+        </Stack>
+      </GestureSurface>
+      {photo.failure && <LoadFailureNotice failure={photo.failure} onRetry={photo.reload} />}
+      {!photo.failure && photo.uri === undefined && (
+        <ActivityIndicator aria-label="Loading photo" color={colors.text} />
+      )}
+    </>
+  );
+}
