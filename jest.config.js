@@ -5,6 +5,8 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@scure',
   '@shopify/flash-list',
+  'csv-',
+  'dinero.js',
   'lucide-react-native',
   'standard-navigation',
   'uuid',

@@ -1,3 +1,4 @@
+import { financeModules } from './features/finance/modules';
 import * as forumCommands from './features/forum/commands';
 import * as forumTables from './features/forum/tables';
 import * as mediaTables from './features/media/tables';
@@ -11,6 +12,7 @@ export const registry = createRegistry([
   forumTables,
   forumCommands,
   ...meetingModules,
+  ...financeModules,
   mediaTables,
   vaultTables,
   vaultCommands,
