@@ -5,6 +5,8 @@ import * as mediaTables from './features/media/tables';
 import { meetingModules } from './features/meetings/modules';
 import * as vaultCommands from './features/vault/commands';
 import * as vaultTables from './features/vault/tables';
+import * as wellnessCommands from './features/wellness/commands';
+import * as wellnessTables from './features/wellness/tables';
 import { createRegistry } from './sync/registry';
 
 /** Every table and command of the product. */
@@ -16,4 +18,6 @@ export const registry = createRegistry([
   mediaTables,
   vaultTables,
   vaultCommands,
+  wellnessTables,
+  wellnessCommands,
 ]);
