@@ -1,0 +1,1 @@
+export { GroupTrendsScreen as default } from '@/features/wellness/group-trends-screen';
