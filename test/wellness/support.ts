@@ -19,3 +19,10 @@ export async function readGroupAverages({ client }: TestMember, date: string) {
   const { days } = await client.api.call(groupTrendsRoute, { query: { endDate: date } });
   return days.find((day) => day.date === date)?.averages;
 }
+
+/** Returns a time zone where it is now between 12:00 and 13:00, so that its date does not change during a test. */
+export function getMiddayTimeZone() {
+  // The sign in an Etc/GMT name is the opposite of the zone's UTC offset.
+  const hoursBehindUtc = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
+}

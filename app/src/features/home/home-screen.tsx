@@ -6,6 +6,7 @@ import { ForumAnnouncements } from '@/features/forum/forum-announcements';
 import { InvitePrompt } from '@/features/forum/invite-prompt';
 import { MyActionsSection } from '@/features/meetings/actions/my-actions-section';
 import { NextMeetingSection } from '@/features/meetings/next-meeting-section';
+import { CheckInCard } from '@/features/wellness/check-in-card';
 import { Columns, Stack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Shortcuts } from './shortcuts';
@@ -17,6 +18,7 @@ export function HomeScreen(): ReactElement {
     <Screen overline={formatDate(today, 'long')} title={forum.name} documentTitle="Home" width="wide">
       <Columns gap="xxl" stackOnPhone>
         <Stack gap="xxl">
+          <CheckInCard />
           <NextMeetingSection />
           <MyActionsSection />
         </Stack>

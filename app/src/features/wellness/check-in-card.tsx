@@ -27,7 +27,12 @@ function PromptCard(): ReactElement {
         </Text>
         <Button compact label="Start check-in" trailingIcon={ArrowRight} href="/wellness" />
       </Stack>
-      <WheelGraphic scores={EMBLEM_SCORES} diameter={WHEEL_DIAMETER} backdrop="onPrimary" emblemColors={{ sector: primary, rim: accent }} />
+      <WheelGraphic
+        scores={EMBLEM_SCORES}
+        diameter={WHEEL_DIAMETER}
+        backdrop="onPrimary"
+        emblemColors={{ sector: primary, rim: accent }}
+      />
     </Card>
   );
 }

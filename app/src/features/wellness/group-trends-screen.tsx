@@ -32,12 +32,17 @@ function GroupFigures({ trends, today }: { trends: GroupTrends; today: string })
         <ScoreChart days={days} onSelectDate={setSelectedDate} />
       ) : (
         <Card>
-          <EmptyState icon={Users} title="No averages yet" message="A day appears once three members have checked in." />
+          <EmptyState
+            icon={Users}
+            title="No averages yet"
+            message="A day appears once three members have checked in."
+          />
         </Card>
       )}
       <DayList days={days} today={today} onSelectDate={setSelectedDate} />
       <Text variant="small" tone="muted">
-        Each figure is the average of at least three members, to the nearest half point. Nobody sees who checked in, or how many did.
+        Each figure is the average of at least three members, to the nearest half point. Nobody sees who checked in, or
+        how many did.
       </Text>
       {selectedDay && (
         <Sheet title={formatDate(selectedDay.date, 'long')} onClose={() => setSelectedDate(null)}>
@@ -70,7 +75,9 @@ export function GroupTrendsScreen(): ReactElement {
     >
       {trends && failure && <StaleFiguresNotice title={failure.title} fetchedAt={trends.fetchedAt} />}
       {trends && <GroupFigures trends={trends} today={today} />}
-      {!trends && failure && <EmptyState icon={Users} {...failure} action={{ label: 'Try again', onPress: refreshTrends }} />}
+      {!trends && failure && (
+        <EmptyState icon={Users} {...failure} action={{ label: 'Try again', onPress: refreshTrends }} />
+      )}
       {!trends && !failure && <LoadingState />}
     </Screen>
   );

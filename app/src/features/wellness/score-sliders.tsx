@@ -1,4 +1,11 @@
-import { DIMENSION_LABELS, DIMENSIONS, MAX_SCORE, MIN_SCORE, type Dimension, type Scores } from '@forum/core/features/wellness/scores';
+import {
+  DIMENSION_LABELS,
+  DIMENSIONS,
+  MAX_SCORE,
+  MIN_SCORE,
+  type Dimension,
+  type Scores,
+} from '@forum/core/features/wellness/scores';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Row, Stack } from '@/ui/layout';

@@ -6,12 +6,17 @@ import { findDimensionAt, getScoreAt, getScoreRadius, getSectorPoint } from './w
 test('a point on the arc drawn for a score selects that dimension and score', () => {
   const angularOffsets = fc.double({ min: -0.49, max: 0.49, noNaN: true });
   fc.assert(
-    fc.property(fc.constantFrom(...DIMENSIONS), angularOffsets, fc.integer({ min: 1, max: 10 }), (dimension, offset, score) => {
-      const point = getSectorPoint(dimension, offset, getScoreRadius(score));
+    fc.property(
+      fc.constantFrom(...DIMENSIONS),
+      angularOffsets,
+      fc.integer({ min: 1, max: 10 }),
+      (dimension, offset, score) => {
+        const point = getSectorPoint(dimension, offset, getScoreRadius(score));
 
-      expect(findDimensionAt(point)).toBe(dimension);
-      expect(getScoreAt(dimension, point)).toBeCloseTo(score);
-    }),
+        expect(findDimensionAt(point)).toBe(dimension);
+        expect(getScoreAt(dimension, point)).toBeCloseTo(score);
+      },
+    ),
     { seed: 4 },
   );
 });

@@ -86,7 +86,12 @@ export function DayList({ days, today, onSelectDate }: DayListProps): ReactEleme
         <ScoreColumns renderCell={renderHeaderCell} />
       </Row>
       {[...days].reverse().map((day) => (
-        <DayRow key={day.date} day={day} dateLabel={formatRelativeDate(day.date, today)} onPress={() => onSelectDate(day.date)} />
+        <DayRow
+          key={day.date}
+          day={day}
+          dateLabel={formatRelativeDate(day.date, today)}
+          onPress={() => onSelectDate(day.date)}
+        />
       ))}
     </Group>
   );

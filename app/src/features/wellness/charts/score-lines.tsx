@@ -38,22 +38,28 @@ export function ScoreLines({ days, dimensions, width, onSelectDate }: ScoreLines
     hasDot: hasAllDots || (!days[index - 1]?.scores && !days[index + 1]?.scores),
     hasLabel: (days.length - 1 - index) % labelInterval === 0,
   }));
-  const dataSet = dimensions.map(
-    (dimension): DataSet => ({
-      color: colors[dimension],
-      dataPointsColor: colors[dimension],
-      dataPointsRadius: hasAllDots ? 3.5 : 2,
-      data: points.map(({ scores, hasDot }) => ({ value: scores?.[dimension], hideDataPoint: !hasDot })),
-    }),
-  );
+  const dataSet = dimensions.map((dimension): DataSet => ({
+    color: colors[dimension],
+    dataPointsColor: colors[dimension],
+    dataPointsRadius: hasAllDots ? 3.5 : 2,
+    data: points.map(({ scores, hasDot }) => ({ value: scores?.[dimension], hideDataPoint: !hasDot })),
+  }));
 
   function selectNearestDay({ nativeEvent: { locationX } }: GestureResponderEvent): void {
-    const nearestPoint = minBy(points.filter(({ scores }) => scores), ({ x }) => Math.abs(x - locationX));
+    const nearestPoint = minBy(
+      points.filter(({ scores }) => scores),
+      ({ x }) => Math.abs(x - locationX),
+    );
     if (nearestPoint) onSelectDate(nearestPoint.date);
   }
 
   return (
-    <View style={styles.touchArea} onStartShouldSetResponder={() => true} onResponderRelease={selectNearestDay}>
+    <View
+      testID="score-lines"
+      style={styles.touchArea}
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={selectNearestDay}
+    >
       <View aria-hidden style={styles.drawing}>
         <LineChart
           dataSet={dataSet}
@@ -80,7 +86,14 @@ export function ScoreLines({ days, dimensions, width, onSelectDate }: ScoreLines
         {points
           .filter(({ hasLabel }) => hasLabel)
           .map(({ date, x }) => (
-            <Text key={date} variant="caption" tone="muted" align="center" allowFontScaling={false} style={[styles.dateLabel, { left: x - DATE_LABEL_WIDTH / 2 }]}>
+            <Text
+              key={date}
+              variant="caption"
+              tone="muted"
+              align="center"
+              allowFontScaling={false}
+              style={[styles.dateLabel, { left: x - DATE_LABEL_WIDTH / 2 }]}
+            >
               {formatDate(date, 'short')}
             </Text>
           ))}

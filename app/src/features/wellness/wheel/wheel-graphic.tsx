@@ -25,7 +25,12 @@ export function WheelGraphic({ scores, diameter, backdrop, emblemColors }: Wheel
     <Svg aria-hidden width={diameter} height={diameter} viewBox={VIEW_BOX}>
       {!emblemColors && <Circle r={RIM_RADIUS} fill={colors.sunken} />}
       {DIMENSIONS.map((dimension) => (
-        <Sector key={dimension} dimension={dimension} score={scores[dimension]} color={emblemColors?.sector ?? colors[dimension]} />
+        <Sector
+          key={dimension}
+          dimension={dimension}
+          score={scores[dimension]}
+          color={emblemColors?.sector ?? colors[dimension]}
+        />
       ))}
       {DIMENSIONS.map((dimension) => {
         const { x, y } = getSectorPoint(dimension, 0.5, RIM_RADIUS);

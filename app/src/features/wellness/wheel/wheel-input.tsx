@@ -33,7 +33,11 @@ export function WheelInput({ scores, diameter, onChange }: WheelInputProps): Rea
       onDragMove={(position) => dragSector(drag?.dimension, position)}
       onDragEnd={() => setDrag(null)}
     >
-      <WheelGraphic scores={drag ? { ...scores, [drag.dimension]: drag.score } : scores} diameter={diameter} backdrop="background" />
+      <WheelGraphic
+        scores={drag ? { ...scores, [drag.dimension]: drag.score } : scores}
+        diameter={diameter}
+        backdrop="background"
+      />
     </DragSurface>
   );
 }

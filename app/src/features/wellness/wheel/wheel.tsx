@@ -1,4 +1,10 @@
-import { describeScores, DIMENSION_LABELS, formatOverallScore, type Dimension, type Scores } from '@forum/core/features/wellness/scores';
+import {
+  describeScores,
+  DIMENSION_LABELS,
+  formatOverallScore,
+  type Dimension,
+  type Scores,
+} from '@forum/core/features/wellness/scores';
 import { clamp } from 'es-toolkit/math';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, type LayoutChangeEvent, type TextStyle } from 'react-native';

@@ -1,0 +1,119 @@
+import { addDays, getPlainDate } from '@forum/core/time/plain-date';
+import type { Page } from '@playwright/test';
+import { getMiddayTimeZone, submitCheckIn } from '../wellness/support';
+import { expectAccessible } from './support/accessibility';
+import { expect, test } from './support/fixtures';
+
+const timezoneId = getMiddayTimeZone();
+const today = getPlainDate(Date.now(), timezoneId);
+test.use({ timezoneId });
+
+function getTodayRow(page: Page) {
+  return page.getByRole('button', { name: /^Today: / });
+}
+
+async function saveAndOpenHistory(page: Page) {
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(page.getByRole('heading', { name: 'History' })).toBeVisible();
+}
+
+test('a second check-in today replaces the first', { tag: '@check4' }, async ({ createForum, openAs }) => {
+  const [nora] = await createForum(['Nora Ashdown']);
+  const page = await openAs(nora);
+  await expect(page.getByRole('heading', { name: 'How are you today, Nora?' })).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('link', { name: 'Start check-in' }).click();
+
+  await page.getByRole('slider', { name: 'Business' }).fill('8');
+  await page.getByRole('slider', { name: 'Family' }).press('ArrowRight');
+  await page.getByRole('textbox', { name: 'Note' }).fill('Short on sleep.');
+  await expect(page.getByText('Only you · 15/500')).toBeVisible();
+  await expectAccessible(page);
+  await saveAndOpenHistory(page);
+  await expect(getTodayRow(page)).toHaveAccessibleName(/Business 8, Family 6, Health 5, Emotional 5/);
+
+  await page.getByRole('link', { name: 'Back to Wellness' }).click();
+  await page.getByRole('slider', { name: 'Business' }).fill('3');
+  const wheel = await page
+    .getByRole('img', { name: /^Wellness wheel/ })
+    .locator('svg')
+    .boundingBox();
+  await page.mouse.move(wheel.x + wheel.width / 2, wheel.y + wheel.height * 0.7);
+  await page.mouse.down();
+  await page.mouse.move(wheel.x + wheel.width / 2, wheel.y + wheel.height * 1.1, { steps: 4 });
+  await page.mouse.up();
+  await expect(page.getByRole('slider', { name: 'Emotional' })).toHaveValue('10');
+  await saveAndOpenHistory(page);
+
+  await expect(getTodayRow(page)).toHaveCount(1);
+  await expect(getTodayRow(page)).toHaveAccessibleName(/Business 3, Family 6, Health 5, Emotional 10/);
+  await expect(getTodayRow(page)).toContainText('Short on sleep.');
+  await page.goto('/');
+  await expect(page.getByRole('heading', { name: 'Checked in for today' })).toBeVisible();
+  await expectAccessible(page);
+});
+
+test(
+  'two of five check-ins are not enough, and a third shows the average',
+  { tag: '@check5' },
+  async ({ createForum, openAs }) => {
+    const [nora, idris, mei, tomas] = await createForum(['Nora', 'Idris', 'Mei', 'Tomas', 'Priya']);
+    await submitCheckIn(idris, today, 8);
+    await submitCheckIn(mei, today, 9);
+    const page = await openAs(nora);
+    await page.getByRole('link', { name: 'Start check-in' }).click();
+    await page.getByRole('link', { name: 'History' }).click();
+    await page.getByRole('link', { name: 'Group trends' }).click();
+
+    await expect(page.getByText(/^Today\s*Not enough check-ins$/)).toBeVisible();
+    await expectAccessible(page);
+
+    await submitCheckIn(tomas, today, 4);
+    await page.getByRole('button', { name: 'Refresh' }).click();
+    await expect(getTodayRow(page)).toHaveAccessibleName(/Business 7, Family 7/);
+
+    await page.context().setOffline(true);
+    await page.getByRole('link', { name: 'Back to History' }).click();
+    await page.getByRole('link', { name: 'Group trends' }).click();
+    await expect(page.getByText('Showing the last figures you saw')).toBeVisible();
+    await expect(getTodayRow(page)).toHaveAccessibleName(/Business 7, Family 7/);
+  },
+);
+
+test('a member explores their history and deletes an entry', { tag: '@wellness' }, async ({ createForum, openAs }) => {
+  const [nora] = await createForum(['Nora']);
+  for (const ageDays of [40, 20, 6, 5, 0]) await submitCheckIn(nora, addDays(today, -ageDays), 6);
+  await submitCheckIn(nora, addDays(today, -3), 2, 'A hard board meeting.');
+  const page = await openAs(nora);
+  await page.getByRole('link', { name: 'See your history' }).click();
+  const dayRows = page.getByRole('button', { name: /: Business \d/ });
+  const chart = page.getByRole('img', { name: /^Line chart/ });
+
+  for (const [period, expectedCount] of [
+    ['90 days', 6],
+    ['30 days', 5],
+    ['7 days', 4],
+  ] as const) {
+    await page.getByRole('radio', { name: period }).click();
+    await expect(dayRows).toHaveCount(expectedCount);
+  }
+  await expectAccessible(page);
+
+  await test.step('each chosen dimension joins only the one pair of consecutive days', async () => {
+    const countVisibleLines = () =>
+      chart
+        .locator('path:not([stroke="transparent"])')
+        .evaluateAll((paths: SVGPathElement[]) => paths.filter((path) => path.getTotalLength() > 0).length);
+    await expect.poll(countVisibleLines).toBe(6);
+    await page.getByRole('checkbox', { name: 'Health' }).click();
+    await expect.poll(countVisibleLines).toBe(1);
+  });
+
+  await chart.click();
+  await expect(page.getByRole('dialog').getByText('A hard board meeting.')).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Your scores: Business 2/ })).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Delete check-in' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(dayRows).toHaveCount(3);
+});
