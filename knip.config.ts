@@ -3,7 +3,11 @@ import type { KnipConfig } from 'knip';
 export default {
   ignoreExportsUsedInFile: { interface: true, type: true },
   // These use the workspaces' libraries, at the versions that the workspaces declare.
-  ignoreIssues: { '{bench,dev,test}/**': ['unlisted'], 'jest.config.js': ['unlisted'] },
+  ignoreIssues: {
+    '{bench,dev,test}/**': ['unlisted'],
+    '**/*.test.{ts,tsx}': ['unlisted'],
+    'jest.config.js': ['unlisted'],
+  },
   workspaces: {
     '.': {
       entry: ['test/phone/**/*.test.tsx', 'test/phone/support/{environment,server-process,setup,transformer}.{js,ts}'],
