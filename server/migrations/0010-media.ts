@@ -76,6 +76,14 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       return null;
     end $$;
 
+    create function mark_forum_blobs_deleted() returns trigger language plpgsql as $$
+    begin
+      update blobs set state = 'deleted', expires_at = null where forum_id = old.forum_id;
+      return null;
+    end $$;
+
+    create trigger mark_forum_blobs_deleted after delete on forum_versions
+      for each row execute function mark_forum_blobs_deleted();
     create trigger attach_uploaded_blob after insert on media_items
       for each row when (new.generation_status in ('none', 'ready')) execute function attach_blob();
     create trigger attach_generated_blob after update on media_items

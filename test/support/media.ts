@@ -19,6 +19,21 @@ export function createTestPhoto(content: Uint8Array | string = 'photo', thumbnai
   };
 }
 
+export function createTestVideo(
+  content: Uint8Array | string = 'video',
+  thumbnail: Uint8Array | string = 'poster',
+): PreparedMedia {
+  return { ...createTestPhoto(content, thumbnail), kind: 'video', mimeType: 'video/mp4', durationMs: 8000 };
+}
+
+/** Occurs as text in each sample video. */
+export const SAMPLE_LATITUDE = '+12.3456';
+
+/** Every test runner starts in the repository's root. */
+export function readSampleFile(fileName: string): Promise<Buffer> {
+  return readFile(path.join('test/support/sample-files', fileName));
+}
+
 /** Uploads a file that no row refers to yet. The result is a command's `uploadedMediaSchema` argument. */
 export function uploadTestMedia({ client }: TestMember, prepared = createTestPhoto()) {
   return uploadMedia(client.session, prepared);

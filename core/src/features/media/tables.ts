@@ -39,3 +39,7 @@ export type MediaItem = Row<typeof mediaItems>;
 
 /** What it takes to download and show a file. Both a row and the result of `uploadMedia` have it. */
 export type MediaFile = Pick<MediaItem, 'id' | 'fileKey' | 'kind' | 'mimeType' | 'byteCount' | 'width' | 'height'>;
+
+export function hasStoredFile({ generationStatus }: MediaItem): boolean {
+  return generationStatus === 'none' || generationStatus === 'ready';
+}
