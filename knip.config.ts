@@ -12,6 +12,8 @@ export default {
     '.': {
       entry: ['test/phone/**/*.test.tsx', 'test/phone/support/{environment,server-process,setup,transformer}.{js,ts}'],
       paths: { '@/*': ['app/src/*'] },
+      // Named in the options of the Jest transformer.
+      ignoreDependencies: ['@babel/plugin-transform-dynamic-import'],
     },
     core: { includeEntryExports: true, entry: ['src/**/*.test.ts'] },
     server: { entry: ['migrations/*.ts', 'src/**/*.test.ts'] },

@@ -5,7 +5,14 @@ import 'react-native-gesture-handler/jestSetup';
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+// This library publishes no mock, and throws on import under the Android preset.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
 
-configure({ asyncUtilTimeout: 20_000 });
+// With a cold cache, a route is compiled while a query waits for it.
+configure({ asyncUtilTimeout: 60_000 });
 
 globalThis.fetch = globalThis.nodeFetch;
