@@ -17,7 +17,7 @@ export default defineConfig(
   },
   {
     name: 'source',
-    files: ['{core,server,app,dev,integrations}/**/*.{ts,tsx}'],
+    files: ['{core,server,app,dev,scripts,integrations}/**/*.{ts,tsx}'],
     ignores: ['**/*.test.*'],
     languageOptions: { parserOptions: { projectService: true } },
     rules: {

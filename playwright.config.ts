@@ -17,6 +17,7 @@ export default defineConfig({
     viewport: VIEWPORTS.phone,
     locale: 'en-US',
     timezoneId: 'America/New_York',
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

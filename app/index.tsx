@@ -6,8 +6,10 @@ import type { ReactElement } from 'react';
 import { createDevice } from './src/device/create-device';
 import { CryptoGate } from './src/device/crypto-gate';
 import { DeviceProvider } from './src/device/device-context';
+import { activateWaitingUpdate } from './src/shell/service-worker';
 
 const device = createDevice();
+activateWaitingUpdate().catch((error: unknown) => device.logError('Failed to activate an update', error));
 
 function App(): ReactElement {
   return (

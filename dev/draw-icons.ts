@@ -1,9 +1,10 @@
-// Draws the app's icons into app/assets. Run it with `npm run icons`.
+// Draws the app's icons into app/assets and app/public. Run it with `npm run icons`.
 import { writeFile } from 'node:fs/promises';
 import { Resvg } from '@resvg/resvg-js';
 
 interface Icon {
-  fileName: string;
+  /** Relative to app/. */
+  filePath: string;
   size: number;
   /** The ring's radius, in hundredths of `size`. */
   radius: number;
@@ -15,13 +16,18 @@ interface Icon {
 const MEMBER_COUNT = 8;
 const BRAND_COLOR = '#173D31';
 const ON_BRAND = { memberColor: '#FAF6EC', accentColor: '#D2B06A' };
+const SQUARE_TILE = { radius: 26, ...ON_BRAND, background: { color: BRAND_COLOR, cornerRadius: 0 } };
+const ROUNDED_TILE = { radius: 29, ...ON_BRAND, background: { color: BRAND_COLOR, cornerRadius: 22 } };
 
 const ICONS: Icon[] = [
-  { fileName: 'icon.png', size: 1024, radius: 26, ...ON_BRAND, background: { color: BRAND_COLOR, cornerRadius: 0 } },
-  { fileName: 'favicon.png', size: 96, radius: 29, ...ON_BRAND, background: { color: BRAND_COLOR, cornerRadius: 22 } },
-  { fileName: 'adaptive-icon.png', size: 1024, radius: 18, ...ON_BRAND },
-  { fileName: 'splash.png', size: 640, radius: 26, memberColor: BRAND_COLOR, accentColor: '#805F1E' },
-  { fileName: 'splash-dark.png', size: 640, radius: 26, memberColor: '#A9CDB9', accentColor: '#D2B06A' },
+  { filePath: 'assets/icon.png', size: 1024, ...SQUARE_TILE },
+  { filePath: 'assets/favicon.png', size: 96, ...ROUNDED_TILE },
+  { filePath: 'assets/adaptive-icon.png', size: 1024, radius: 18, ...ON_BRAND },
+  { filePath: 'assets/splash.png', size: 640, radius: 26, memberColor: BRAND_COLOR, accentColor: '#805F1E' },
+  { filePath: 'assets/splash-dark.png', size: 640, radius: 26, memberColor: '#A9CDB9', accentColor: '#D2B06A' },
+  { filePath: 'public/icon-192.png', size: 192, ...ROUNDED_TILE },
+  { filePath: 'public/icon-512.png', size: 512, ...ROUNDED_TILE },
+  { filePath: 'public/icon-maskable.png', size: 512, ...SQUARE_TILE },
 ];
 
 /** The mark is eight members at a round table, with the viewer in the accent colour. */
@@ -41,5 +47,5 @@ function renderSvg({ size, radius, memberColor, accentColor, background }: Icon)
 
 for (const icon of ICONS) {
   const png = new Resvg(renderSvg(icon), { font: { loadSystemFonts: false } }).render().asPng();
-  await writeFile(new URL(`../app/assets/${icon.fileName}`, import.meta.url), png);
+  await writeFile(new URL(`../app/${icon.filePath}`, import.meta.url), png);
 }

@@ -10,6 +10,7 @@ import { registerMailboxPage } from './mailbox-page';
 import { createMemoryMailbox } from './memory-mailbox';
 import { startMetro } from './metro';
 import { startProxy } from './proxy';
+import { registerServiceWorkerRoute } from './service-worker-route';
 import { SetupError } from './setup-error';
 import { createPrintingMailer, printReadyMessage } from './terminal';
 
@@ -29,6 +30,7 @@ async function startApi(databaseUrl: string): Promise<string> {
   const mailbox = createMemoryMailbox();
   const server = await createDevServer({ db, clock: Date, mailer: createPrintingMailer(mailbox) });
   registerMailboxPage(server, mailbox);
+  registerServiceWorkerRoute(server);
   await startJobWorker(server);
   return server.app.listen({ host: '127.0.0.1', port: 0 });
 }

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type IncomingMessage } from 'node:http';
+import { SERVICE_WORKER_PATH } from '@forum/core/http/web-app-paths';
 import { createProxyServer } from 'http-proxy-3';
 import { MAILBOX_PATH } from './mailbox-page';
 import { SetupError } from './setup-error';
@@ -23,7 +24,7 @@ export async function startProxy(port: number): Promise<Proxy> {
 
   async function getTarget({ url = '' }: IncomingMessage): Promise<string> {
     const { serverUrl, metroUrl } = await targets;
-    return url.startsWith('/api/') || url === MAILBOX_PATH ? serverUrl : metroUrl;
+    return url.startsWith('/api/') || [MAILBOX_PATH, SERVICE_WORKER_PATH].includes(url) ? serverUrl : metroUrl;
   }
 
   const proxy = createProxyServer();

@@ -2,15 +2,13 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import compress from '@fastify/compress';
 import fastifyStatic from '@fastify/static';
+import { NON_SCREEN_PATH_PATTERN } from '@forum/core/http/web-app-paths';
 import type { FastifyInstance } from 'fastify';
 
 const INDEX_FILE = 'index.html';
 
 /** Expo puts a 32-digit content hash in the name of every bundle and asset. */
 const HASHED_FILE_PATTERN = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
-
-/** An API path, or a path with a file extension. Every other path is a screen. */
-const NON_SCREEN_PATH_PATTERN = /^api\/|\.\w+$/;
 
 /** Serves the output of `expo export` in `directory`, with `index.html` at every screen's URL. */
 export async function registerWebApp(app: FastifyInstance, directory: string): Promise<void> {
@@ -30,7 +28,7 @@ export async function registerWebApp(app: FastifyInstance, directory: string): P
       },
     });
     scope.get<{ Params: { '*': string } }>('/*', { schema: { hide: true } }, (request, reply) =>
-      NON_SCREEN_PATH_PATTERN.test(request.params['*']) ? reply.callNotFound() : reply.sendFile(INDEX_FILE),
+      NON_SCREEN_PATH_PATTERN.test(`/${request.params['*']}`) ? reply.callNotFound() : reply.sendFile(INDEX_FILE),
     );
   });
 }

@@ -1,0 +1,10 @@
+// The service worker's entry point. Each module adds its own event listeners.
+import { clientsClaim } from 'workbox-core';
+import { registerBuildCache } from './build-cache';
+import { registerUpdateActivation } from './update-activation';
+
+declare const self: ServiceWorkerGlobalScope;
+
+clientsClaim();
+registerUpdateActivation();
+registerBuildCache(self.__WB_MANIFEST);
