@@ -1,11 +1,12 @@
 import { completeActionItem } from '@forum/core/features/meetings/actions/commands';
 import { addAgendaItems, approveAgenda } from '@forum/core/features/meetings/agenda/commands';
 import { scheduleMeeting } from '@forum/core/features/meetings/commands';
+import { suggestTitle } from '@forum/core/features/meetings/forms';
 import { addAddendum, lockMinutes, saveMinutes } from '@forum/core/features/meetings/minutes/commands';
 import { findActions } from '@forum/core/features/meetings/minutes/find-actions';
 import { createTemplate } from '@forum/core/features/meetings/templates/commands';
 import { DEEP_DIVE, STANDARD_AGENDA } from '@forum/core/features/meetings/templates/core-exercises';
-import { formatDate } from '@forum/core/time/format';
+import { deriveId } from '@forum/core/sync/ids';
 import { getDayOfWeek, type CalendarDate } from '@internationalized/date';
 import {
   LATER_MEETING_LOCATIONS,
@@ -16,7 +17,6 @@ import {
 } from './meeting-records';
 import { DEMO_HISTORY_DAYS, DEMO_TIME_ZONE } from './members';
 import { getDemoInstant, type DemoForum, type DemoStep } from './timeline';
-import { deriveId } from '@forum/core/sync/ids';
 
 export interface DemoMeeting {
   id: string;
@@ -36,7 +36,7 @@ export function getDemoMeeting({ today }: DemoForum, monthOffset: number): DemoM
 }
 
 function createScheduleStep({ members }: DemoForum, { id, date }: DemoMeeting, location: string, at: Date): DemoStep {
-  const title = `${formatDate(date.toString(), 'month')} forum`;
+  const title = suggestTitle(date.toString());
   const startsAt = getDemoInstant(date, '14:00').toISOString();
   const endsAt = getDemoInstant(date, '18:00').toISOString();
   const meeting = { id, title, location, startsAt, endsAt, timeZone: DEMO_TIME_ZONE };

@@ -1,13 +1,13 @@
 import type { scheduleMeeting } from '@forum/core/features/meetings/commands';
-import { meetingFormSchema, type MeetingForm } from '@forum/core/features/meetings/forms';
+import { meetingFormSchema, suggestTitle, type MeetingForm } from '@forum/core/features/meetings/forms';
 import { toMeetingTimes } from '@forum/core/features/meetings/local-times';
 import { meetings } from '@forum/core/features/meetings/tables';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormDateField, FormSelect, FormSwitchRow, FormTextField, FormTimeField } from '@/data/form-fields';
 import { FormScreen } from '@/data/form-screen';
 import { useSync } from '@/data/sync-context';
-import { useSchemaForm } from '@/data/use-form';
+import { useSchemaForm, type Form } from '@/data/use-form';
 import { useTimeZone } from '@/data/use-now';
 import { Checkbox } from '@/ui/checkbox';
 import { Group } from '@/ui/group';
@@ -21,6 +21,16 @@ interface MeetingFormScreenProps extends Pick<ScreenProps, 'title' | 'back'> {
   command: typeof scheduleMeeting;
   defaultValues: Omit<MeetingForm, 'isInCalendar' | 'isTitleInCalendar'>;
   onSaved: () => void;
+}
+
+/** Keeps a suggested title in step with the date. A title that the member typed stays. */
+function useSuggestedTitle({ getValues, setValue }: Form<MeetingForm>, startDate: string): void {
+  const suggestion = suggestTitle(startDate);
+  const previousSuggestion = useRef(suggestion);
+  useEffect(() => {
+    if (getValues('title') === previousSuggestion.current) setValue('title', suggestion);
+    previousSuggestion.current = suggestion;
+  }, [getValues, setValue, suggestion]);
 }
 
 export function MeetingFormScreen({
@@ -61,10 +71,11 @@ export function MeetingFormScreen({
     control: form.control,
     name: ['startDate', 'endDate', 'isInCalendar'],
   });
+  useSuggestedTitle(form, startDate);
 
   return (
     <FormScreen {...screen} form={form} submitLabel="Save meeting">
-      <FormTextField form={form} name="title" label="Title" selectTextOnFocus />
+      <FormTextField form={form} name="title" label="Title" />
       <Stack gap="xs">
         <Columns stackOnPhone>
           <FormDateField form={form} name="startDate" label="Date" />
@@ -92,7 +103,7 @@ export function MeetingFormScreen({
           form={form}
           name="isInCalendar"
           label="Add to device calendar"
-          description="The entry reads only “Forum”, with the time and place."
+          description="By default it reads only “Forum”, with the time and place."
         />
         {isInCalendar && (
           <FormSwitchRow

@@ -2,11 +2,13 @@ import { cancelMeeting } from '@forum/core/features/meetings/commands';
 import { canEditMeeting, isEditable } from '@forum/core/features/meetings/schedule';
 import type { Meeting } from '@forum/core/features/meetings/tables';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import FileText from 'lucide-react-native/icons/file-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useExecute } from '@/data/use-action';
 import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
+import { IconButton } from '@/ui/icon-button';
 import { Menu } from '@/ui/menu';
 import { useIsLaptop } from '@/ui/use-is-laptop';
 import { CalendarMenu } from './calendar/calendar-menu';
@@ -41,6 +43,9 @@ export function MeetingToolbar({ meeting }: { meeting: Meeting }): ReactElement 
           accessibilityLabel="Edit meeting"
           href={editHref}
         />
+      )}
+      {isEditable(meeting) && (
+        <IconButton label="Open minutes" icon={FileText} href={`/meetings/${meeting.id}/minutes`} />
       )}
       {isEditable(meeting) && <CalendarMenu meeting={meeting} />}
       <Menu

@@ -32,7 +32,7 @@ function NextMeetingCard({ meeting, now }: { meeting: Meeting; now: string }): R
           <Text variant="heading" numberOfLines={2}>
             {meeting.title}
           </Text>
-          <Text variant="small" tone="muted" numberOfLines={2}>
+          <Text variant="small" tone="muted" numberOfLines={1}>
             {[start, meeting.location].filter(Boolean).join(' · ')}
           </Text>
         </Stack>

@@ -1,4 +1,5 @@
 import { scheduleMeeting } from '@forum/core/features/meetings/commands';
+import { suggestTitle } from '@forum/core/features/meetings/forms';
 import { suggestLocalTimes } from '@forum/core/features/meetings/local-times';
 import { meetings } from '@forum/core/features/meetings/tables';
 import { router } from 'expo-router';
@@ -18,7 +19,7 @@ export function ScheduleMeetingScreen(): ReactElement {
       back={{ label: 'Meetings', href: '/meetings' }}
       meetingId={meetingId}
       command={scheduleMeeting}
-      defaultValues={{ title: 'Forum meeting', location: '', ...times }}
+      defaultValues={{ title: suggestTitle(times.startDate), location: '', ...times }}
       onSaved={() => router.replace(`/meetings/${meetingId}`)}
     />
   );

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { dateSchema, timeZoneSchema } from '../../sync/column-types';
+import { formatDate } from '../../time/format';
 import { toLocalTimes, toMeetingTimes } from './local-times';
 import { findDurationError } from './schedule';
 import { meetings } from './tables';
@@ -34,3 +35,8 @@ export const meetingFormSchema = localTimesSchema
   });
 
 export type MeetingForm = z.input<typeof meetingFormSchema>;
+
+/** Returns "February forum", or "Forum" while `startDate` is incomplete. */
+export function suggestTitle(startDate: string): string {
+  return meetingDateSchema.safeParse(startDate).success ? `${formatDate(startDate, 'month')} forum` : 'Forum';
+}

@@ -1,3 +1,4 @@
+import type { CommandContext } from '../../sync/command';
 import { isModerator } from '../../sync/guards';
 import { MINUTE_MS } from '../../time/plain-date';
 import type { ReadableMeeting } from './tables';
@@ -25,7 +26,7 @@ export function isEditable({ status }: ScheduleEntry): boolean {
   return status === 'scheduled' || status === 'in_progress';
 }
 
-export function canEditMeeting(viewer: Parameters<typeof isModerator>[0], meeting: ReadableMeeting): boolean {
+export function canEditMeeting(viewer: Pick<CommandContext, 'actor' | 'forum'>, meeting: ReadableMeeting): boolean {
   return isEditable(meeting) && (meeting.schedulerId === viewer.actor.id || isModerator(viewer));
 }
 
@@ -34,7 +35,7 @@ export function hasStarted(meeting: ScheduleEntry, now: string): boolean {
   return meeting.status !== 'scheduled' || meeting.startsAt <= now;
 }
 
-export function isPast(meeting: ScheduleEntry, now: string): boolean {
+function isPast(meeting: ScheduleEntry, now: string): boolean {
   if (meeting.status === 'in_progress') return false;
   return meeting.status === 'minutes_locked' || meeting.endsAt <= now;
 }

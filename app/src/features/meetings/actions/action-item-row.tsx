@@ -13,6 +13,7 @@ import { Row, Stack } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { PendingMarker } from '@/ui/pending-marker';
 import { Text } from '@/ui/text';
+import { spacing } from '@/ui/tokens';
 import { ActionItemSheet } from './action-item-sheet';
 import { formatActionText } from './format-action-text';
 
@@ -47,7 +48,8 @@ export function ActionItemRow({ item, detail }: ActionItemRowProps): ReactElemen
   );
   return (
     <PendingMarker pending={item.pending}>
-      <Row>
+      {/* The margin aligns the box, which is centred in its touch target, with the section's edge. */}
+      <Row style={{ marginLeft: -spacing.md }}>
         <Checkbox
           label={text}
           hideLabel

@@ -55,10 +55,10 @@ export function MinutesInput({ editor }: { editor: MinutesEditor }): ReactElemen
             {body.slice(0, editor.caretIndex)}
           </Text>
           <Stack
-            background="background"
+            background="card"
             radius="control"
             paddingX="sm"
-            style={[styles.popover, { borderColor: colors.control }]}
+            style={[styles.popover, { borderColor: colors.hairline }]}
           >
             <MentionSuggestions editor={editor} activeIndex={activeIndex} />
           </Stack>
@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
   transparent: { color: 'transparent', backgroundColor: 'transparent', overflow: 'hidden' },
   popoverLayer: { position: 'absolute', top: 0, right: 0, left: 0, pointerEvents: 'box-none' },
   spacer: { minHeight: 0, paddingBottom: spacing.xs, opacity: 0, pointerEvents: 'none' },
-  popover: { marginHorizontal: spacing.md, paddingVertical: spacing.xs, borderWidth: 1 },
+  popover: { alignSelf: 'flex-start', marginHorizontal: spacing.md, paddingVertical: spacing.xs, borderWidth: 1 },
 });

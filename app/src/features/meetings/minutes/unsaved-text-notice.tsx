@@ -6,19 +6,17 @@ import {
   takePen,
 } from '@forum/core/features/meetings/minutes/commands';
 import { meetingMinutes } from '@forum/core/features/meetings/minutes/tables';
-import { findUnsavedText, type MinutesRevision } from '@forum/core/features/meetings/minutes/unsaved-text';
 import type { Meeting } from '@forum/core/features/meetings/tables';
 import type { SyncClient } from '@forum/core/sync/sync-client-types';
 import type { ReactElement } from 'react';
-import { useSync, useSyncStatus } from '@/data/sync-context';
+import { useSync } from '@/data/sync-context';
 import { useAction } from '@/data/use-action';
 import { useCopyText } from '@/data/use-copy-text';
 import { useConfirmDiscard } from '@/data/use-discard-guard';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
-import { useMinutes } from './use-minutes';
-import { useRejectedRevisions } from './use-rejected-revisions';
+import { useUnsavedText } from './use-unsaved-text';
 
 async function appendToMinutes(sync: SyncClient, { id: meetingId, status }: Meeting, text: string): Promise<void> {
   if (status === 'minutes_locked') return sync.execute(addAddendum, { id: sync.generateId(), meetingId, text });
@@ -37,18 +35,7 @@ export function UnsavedTextNotice({ meeting }: { meeting: Meeting }): ReactEleme
   const sync = useSync();
   const copyText = useCopyText();
   const confirmDiscard = useConfirmDiscard();
-  const minutes = useMinutes(meeting.id);
-  const [rejectedRevisions, setRejectedRevisions] = useRejectedRevisions(meeting.id);
-  const refusedSaves = useSyncStatus((status) => status.refusedCommands)
-    .filter(({ name }) => name === saveMinutes.name)
-    .map(({ id, args }) => ({ commandId: id, ...(args as MinutesRevision) }))
-    .filter(({ meetingId }) => meetingId === meeting.id);
-  const text = findUnsavedText([...refusedSaves, ...rejectedRevisions], minutes?.body ?? '');
-
-  async function clearUnsavedText(): Promise<void> {
-    setRejectedRevisions([]);
-    for (const { commandId } of refusedSaves) await sync.dismissRefusedCommand(commandId);
-  }
+  const { text, clearUnsavedText } = useUnsavedText(meeting.id);
 
   const restoration = useAction(async () => {
     await appendToMinutes(sync, meeting, text);

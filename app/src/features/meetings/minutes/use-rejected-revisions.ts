@@ -5,7 +5,7 @@ type Revisions = readonly MinutesRevision[];
 
 const NO_REVISIONS: Revisions = [];
 
-/** Autosaves that never reached the outbox. The engine itself keeps the ones that the server refuses. */
+/** Autosaves that did not take effect, kept on this device until the member restores or discards them. */
 export function useRejectedRevisions(meetingId: string): [Revisions, (revisions: Revisions) => void] {
   return useDeviceValue(`meetings/rejected-minutes/${meetingId}`, NO_REVISIONS);
 }

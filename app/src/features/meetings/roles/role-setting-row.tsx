@@ -7,6 +7,7 @@ import { useMembers } from '@/data/use-members';
 import { ListRow } from '@/ui/list-row';
 import { OptionList } from '@/ui/option-list';
 import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
 import { ROLE_DESCRIPTIONS, ROLE_ICONS, ROLE_LABELS } from './role-labels';
 
 const ROTATING = 'rotating';
@@ -35,12 +36,12 @@ export function RoleSettingRow({ setting }: { setting: RoleSetting }): ReactElem
       <ListRow
         icon={ROLE_ICONS[role]}
         title={ROLE_LABELS[role]}
-        subtitle={ROLE_DESCRIPTIONS[role]}
-        trailing={options.find((option) => option.value === value)?.label}
+        subtitle={options.find((option) => option.value === value)?.label}
         chevron={isModerator}
         onPress={isModerator ? () => setIsOpen(true) : undefined}
       />
       <Sheet title={ROLE_LABELS[role]} visible={isOpen} onClose={() => setIsOpen(false)}>
+        <Text tone="muted">{ROLE_DESCRIPTIONS[role]}.</Text>
         <OptionList label={ROLE_LABELS[role]} options={options} value={value} onChange={selectValue} />
       </Sheet>
     </>

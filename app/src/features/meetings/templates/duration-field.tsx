@@ -27,7 +27,6 @@ export function DurationField<Values extends FieldValues>({
     <TextField
       label="Length in minutes"
       inputMode="numeric"
-      selectTextOnFocus
       value={text}
       onChangeText={changeText}
       onSubmitEditing={() => void form.submit()}

@@ -1,7 +1,7 @@
 import type { Meeting } from '../tables';
 
 /** Calendars are often shared with assistants, so an entry reveals the meeting's title only on request. */
-export const DEFAULT_ENTRY_TITLE = 'Forum';
+const DEFAULT_ENTRY_TITLE = 'Forum';
 
 export interface CalendarEntry {
   /** The same for every version of one meeting, whoever exports it. */

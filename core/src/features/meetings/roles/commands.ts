@@ -1,5 +1,5 @@
 import { updateRow, upsertRow } from '../../../sync/changes';
-import { defineCommand } from '../../../sync/command';
+import { defineCommand, type CommandContext } from '../../../sync/command';
 import { refuseUnless } from '../../../sync/errors';
 import { isModerator, requireActiveMember, requireModerator } from '../../../sync/guards';
 import { requireEditableMeeting } from '../guards';
@@ -8,7 +8,7 @@ import { withRolesReassigned } from './reassignment';
 import { getRoleSetting } from './rotation';
 import { roleAssignments, roleSettings, rotationParticipants } from './tables';
 
-export function canSwapRole(viewer: Parameters<typeof isModerator>[0], holderId: string | undefined): boolean {
+export function canSwapRole(viewer: Pick<CommandContext, 'actor' | 'forum'>, holderId: string | undefined): boolean {
   return holderId === viewer.actor.id || isModerator(viewer);
 }
 

@@ -6,7 +6,10 @@ import { exerciseTemplates } from './tables';
 
 const templateArgs = exerciseTemplates.args.omit({ authorId: true });
 
-export function canEditTemplate(viewer: Parameters<typeof isModerator>[0], template: { authorId: string }): boolean {
+export function canEditTemplate(
+  viewer: Pick<CommandContext, 'actor' | 'forum'>,
+  template: { authorId: string },
+): boolean {
   return template.authorId === viewer.actor.id || isModerator(viewer);
 }
 

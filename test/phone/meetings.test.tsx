@@ -1,0 +1,60 @@
+import { cancelMeeting, editMeeting } from '@forum/core/features/meetings/commands';
+import { meetings } from '@forum/core/features/meetings/tables';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildMeeting, createMeeting, getMinutes } from '../meetings/support/meeting-builders';
+import { createTestForum } from '../support/forum';
+import { renderAppAs } from './support/render-app';
+import { server } from './support/server';
+
+async function addMeetingToCalendar() {
+  const [nora, idris] = await createTestForum(server, ['Nora', 'Idris']);
+  const meeting = await createMeeting(nora);
+  const { calendar } = await renderAppAs(idris, { url: `/meetings/${meeting.id}` });
+  fireEvent.press(await screen.findByRole('button', { name: 'Add to calendar' }));
+  await screen.findByText('In your calendar');
+  return { nora, meeting, getLastWrites: () => calendar.writeEntries.mock.lastCall[0] };
+}
+
+test('a meeting is saved, with a notice, when calendar access is denied', async () => {
+  const [nora] = await createTestForum(server, ['Nora']);
+  const { calendar } = await renderAppAs(nora, { url: '/meetings/new' });
+  calendar.requestAccess.mockResolvedValue(false);
+
+  fireEvent.press(await screen.findByRole('switch', { name: 'Add to device calendar' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Save meeting' }));
+
+  expect(await screen.findByText(/allow calendar access/)).toBeOnTheScreen();
+  await waitFor(() => expect(nora.sync.getLoadedRows(meetings)).toHaveLength(1));
+  expect(calendar.writeEntries).not.toHaveBeenCalled();
+});
+
+test('the calendar entry follows a move by another member', async () => {
+  const { nora, meeting, getLastWrites } = await addMeetingToCalendar();
+  const movedMeeting = { ...buildMeeting(nora, 9), id: meeting.id };
+
+  await nora.sync.execute(editMeeting, movedMeeting);
+
+  const expectedWrite = { eventId: meeting.id, entry: { title: 'Forum', startsAt: movedMeeting.startsAt } };
+  await waitFor(() => expect(getLastWrites()).toMatchObject([expectedWrite]));
+});
+
+test('the calendar entry is deleted when the meeting is cancelled', async () => {
+  const { nora, meeting, getLastWrites } = await addMeetingToCalendar();
+
+  await nora.sync.execute(cancelMeeting, { id: meeting.id });
+
+  await waitFor(() => expect(getLastWrites()).toMatchObject([{ eventId: meeting.id, entry: { isCancelled: true } }]));
+});
+
+test('a completed mention is saved with the minutes', async () => {
+  const [nora] = await createTestForum(server, ['Nora', 'Idris Okonta']);
+  const meeting = await createMeeting(nora);
+  await renderAppAs(nora, { url: `/meetings/${meeting.id}/minutes` });
+
+  const input = await screen.findByLabelText('Minutes');
+  fireEvent.changeText(input, '[ ] call @id');
+  fireEvent(input, 'selectionChange', { nativeEvent: { selection: { start: 12, end: 12 } } });
+  fireEvent.press(await screen.findByRole('button', { name: 'Mention Idris Okonta' }));
+
+  await waitFor(async () => expect((await getMinutes(nora, meeting.id))?.body).toBe('[ ] call @Idris Okonta '));
+});
