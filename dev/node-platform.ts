@@ -42,6 +42,7 @@ export function createNodeNetwork(serverUrl: string): Network {
 /** A device that lives in this process's memory. Opening a second client on the same platform simulates a restart. */
 export function createNodePlatform(serverUrl: string, overrides: Partial<Platform> = {}): Platform {
   return {
+    name: 'Headless client',
     storage: createMemoryStorage(),
     keyStore: createMemoryKeyStore(),
     crypto: nodeCrypto,

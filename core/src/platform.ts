@@ -1,5 +1,7 @@
 /** Everything that `core` needs from its host. The app, tests and benchmarks each hand in their own implementation. */
 export interface Platform {
+  /** How a member recognises this device in a list, such as "iPhone 16" or "Chrome on macOS". */
+  name: string;
   storage: KeyValueStorage;
   keyStore: KeyStore;
   crypto: CryptoProvider;

@@ -3,6 +3,7 @@ import * as forumCommands from './features/forum/commands';
 import * as forumTables from './features/forum/tables';
 import * as mediaTables from './features/media/tables';
 import { meetingModules } from './features/meetings/modules';
+import { membershipModules } from './features/membership/modules';
 import * as vaultCommands from './features/vault/commands';
 import * as vaultTables from './features/vault/tables';
 import * as wellnessCommands from './features/wellness/commands';
@@ -13,6 +14,7 @@ import { createRegistry } from './sync/registry';
 export const registry = createRegistry([
   forumTables,
   forumCommands,
+  ...membershipModules,
   ...meetingModules,
   ...financeModules,
   mediaTables,

@@ -5,6 +5,11 @@ const serverSettingsSchema = z.object({
   SERVER_SECRET: z.string('is required').min(32, 'must be at least 32 characters long'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   TRUSTED_PROXIES: z.string().optional(),
+  FORUM_CREATORS: z
+    .string()
+    .transform((text): string[] => text.toLowerCase().match(/[^\s,;]+/g) ?? [])
+    .pipe(z.array(z.email('must be an email address')))
+    .optional(),
   RATE_LIMIT_MULTIPLIER: z.coerce.number().int().min(1).max(1_000_000).default(1),
   FORUM_QUOTA_MB: z.coerce.number().int().min(1).default(51_200),
 });

@@ -12,8 +12,6 @@ export interface Device extends Platform {
   haptics: Haptics;
   localization: Localization;
   media: DeviceMedia;
-  /** How a member recognises this device in a list, such as "iPhone 16" or "Chrome on macOS". */
-  name: string;
   sharing: Sharing;
 }
 

@@ -11,18 +11,15 @@ import { FieldError } from '../http/errors';
 import { createFirstEpoch, createMemberKeyMaterial } from '../keys/epochs';
 import type { KeyHolder } from '../keys/forum-trust';
 import { deriveInviteKeys, type InviteKeys } from '../keys/invite-keys';
-import { openKeyring } from '../keys/keyring';
 import { RefusalError, refuseUnless } from '../sync/errors';
 import { generateId } from '../sync/ids';
 import { renewSession } from './renewal';
 import type { Session } from './session';
+import { requireKeyring } from './session-guards';
 
 async function getKeyHolder(session: Session, { forumId, memberId }: Membership): Promise<KeyHolder> {
-  const { crypto } = session.platform;
-  const record = session.getRecord();
-  refuseUnless(record?.accountKey && record.sealedKeys, 'Sign in again to continue.');
-  const keyring = await openKeyring(crypto, record.accountKey, record.sealedKeys.sealedKeyring);
-  return { crypto, keyring, forumId, memberId };
+  const { keyring } = await requireKeyring(session);
+  return { crypto: session.platform.crypto, keyring, forumId, memberId };
 }
 
 async function deriveKeysFromForm(session: Session, form: JoinForumForm): Promise<InviteKeys> {

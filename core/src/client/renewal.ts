@@ -1,9 +1,11 @@
 import { isEqual } from 'es-toolkit/predicate';
 import { renewSessionRoute } from '../features/accounts/routes';
+import { isCurrentAccountKey } from '../keys/keyring';
 import type { Unsubscribe } from '../platform';
 import { logUnexpectedError } from './background-errors';
 import { buildSessionRecord } from './grants';
 import type { Session } from './session';
+import { requireKeyring, type StoredKeyring } from './session-guards';
 
 const RENEWAL_INTERVAL_MS = 60 * 60 * 1000;
 
@@ -19,9 +21,19 @@ export function restoreSession(session: Session): Promise<void> {
 export async function renewSession(session: Session): Promise<void> {
   const record = session.getRecord();
   if (!record?.token || !record.accountKey || !record.sealedKeys) return;
-  const renewed = await buildSessionRecord(session, await session.api.call(renewSessionRoute, {}), record.accountKey);
+  const grant = await session.api.call(renewSessionRoute, {});
+  // The key is outdated if this device replaced it and lost the response. The password then unlocks the new one.
+  const renewed = (await isCurrentAccountKey(session.platform.crypto, record.accountKey, grant.sealedKeyring))
+    ? await buildSessionRecord(session, grant, record.accountKey)
+    : { ...record, sealedKeys: null };
   // If the record changed during the request, the response may predate that change.
   await session.updateRecord((stored) => (isEqual(stored, record) ? renewed : stored));
+}
+
+/** Returns the keyring as the server holds it now. Another device may have added retired identities to it. */
+export async function fetchLatestKeyring(session: Session): Promise<StoredKeyring> {
+  await renewSession(session);
+  return requireKeyring(session);
 }
 
 /** Renews now, every hour, and whenever the device comes online. */

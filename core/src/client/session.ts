@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit/predicate';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createApi, type Api } from '../http/api';
 import { createEncryptedStorage } from '../keys/encrypted-storage';
-import { openKeyring } from '../keys/keyring';
+import { isCurrentAccountKey, openKeyring } from '../keys/keyring';
 import type { KeyValueStorage, Platform } from '../platform';
 import type { AccessEndReason } from '../sync/protocol';
 import type { Registry } from '../sync/registry';
@@ -63,6 +63,9 @@ export function createSession(platform: Platform, registry: Registry): Session {
     if (!record?.token) return { phase: 'signed-out', expiredAccount: record?.account ?? null };
     const { account, accountKey, deviceId, sealedKeys, membership, token } = record;
     if (!accountKey || !sealedKeys) return { phase: 'needs-unlock', account };
+    // A crash between the two writes of a record can leave a new keyring beside the replaced account key.
+    const hasCurrentKey = await isCurrentAccountKey(platform.crypto, accountKey, sealedKeys.sealedKeyring);
+    if (!hasCurrentKey) return { phase: 'needs-unlock', account };
     if (!membership) return { phase: 'no-forum', account };
     const keyring = await openKeyring(platform.crypto, accountKey, sealedKeys.sealedKeyring);
     connection ??= await openForumConnection(membership, keyring, {

@@ -18,7 +18,8 @@ const SIGN_OUT_TIMEOUT_MS = 5000;
 export async function signInWithPassword(session: Session, form: PasswordSignInForm): Promise<void> {
   const { email, password } = passwordSignInFormSchema.parse(form);
   const { loginSecret, unwrapAccountKey } = await derivePasswordKeys(session.platform.crypto, email, password);
-  const grant = await callSignInRoute(session, passwordSignInRoute, { body: { email, loginSecret } });
+  const body = { email, loginSecret, deviceName: session.platform.name };
+  const grant = await callSignInRoute(session, passwordSignInRoute, { body });
   await acceptGrant(session, grant, await unwrapAccountKey(grant.passwordWrap));
 }
 
@@ -28,7 +29,7 @@ export async function requestSignInCode(session: Session, form: EmailForm): Prom
 }
 
 export async function signInWithCode(session: Session, form: CodeSignInForm): Promise<void> {
-  const body = codeSignInFormSchema.parse(form);
+  const body = { ...codeSignInFormSchema.parse(form), deviceName: session.platform.name };
   const grant = await callSignInRoute(session, codeSignInRoute, { body });
   // The code is spent by now. If the silent unlock fails, the member unlocks with their password instead.
   await unlockWithStoredKey(session, grant).catch(logUnexpectedError(session, 'Failed to unlock with the stored key'));

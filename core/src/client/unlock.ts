@@ -2,14 +2,13 @@ import { unlockFormSchema, type UnlockForm } from '../features/accounts/forms';
 import { keyUnlockRoute, passwordUnlockRoute, type LockedGrant } from '../features/accounts/routes';
 import { deriveKeyVerifier } from '../keys/keyring';
 import { derivePasswordKeys } from '../keys/password-keys';
-import { refuseUnless } from '../sync/errors';
 import { acceptGrant, callSignInRoute } from './grants';
 import type { Session } from './session';
+import { requireAccount } from './session-guards';
 
 export async function unlockWithPassword(session: Session, form: UnlockForm): Promise<void> {
   const { password } = unlockFormSchema.parse(form);
-  const email = session.getRecord()?.account.email;
-  refuseUnless(email, 'Sign in again to continue.');
+  const { email } = requireAccount(session);
   const { loginSecret, unwrapAccountKey } = await derivePasswordKeys(session.platform.crypto, email, password);
   const grant = await callSignInRoute(session, passwordUnlockRoute, { body: { loginSecret } });
   await acceptGrant(session, grant, await unwrapAccountKey(grant.passwordWrap));

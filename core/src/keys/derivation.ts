@@ -8,6 +8,8 @@ const LABEL_PREFIX = 'private-forum/1/';
 export type KeyPurpose =
   | 'login-secret'
   | 'password-wrap'
+  | 'recovery-secret'
+  | 'recovery-wrap'
   | 'account-key-id'
   | 'account-verifier'
   | 'account-seal'

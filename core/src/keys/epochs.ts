@@ -38,7 +38,12 @@ export async function createFirstEpoch(holder: KeyHolder): Promise<{ sealedRoste
   const { publicKey } = holder.keyring.current;
   const forumKey = { forumId, epoch: 1, key: generateKey(crypto) };
   const sealingKey = await deriveForumSealingKey(crypto, forumKey);
-  const roster = { previousKey: null, activeKeys: { [memberId]: publicKey }, keyOwners: { [publicKey]: memberId } };
+  const roster = {
+    previousKey: null,
+    senderKey: publicKey,
+    activeKeys: { [memberId]: publicKey },
+    keyOwners: { [publicKey]: memberId },
+  };
   return { sealedRoster: await sealingKey.sealRoster(roster), sealedKey: await sealOwnKeyCopy(holder, forumKey) };
 }
 
@@ -50,7 +55,8 @@ function getTrustedPublicKey(trust: ForumTrust, memberId: string): string {
 
 /**
  * Makes a new forum key and hands it to `memberIds`. The copies come from the identity that the forum trusts, and the
- * roster names the holder's current one, so a member who has replaced their keys announces that by rotating.
+ * roster names the holder's current one, so a member who has replaced their keys announces that by rotating. The
+ * replaced identity can still open those copies, so such an epoch is rotated again before anything is sealed with it.
  */
 export async function createNextEpoch(
   holder: KeyHolder,
@@ -74,6 +80,7 @@ export async function createNextEpoch(
   const sealingKey = await deriveForumSealingKey(crypto, forumKey);
   const sealedRoster = await sealingKey.sealRoster({
     previousKey: getForumKey(trust, forumId, trust.epoch).key,
+    senderKey: sender.publicKey,
     activeKeys,
     keyOwners: { ...trust.keyOwners, [keyring.current.publicKey]: holder.memberId },
   });

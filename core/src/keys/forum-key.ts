@@ -18,6 +18,8 @@ export interface ForumKey extends EpochId {
 const rosterSchema = z.object({
   /** The key of the preceding epoch; `null` in the first. */
   previousKey: encodedKeySchema.nullable(),
+  /** The public key that handed this epoch's key over. Its private half opens every copy under a pair key. */
+  senderKey: encodedKeySchema,
   /** The public key of each member at the start of the epoch, by member id. */
   activeKeys: z.record(idSchema, encodedKeySchema),
   /** The member id of every public key trusted so far, so that older direct messages stay readable. */

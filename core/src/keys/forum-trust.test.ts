@@ -88,6 +88,27 @@ describe('a device rejects', () => {
     expect(forum.loggedMessages).toEqual(['Rejected a forum key epoch']);
   });
 
+  it('a roster that replaces the public key of someone other than its sender', async () => {
+    const { forum, ann, ben, cy } = await createKeyMaterial();
+    const trust = await forum.verifyRows(cy);
+    const activeKeys = { ...trust.activeKeys, [ben.memberId]: (await forum.createHolder()).keyring.current.publicKey };
+
+    forum.storeEpoch(await createNextEpoch(cy, { ...trust, activeKeys }, [ann.memberId, ben.memberId]));
+
+    expect((await forum.verifyRows(ann)).epoch).toBe(1);
+  });
+
+  it('an epoch that is handed to one of its retired identities', async () => {
+    const { forum, ann, ben, cy } = await createKeyMaterial();
+    const pinned = await forum.verifyRows(ben);
+    const { current } = (await forum.createHolder()).keyring;
+    const rekeyedBen = { ...ben, keyring: { current, retired: [ben.keyring.current] } };
+
+    await forum.rotateKey(ann, [ben, cy]);
+
+    expect((await forum.verifyRows(rekeyedBen, pinned)).epoch).toBe(1);
+  });
+
   it('another version of an epoch that it has pinned', async () => {
     const { forum, ann, ben, cy } = await createKeyMaterial();
     const rowsBeforeRemoval = forum.rows;

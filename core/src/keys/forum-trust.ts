@@ -1,8 +1,8 @@
-import { maxBy } from 'es-toolkit/array';
+import { maxBy, uniq } from 'es-toolkit/array';
 import type { CryptoProvider, Platform } from '../platform';
 import { deriveForumSealingKey, openKeyCopy, type ForumKey, type Roster } from './forum-key';
 import { deriveAccountSealingKey, type Keyring } from './keyring';
-import { derivePairKeyByName } from './pair-key';
+import { derivePairKey, getPairKeyName } from './pair-key';
 import { getKeyName } from './sealing-key';
 
 /** The member whose keys are in use. */
@@ -21,14 +21,31 @@ export interface KeyRows {
   cards: readonly { epoch: number; memberId: string; sealedCard: string }[];
 }
 
+/** A replacement of an active member's public key, as stated by their card. */
+export interface Vouch {
+  memberId: string;
+  vouchedBy: string;
+  epoch: number;
+}
+
 /** What a device has verified. It is pinned: later rows can extend it and cannot replace it. */
 export interface ForumTrust extends Pick<Roster, 'activeKeys' | 'keyOwners'> {
   /** The newest verified epoch, or 0. */
   epoch: number;
   keysByEpoch: Record<number, string>;
+  /** Every public key whose private half leads to the key of `epoch`. */
+  readerKeys: string[];
+  vouches: Vouch[];
 }
 
-export const EMPTY_TRUST: ForumTrust = { epoch: 0, keysByEpoch: {}, activeKeys: {}, keyOwners: {} };
+export const EMPTY_TRUST: ForumTrust = {
+  epoch: 0,
+  keysByEpoch: {},
+  activeKeys: {},
+  keyOwners: {},
+  readerKeys: [],
+  vouches: [],
+};
 
 async function openRoster(crypto: CryptoProvider, rows: KeyRows, forumKey: ForumKey): Promise<Roster> {
   const row = rows.rosters.find(({ epoch }) => epoch === forumKey.epoch);
@@ -51,7 +68,19 @@ async function enterEpoch(
     key = (await openRoster(crypto, rows, { ...forumKey, epoch, key })).previousKey;
   }
   // The roster supersedes the cards of earlier epochs, which a removed member could have made since.
-  return { epoch: forumKey.epoch, keysByEpoch, activeKeys: roster.activeKeys, keyOwners: roster.keyOwners };
+  const { senderKey, activeKeys, keyOwners } = roster;
+  const readerKeys = uniq([senderKey, ...Object.values(activeKeys)]);
+  return { ...trust, epoch: forumKey.epoch, keysByEpoch, activeKeys, keyOwners, readerKeys };
+}
+
+/** A sender may drop members and replace their own public key, and may change nothing else. */
+function assertRosterKeepsPinnedKeys(trust: ForumTrust, roster: Roster, senderKey: string): void {
+  const keepsPinnedKeys = Object.entries(roster.activeKeys).every(([memberId, publicKey]) => {
+    const pinnedKey = trust.activeKeys[memberId];
+    return pinnedKey === publicKey || pinnedKey === senderKey;
+  });
+  if (roster.senderKey !== senderKey) throw new Error('The senderKey of the roster did not seal the key copy');
+  if (!keepsPinnedKeys) throw new Error('The roster names a public key that is neither pinned nor its sender’s');
 }
 
 /**
@@ -69,20 +98,32 @@ async function openNextForumKey(holder: KeyHolder, rows: KeyRows, trust: ForumTr
   if (newestOwnCopy) return openKeyCopy(accountKey, forumId, newestOwnCopy);
 
   const copy = laterCopies.find(({ epoch }) => epoch === trust.epoch + 1);
-  if (!copy) return undefined;
-  const senderKeys = Object.values(trust.activeKeys);
-  return openKeyCopy(await derivePairKeyByName(crypto, keyring, senderKeys, getKeyName(copy.sealedKey)), forumId, copy);
+  // A copy under another account key was made by the keyring that is about to replace this one.
+  if (!copy || getKeyName(copy.sealedKey).startsWith('a')) return undefined;
+
+  // Retired identities are left out: whoever stole one can derive its pair key with any member.
+  const senderKey = Object.values(trust.activeKeys).find(
+    (publicKey) => getPairKeyName(keyring.current.publicKey, publicKey) === getKeyName(copy.sealedKey),
+  );
+  if (senderKey === undefined) throw new Error(`No active public key sealed the key copy of epoch ${copy.epoch}`);
+  const forumKey = await openKeyCopy(await derivePairKey(crypto, keyring.current, senderKey), forumId, copy);
+  assertRosterKeepsPinnedKeys(trust, await openRoster(crypto, rows, forumKey), senderKey);
+  return forumKey;
 }
 
 async function acceptCard(holder: KeyHolder, trust: ForumTrust, row: KeyRows['cards'][number]): Promise<ForumTrust> {
   const forumKey = await deriveForumSealingKey(holder.crypto, getForumKey(trust, holder.forumId, trust.epoch));
   const { publicKey, vouchedBy } = await forumKey.openCard(row.memberId, row.sealedCard);
+  const vouches = [...trust.vouches];
   if (row.memberId in trust.activeKeys) {
     if (publicKey in trust.keyOwners) return trust;
     if (vouchedBy === null) throw new Error('A member card without vouchedBy cannot replace a pinned public key');
+    vouches.push({ memberId: row.memberId, vouchedBy, epoch: trust.epoch });
   }
   return {
     ...trust,
+    vouches,
+    readerKeys: [...trust.readerKeys, publicKey],
     activeKeys: { ...trust.activeKeys, [row.memberId]: publicKey },
     keyOwners: { ...trust.keyOwners, [publicKey]: row.memberId },
   };

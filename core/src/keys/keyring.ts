@@ -1,9 +1,10 @@
+import { uniqBy } from 'es-toolkit/array';
 import { z } from 'zod';
 import type { CryptoProvider } from '../platform';
 import { deriveSubkey, generateKey } from './derivation';
 import { decodeBase64Url, encodeBase64Url, encodedKeySchema } from './encoding';
 import { deriveX25519PublicKey } from './primitives';
-import { deriveSealingKey, type SealingKey } from './sealing-key';
+import { deriveSealingKey, getKeyName, type SealingKey } from './sealing-key';
 
 /** The base64url characters that identify a key inside a key name: 96 bits. */
 export const KEY_ID_LENGTH = 16;
@@ -36,6 +37,11 @@ export function listIdentities(keyring: Keyring): Identity[] {
   return [keyring.current, ...keyring.retired];
 }
 
+/** Returns `keyring` with the identities of `formerKeyring` among its retired ones. */
+export function mergeKeyrings({ current, retired }: Keyring, formerKeyring: Keyring): Keyring {
+  return { current, retired: uniqBy([...retired, ...listIdentities(formerKeyring)], ({ publicKey }) => publicKey) };
+}
+
 export async function deriveAccountSealingKey(crypto: CryptoProvider, accountKey: string): Promise<SealingKey> {
   const keyId = (await deriveSubkey(crypto, accountKey, 'account-key-id')).slice(0, KEY_ID_LENGTH);
   return deriveSealingKey(crypto, accountKey, 'account-seal', `a${keyId}`);
@@ -54,4 +60,13 @@ export async function sealKeyring(crypto: CryptoProvider, keyring: Keyring): Pro
 export async function openKeyring(crypto: CryptoProvider, accountKey: string, sealedKeyring: string): Promise<Keyring> {
   const key = await deriveAccountSealingKey(crypto, accountKey);
   return keyringSchema.parse(await key.open(KEYRING_BINDING, sealedKeyring));
+}
+
+/** `false` once the account's keys have been replaced elsewhere. */
+export async function isCurrentAccountKey(
+  crypto: CryptoProvider,
+  accountKey: string,
+  sealedKeyring: string,
+): Promise<boolean> {
+  return getKeyName(sealedKeyring) === (await deriveAccountSealingKey(crypto, accountKey)).name;
 }

@@ -3,7 +3,7 @@ import { nodeCrypto } from '../../../dev/node-platform';
 import { EMPTY_TRUST, extendTrust } from './forum-trust';
 import { deriveInviteKeys } from './invite-keys';
 import { deriveKeyVerifier, openKeyring } from './keyring';
-import { derivePasswordKeys } from './password-keys';
+import { derivePasswordKeys, deriveRecoveryKeys } from './password-keys';
 import sample from './stored-formats.json';
 import { createValueCipher } from './value-cipher';
 
@@ -15,6 +15,19 @@ describe('a stored sample', () => {
 
     expect(keys.loginSecret).toBe(sample.loginSecret);
     expect(await keys.unwrapAccountKey(sample.passwordWrap)).toBe(sample.accountKey);
+  });
+
+  it('of a recovery code gives the same recovery secret and account key', async () => {
+    const keys = await deriveRecoveryKeys(nodeCrypto, sample.email, sample.recoveryCode);
+
+    expect(keys.recoverySecret).toBe(sample.recoverySecret);
+    expect(await keys.unwrapAccountKey(sample.recoveryWrap)).toBe(sample.accountKey);
+  });
+
+  it('of a vouch gives the same forum key', async () => {
+    const keys = await deriveInviteKeys(nodeCrypto, sample.inviteCode);
+
+    expect(await keys.unwrapForumKey(sample.forumKey, sample.vouchWrap, sample.vouch)).toEqual(sample.forumKey);
   });
 
   it('of an account key gives the same verifier', async () => {

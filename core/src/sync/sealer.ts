@@ -21,6 +21,8 @@ export interface Sealer {
   sealValue: (location: SealedLocation, scope: KeyScope, value: unknown) => Promise<string>;
   /** Rejects if the key is unavailable or authentication fails. */
   openValue: (location: SealedLocation, ciphertext: string) => Promise<unknown>;
-  /** Builds the command that starts the next epoch. Sent ahead of the outbox while `keyRotationRequired` is set. */
+  /** Whether someone other than the active members may hold the current forum key. */
+  needsKeyRotation: () => boolean;
+  /** Builds the command that starts the next epoch. Sent ahead of the outbox while `needsKeyRotation` holds. */
   createKeyRotation: () => Promise<{ command: Command; args: unknown }>;
 }

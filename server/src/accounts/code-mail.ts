@@ -15,7 +15,7 @@ export function composeCodeMail(purpose: EmailCodePurpose, hasAccount: boolean, 
       'This address already has an account. Go back to Private Forum and sign in instead.',
     );
   }
-  if (purpose === 'sign-in' && !hasAccount) {
+  if (purpose !== 'sign-up' && !hasAccount) {
     return composeMail(
       'No Private Forum account uses this address',
       'Go back to Private Forum to create an account, or to sign in with another address.',

@@ -5,7 +5,7 @@ import { getInstant, type ServerServices } from '../server-context';
 export const EMAIL_CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPT_COUNT = 5;
 
-export type EmailCodePurpose = 'sign-up' | 'sign-in';
+export type EmailCodePurpose = 'sign-up' | 'sign-in' | 'new-password';
 
 declare module '../db/database' {
   interface Tables {

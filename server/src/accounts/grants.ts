@@ -12,7 +12,7 @@ export async function issueLockedGrant(services: ServerServices, user: User, dev
 
 /** Unlocks the device. The caller has verified that it holds the password or the account key. */
 export async function issueGrant(services: ServerServices, user: User, deviceId: string): Promise<Grant> {
-  await markDeviceUnlocked(services, deviceId);
+  await markDeviceUnlocked(services, user, deviceId);
   return {
     ...(await issueLockedGrant(services, user, deviceId)),
     passwordWrap: user.passwordWrap,

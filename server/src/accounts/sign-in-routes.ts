@@ -8,12 +8,13 @@ import {
 import { FieldError } from '@forum/core/http/errors';
 import type { RateLimit } from '../http/rate-limiter';
 import { defineRouteHandler } from '../http/route-handler';
-import { getInstant } from '../server-context';
+import { getInstant, type ServerServices } from '../server-context';
+import { sendAccountNotice } from './account-notices';
 import { composeCodeMail } from './code-mail';
 import { createDevice } from './devices';
 import { createEmailCode, redeemEmailCode } from './email-codes';
 import { issueGrant, issueLockedGrant } from './grants';
-import { findUserByEmail, hashKeyVerifier, hashLoginSecret, verifyLoginSecret } from './users';
+import { findUserByEmail, hashCredentials, verifyLoginSecret, type User } from './users';
 
 // The limits per IP address leave room for a whole forum on one network.
 const CODES_PER_EMAIL: RateLimit = { name: 'codes-per-email', maxCount: 6, windowSeconds: 3600 };
@@ -41,9 +42,7 @@ const signUp = defineRouteHandler(signUpRoute, async (context, { body, request }
       id: randomUUID(),
       email: body.email,
       displayName: body.displayName,
-      loginSecretHash: await hashLoginSecret(body.loginSecret),
-      keyVerifierHash: hashKeyVerifier(body.keyVerifier),
-      passwordWrap: body.passwordWrap,
+      ...(await hashCredentials(body)),
       sealedKeyring: body.sealedKeyring,
       createdAt: getInstant(context.clock),
     })
@@ -51,8 +50,15 @@ const signUp = defineRouteHandler(signUpRoute, async (context, { body, request }
     .returningAll()
     .executeTakeFirst();
   if (!user) throw new FieldError('code', INVALID_CODE_MESSAGE);
-  return issueGrant(context, user, await createDevice(context, user.id));
+  return issueGrant(context, user, await createDevice(context, user.id, body.deviceName));
 });
+
+/** Returns the id of the new device, and tells the account's owner about it. */
+async function recordSignIn(services: ServerServices, user: User, deviceName: string): Promise<string> {
+  const deviceId = await createDevice(services, user.id, deviceName);
+  sendAccountNotice(services, user, 'New sign-in to Private Forum', `Your account was signed in on: ${deviceName}.`);
+  return deviceId;
+}
 
 const signInWithPassword = defineRouteHandler(passwordSignInRoute, async (context, { body, request }) => {
   await context.rateLimiter.consume(SIGN_INS_PER_IP, request.ip);
@@ -60,7 +66,7 @@ const signInWithPassword = defineRouteHandler(passwordSignInRoute, async (contex
     const user = await findUserByEmail(context.db, body.email);
     const isValid = await verifyLoginSecret(user, body.loginSecret);
     if (!user || !isValid) throw new FieldError('password', 'That email and password don’t match.');
-    return issueGrant(context, user, await createDevice(context, user.id));
+    return issueGrant(context, user, await recordSignIn(context, user, body.deviceName));
   });
 });
 
@@ -68,7 +74,7 @@ const signInWithCode = defineRouteHandler(codeSignInRoute, async (context, { bod
   await context.rateLimiter.consume(SIGN_INS_PER_IP, request.ip);
   const user = (await redeemEmailCode(context, 'sign-in', body)) && (await findUserByEmail(context.db, body.email));
   if (!user) throw new FieldError('code', INVALID_CODE_MESSAGE);
-  return issueLockedGrant(context, user, await createDevice(context, user.id));
+  return issueLockedGrant(context, user, await recordSignIn(context, user, body.deviceName));
 });
 
 export const signInRoutes = [requestEmailCode, signUp, signInWithPassword, signInWithCode];

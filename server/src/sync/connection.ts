@@ -9,6 +9,7 @@ import {
 } from '@forum/core/sync/protocol';
 import type { WebSocket } from 'ws';
 import { encodeFrames, type Delta } from './delta';
+import type { DeviceDisconnection } from './engine-types';
 import { executeCommand } from './execute-command';
 import type { ChannelDependencies, ForumChannel, Subscriber } from './forum-channel';
 import type { ForumChannels } from './forum-channels';
@@ -71,8 +72,8 @@ export class Connection implements Subscriber {
     this.socket.terminate();
   }
 
-  handleDeviceRevoked(deviceId: string): void {
-    if (this.identity?.deviceId === deviceId) this.endAccess('device-revoked');
+  handleDeviceDisconnection({ deviceId, reason }: DeviceDisconnection): void {
+    if (this.identity?.deviceId === deviceId) this.endAccess(reason);
     // An authentication in progress may have read the device before it was revoked.
     else if (this.forumId && !this.identity && this.socket.isOpen) this.disconnect();
   }

@@ -36,8 +36,14 @@ export function defineCommandEffect<Schema extends z.ZodType>(
   return { command, run };
 }
 
-export type SocketAuthentication =
-  { userId: string; deviceId: string } | { failure: Exclude<AccessEndReason, 'membership-ended'> };
+type AuthenticationFailure = Exclude<AccessEndReason, 'membership-ended'>;
+
+export type SocketAuthentication = { userId: string; deviceId: string } | { failure: AuthenticationFailure };
+
+export interface DeviceDisconnection {
+  deviceId: string;
+  reason: AuthenticationFailure;
+}
 
 export interface SyncEngineOptions {
   db: Database;
@@ -60,8 +66,8 @@ export interface SyncEngine {
   createForum: <Plan extends ServerCommitPlan>(forumId: string, planner: Planner<Plan>) => Promise<Plan>;
   /** Deletes every row of the forum if `authorize` does not throw, and ends its members' access. */
   deleteForum: (forumId: string, authorize: (read: Reader) => Promise<void>) => Promise<void>;
-  /** Closes the device's sockets in every process. Call it after revoking the device in the database. */
-  disconnectDevice: (deviceId: string) => Promise<void>;
+  /** Closes the device's sockets in every process. Call it after revoking or locking the device in the database. */
+  disconnectDevice: (deviceId: string, reason?: AuthenticationFailure) => Promise<void>;
   getSocketCount: () => number;
   close: () => Promise<void>;
 }

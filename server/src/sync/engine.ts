@@ -4,7 +4,14 @@ import { sql } from 'kysely';
 import { auditServerAction } from './audit';
 import { CommitWriter } from './commit-writer';
 import { Connection } from './connection';
-import type { CommitPlan, Planner, ServerCommitPlan, SyncEngine, SyncEngineOptions } from './engine-types';
+import type {
+  CommitPlan,
+  DeviceDisconnection,
+  Planner,
+  ServerCommitPlan,
+  SyncEngine,
+  SyncEngineOptions,
+} from './engine-types';
 import type { ChannelDependencies, ForumChannel } from './forum-channel';
 import { ForumChannels } from './forum-channels';
 import { ForumHistory } from './history';
@@ -37,12 +44,12 @@ export async function createSyncEngine(options: SyncEngineOptions): Promise<Sync
   const { db, registry, logger } = options;
   const connections = new Set<Connection>();
   const disconnectAll = (): void => connections.forEach((connection) => connection.disconnect());
-  const revokeDevice = (deviceId: string): void =>
-    connections.forEach((connection) => connection.handleDeviceRevoked(deviceId));
+  const closeDeviceSockets = (disconnection: DeviceDisconnection): void =>
+    connections.forEach((connection) => connection.handleDeviceDisconnection(disconnection));
 
   const bus: ProcessBus = new ProcessBus(db, logger, {
-    onMessage({ forumIds = [], revokedDeviceId }) {
-      if (revokedDeviceId) revokeDevice(revokedDeviceId);
+    onMessage({ forumIds = [], disconnection }) {
+      if (disconnection) closeDeviceSockets(disconnection);
       for (const forumId of forumIds) channels.requestRefresh(forumId);
     },
     // A revocation may have been missed, so every device authenticates again.
@@ -96,9 +103,9 @@ export async function createSyncEngine(options: SyncEngineOptions): Promise<Sync
         bus.announceChange(forumId);
       }),
 
-    async disconnectDevice(deviceId) {
-      revokeDevice(deviceId);
-      await bus.publishMessage({ revokedDeviceId: deviceId });
+    async disconnectDevice(deviceId, reason = 'device-revoked') {
+      closeDeviceSockets({ deviceId, reason });
+      await bus.publishMessage({ disconnection: { deviceId, reason } });
     },
 
     getSocketCount: () => connections.size,

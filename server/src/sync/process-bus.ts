@@ -3,6 +3,7 @@ import { chunk } from 'es-toolkit/array';
 import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
 import type { Database } from '../db/database';
+import type { DeviceDisconnection } from './engine-types';
 
 const CHANNEL = 'forum_sync';
 const ANNOUNCE_DELAY_MS = 10;
@@ -12,7 +13,7 @@ const FORUM_IDS_PER_NOTIFICATION = 150;
 
 interface BusMessage {
   forumIds?: string[];
-  revokedDeviceId?: string;
+  disconnection?: DeviceDisconnection;
 }
 
 interface BusHandlers {

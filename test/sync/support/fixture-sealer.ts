@@ -6,10 +6,12 @@ import { startEpoch } from './fixture-feature';
 /** Encodes without encrypting, but names its key and checks its location as the real sealer does. */
 export function createFixtureSealer(): Sealer {
   let epoch = 0;
+  let keyRotationRequired = false;
   return {
     keyTables: [forums],
     async loadKeys(listRows) {
       epoch = listRows(forums)[0]?.epoch ?? 0;
+      keyRotationRequired = listRows(forums)[0]?.keyRotationRequired ?? false;
     },
     async sealValue(location, scope, value) {
       const payload = Buffer.from(JSON.stringify({ location, value })).toString('base64url');
@@ -20,6 +22,7 @@ export function createFixtureSealer(): Sealer {
       if (!isDeepStrictEqual(location, expectedLocation)) throw new Error('Ciphertext is bound to another location');
       return value;
     },
+    needsKeyRotation: () => keyRotationRequired,
     createKeyRotation: async () => ({ command: startEpoch, args: { epoch: epoch + 1 } }),
   };
 }

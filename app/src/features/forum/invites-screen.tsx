@@ -21,7 +21,7 @@ export function InvitesScreen(): ReactElement {
   const now = new Date(useNow()).toISOString();
   const [isCreating, setIsCreating] = useState(false);
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const entries = useRows(invites)
+  const entries = useRows(invites, { vouchedMemberId: null })
     .map((invite) => ({ invite, status: getInviteStatus(invite, now) }))
     .reverse();
   const openEntries = entries.filter(({ status }) => status === 'open');

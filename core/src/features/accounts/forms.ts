@@ -19,15 +19,21 @@ export const emailCodeSchema = z
 
 const passwordSchema = z.string().max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`);
 
+export const currentPasswordSchema = passwordSchema.min(1, 'Enter your password.');
+export const newPasswordSchema = passwordSchema.min(
+  MIN_PASSWORD_LENGTH,
+  `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
+);
+
 export const emailFormSchema = z.object({ email: emailSchema });
 export const codeSignInFormSchema = emailFormSchema.extend({ code: emailCodeSchema });
-export const unlockFormSchema = z.object({ password: passwordSchema.min(1, 'Enter your password.') });
+export const unlockFormSchema = z.object({ password: currentPasswordSchema });
 export const passwordSignInFormSchema = emailFormSchema.extend(unlockFormSchema.shape);
 
 export const signUpFormSchema = z.object({
   displayName: displayNameSchema,
   email: emailSchema,
-  password: passwordSchema.min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`),
+  password: newPasswordSchema,
 });
 export const confirmedSignUpFormSchema = signUpFormSchema.extend({ code: emailCodeSchema });
 

@@ -8,19 +8,44 @@ import { codeSignInFormSchema, emailCodeSchema, emailSchema } from './forms';
 
 export const TOKEN_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;
 
-const sealedKeyringSchema = createCiphertextSchema(32_768);
+const MAX_DEVICE_NAME_LENGTH = 60;
+
+/** Never refused, since the member does not choose it. It is quoted in emails, so only plain words are kept. */
+const deviceNameSchema = z
+  .string()
+  .overwrite(
+    (name) =>
+      name
+        .replace(/[^\w ()+-]/g, ' ')
+        .slice(0, MAX_DEVICE_NAME_LENGTH)
+        .trim() || 'Unknown device',
+  )
+  .prefault('');
+
+export const sealedKeyringSchema = createCiphertextSchema(32_768);
+
+export const passwordCredentialsSchema = z.object({
+  loginSecret: encodedKeySchema,
+  keyVerifier: encodedKeySchema,
+  passwordWrap: sealedKeySchema,
+});
+
+export const accountKeysSchema = passwordCredentialsSchema.extend({ sealedKeyring: sealedKeyringSchema });
+
 const accountSchema = z.object({ id: idSchema, email: z.string(), displayName: z.string() });
 export const membershipSchema = z.object({ forumId: idSchema, memberId: idSchema });
 
 /** What a mailbox alone obtains. It holds nothing that would let the password be guessed offline. */
 const lockedGrantSchema = z.object({ token: z.string(), deviceId: idSchema, account: accountSchema });
 
-const grantSchema = lockedGrantSchema.extend({
+export const grantSchema = lockedGrantSchema.extend({
   passwordWrap: sealedKeySchema,
   sealedKeyring: sealedKeyringSchema,
   membership: membershipSchema.nullable(),
 });
 
+export type PasswordCredentials = z.output<typeof passwordCredentialsSchema>;
+export type AccountKeys = z.output<typeof accountKeysSchema>;
 export type Account = z.output<typeof accountSchema>;
 export type Membership = z.output<typeof membershipSchema>;
 export type LockedGrant = z.output<typeof lockedGrantSchema>;
@@ -31,7 +56,7 @@ export const requestEmailCodeRoute = defineRoute({
   path: '/api/email-codes',
   access: 'public',
   summary: 'Email a one-time code. The response is the same whether or not the address has an account.',
-  body: z.object({ email: emailSchema, purpose: z.enum(['sign-up', 'sign-in']) }),
+  body: z.object({ email: emailSchema, purpose: z.enum(['sign-up', 'sign-in', 'new-password']) }),
 });
 
 export const signUpRoute = defineRoute({
@@ -39,14 +64,11 @@ export const signUpRoute = defineRoute({
   path: '/api/accounts',
   access: 'public',
   summary: 'Create an account and sign in.',
-  body: z.object({
+  body: accountKeysSchema.extend({
     email: emailSchema,
     code: emailCodeSchema,
     displayName: displayNameSchema,
-    loginSecret: encodedKeySchema,
-    keyVerifier: encodedKeySchema,
-    passwordWrap: sealedKeySchema,
-    sealedKeyring: sealedKeyringSchema,
+    deviceName: deviceNameSchema,
   }),
   response: grantSchema,
 });
@@ -56,7 +78,7 @@ export const passwordSignInRoute = defineRoute({
   path: '/api/sign-in/password',
   access: 'public',
   summary: 'Sign in with the login secret derived from the password.',
-  body: z.object({ email: emailSchema, loginSecret: encodedKeySchema }),
+  body: z.object({ email: emailSchema, loginSecret: encodedKeySchema, deviceName: deviceNameSchema }),
   response: grantSchema,
 });
 
@@ -65,7 +87,7 @@ export const codeSignInRoute = defineRoute({
   path: '/api/sign-in/code',
   access: 'public',
   summary: 'Sign in with an emailed code. The device stays locked until it proves the password or the account key.',
-  body: codeSignInFormSchema,
+  body: codeSignInFormSchema.extend({ deviceName: deviceNameSchema }),
   response: lockedGrantSchema,
 });
 

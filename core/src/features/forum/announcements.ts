@@ -19,6 +19,7 @@ export function findNewInvites(invites: readonly Invite[], viewer: Viewer, now: 
   const instant = new Date(now).toISOString();
   return invites.filter(
     (invite) =>
+      invite.vouchedMemberId === null &&
       invite.createdBy !== viewer.id &&
       invite.createdAt > viewer.joinedAt &&
       getInviteStatus(invite, instant) === 'open',

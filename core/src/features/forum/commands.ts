@@ -8,21 +8,23 @@ import { requireModerator, requireRow } from '../../sync/guards';
 import { displayNameSchema, members } from '../../sync/system-tables';
 import { inviteFormSchema } from './forms';
 import { keyRotationSchema, MEMBERSHIP_CHANGED_MESSAGE, planKeyRotation } from './key-rotation';
-import { epochSchema, inviteCodes, invites } from './tables';
+import { inviteCodes, invites } from './tables';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const forumCreated = defineServerAction('forum.created', 'created the forum');
 export const memberJoined = defineServerAction('member.joined', 'joined the forum');
 
-/** Use `client.issueInvite`, which makes the code. The server stores `lookupToken` and `wrappedKey` under its secret. */
+/** What a device derives from a code. The server stores `lookupToken` and `wrappedKey` under its secret. */
+export const wrappedInviteSchema = invites.args
+  .pick({ id: true, epoch: true })
+  .extend({ lookupToken: encodedKeySchema, wrappedKey: sealedKeySchema });
+
+export type WrappedInvite = z.output<typeof wrappedInviteSchema>;
+
+/** Use `client.issueInvite`, which makes the code. */
 export const recordInvite = defineCommand('code.issued', {
-  args: inviteCodes.args.pick({ id: true, code: true }).extend({
-    ...inviteFormSchema.shape,
-    epoch: epochSchema,
-    lookupToken: encodedKeySchema,
-    wrappedKey: sealedKeySchema,
-  }),
+  args: wrappedInviteSchema.extend({ ...inviteFormSchema.shape, code: inviteCodes.args.shape.code }),
   offline: 'reject',
   audit: { summary: 'issued an invite code' },
   run(context, { id, code, validDays, maxUses, epoch }) {
@@ -31,7 +33,10 @@ export const recordInvite = defineCommand('code.issued', {
     refuseUnless(epoch === forum.epoch, MEMBERSHIP_CHANGED_MESSAGE);
     const expiresAt = new Date(Date.parse(now) + validDays * DAY_MS).toISOString();
     const invite = { id, createdBy: actor.id, createdAt: now, expiresAt, maxUses, useCount: 0, revokedAt: null, epoch };
-    return [insertRow(invites, invite), insertRow(inviteCodes, { id, memberId: actor.id, code })];
+    return [
+      insertRow(invites, { ...invite, vouchedMemberId: null }),
+      insertRow(inviteCodes, { id, memberId: actor.id, code }),
+    ];
   },
 });
 

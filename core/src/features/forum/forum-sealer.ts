@@ -1,9 +1,15 @@
 import { Mutex } from 'async-mutex';
+import { union } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createNextEpoch } from '../../keys/epochs';
 import type { ForumKey } from '../../keys/forum-key';
-import { EMPTY_TRUST, extendTrust, getForumKey, type ForumTrust, type KeyHolder } from '../../keys/forum-trust';
+import { getForumKey, type KeyHolder, type Vouch } from '../../keys/forum-trust';
+import type { Keyring } from '../../keys/keyring';
+import { advancePin, EMPTY_PIN, isKeyExclusive, listUnapprovedMemberIds, type Pin } from '../../keys/pin';
 import { createValueCipher } from '../../keys/value-cipher';
 import type { KeyValueStorage, Platform } from '../../platform';
+import type { KeyScope } from '../../sync/sealed';
 import type { ListKeyRows, Sealer } from '../../sync/sealer';
 import { forums, members } from '../../sync/system-tables';
 import { rotateForumKey } from './commands';
@@ -12,17 +18,23 @@ import { forumKeyCopies, forumRosters, memberCards } from './tables';
 
 const PIN_STORAGE_KEY = 'keys/pin';
 
-interface Pin {
-  trust: ForumTrust;
-  /** The forum's `restoredAt` when `trust` was verified. A restore may undo epochs, so it voids the pin. */
-  restoredAt: string | null;
+interface KeyStatus {
+  /** The vouches that this device has verified since its first sync. */
+  vouches: Vouch[];
+  /** Members whose access a database restore brought back. Shared writes wait until they are removed or approved. */
+  unapprovedMemberIds: string[];
 }
 
 export interface ForumSealer extends Sealer {
+  status: Pick<StoreApi<KeyStatus>, 'getState' | 'getInitialState' | 'subscribe'>;
   /** Throws unless the device has verified the forum's current epoch. */
   getCurrentForumKey: () => ForumKey;
   /** Builds the next epoch for the active members other than `excludedMemberId`. */
   buildKeyRotation: (excludedMemberId?: string) => Promise<KeyRotation>;
+  /** Builds the next epoch, whose roster names the current identity of `keyring` as this member's. */
+  buildKeyReplacement: (keyring: Keyring) => Promise<KeyRotation>;
+  /** Lets this device share with `status.unapprovedMemberIds`. */
+  approveRestoredMembers: () => Promise<void>;
 }
 
 /** Connects the cryptography in `core/keys` to the forum's tables and the device's pin. */
@@ -31,28 +43,47 @@ export async function createForumSealer(
   storage: KeyValueStorage<unknown>,
   logError: Platform['logError'],
 ): Promise<ForumSealer> {
-  const [storedPin] = (await storage.getMany([PIN_STORAGE_KEY])) as [Pin | undefined];
-  let pin = storedPin ?? { trust: EMPTY_TRUST, restoredAt: null };
+  const readStoredPin = async (): Promise<Pin> => ((await storage.getMany([PIN_STORAGE_KEY]))[0] ?? EMPTY_PIN) as Pin;
+  let pin = await readStoredPin();
   let cipher = await createValueCipher(holder, pin.trust);
-  let serverState = { epoch: 0, cardCount: 0, activeMemberIds: [] as string[] };
-  const loadMutex = new Mutex();
+  let serverState = { epoch: 0, keyRotationRequired: false, cardCount: 0, activeMemberIds: [] as string[] };
+  const status = createStore<KeyStatus>(() => ({ vouches: [], unapprovedMemberIds: [] }));
+  const pinMutex = new Mutex();
+
+  async function setState(nextPin: Pin, nextServerState = serverState): Promise<void> {
+    if (!isEqual(nextPin, pin)) {
+      // On a full device the keys still work, and are verified again at the next start.
+      await storage
+        .writeBatch([[PIN_STORAGE_KEY, nextPin]])
+        .catch((error: unknown) => logError('Failed to store the key pin', error));
+      cipher = await createValueCipher(holder, nextPin.trust);
+    }
+    pin = nextPin;
+    serverState = nextServerState;
+    const unapprovedMemberIds = listUnapprovedMemberIds(pin, serverState.activeMemberIds);
+    status.setState({ vouches: pin.trust.vouches, unapprovedMemberIds });
+  }
+
+  async function approveKeys(publicKeys: readonly string[]): Promise<void> {
+    if (pin.approvedKeys) await setState({ ...pin, approvedKeys: union(pin.approvedKeys, publicKeys) });
+  }
+
+  /** The member may have given their approval in another tab. */
+  async function adoptStoredApproval(): Promise<void> {
+    if (!pin.approvedKeys) return;
+    const { approvedKeys, trust } = await readStoredPin();
+    await approveKeys(approvedKeys ?? Object.values(trust.activeKeys));
+  }
 
   async function loadKeys(listRows: ListKeyRows): Promise<void> {
     const [forum] = listRows(forums);
     if (!forum) return;
+    const { epoch, keyRotationRequired } = forum;
     const rows = { rosters: listRows(forumRosters), copies: listRows(forumKeyCopies), cards: listRows(memberCards) };
     const activeMemberIds = listRows(members).flatMap(({ id, active }) => (active ? [id] : []));
-    const pinnedTrust = pin.restoredAt === forum.restoredAt ? pin.trust : EMPTY_TRUST;
-    const trust = await extendTrust(holder, pinnedTrust, rows, logError);
-    if (trust !== pin.trust) {
-      cipher = await createValueCipher(holder, trust);
-      pin = { trust, restoredAt: forum.restoredAt };
-      // On a full device the keys still work, and are verified again at the next start.
-      await storage
-        .writeBatch([[PIN_STORAGE_KEY, pin]])
-        .catch((error: unknown) => logError('Failed to store the key pin', error));
-    }
-    serverState = { epoch: forum.epoch, cardCount: rows.cards.length, activeMemberIds };
+    await adoptStoredApproval();
+    const nextPin = await advancePin(holder, pin, forum, rows, logError);
+    await setState(nextPin, { epoch, keyRotationRequired, cardCount: rows.cards.length, activeMemberIds });
   }
 
   /** An older key may be known to a removed member, so nothing new is sealed with it. */
@@ -60,23 +91,44 @@ export async function createForumSealer(
     if (pin.trust.epoch < serverState.epoch) throw new Error(`Epoch ${serverState.epoch} is not verified`);
   }
 
-  async function buildKeyRotation(excludedMemberId?: string): Promise<KeyRotation> {
+  function assertSealable(scope: KeyScope): void {
+    if (scope === 'forum') {
+      assertCurrentEpoch();
+      const isExclusive = isKeyExclusive(pin, serverState.activeMemberIds);
+      if (!isExclusive) throw new Error(`The key of epoch ${pin.trust.epoch} must be rotated before use`);
+    } else if (scope !== 'account' && listUnapprovedMemberIds(pin, [scope.pairWith]).length > 0) {
+      throw new Error(`The public key of recipient ${scope.pairWith} is not approved after a rollback`);
+    }
+  }
+
+  async function buildRotation(keyring: Keyring, excludedMemberId?: string): Promise<KeyRotation> {
     assertCurrentEpoch();
     const { activeMemberIds, cardCount } = serverState;
     const memberIds = activeMemberIds.filter((id) => id !== excludedMemberId);
-    return { ...(await createNextEpoch(holder, pin.trust, memberIds)), cardCount };
+    return { ...(await createNextEpoch({ ...holder, keyring }, pin.trust, memberIds)), cardCount };
   }
 
   return {
+    status,
     keyTables: [forums, members, forumRosters, forumKeyCopies, memberCards],
-    loadKeys: (listRows) => loadMutex.runExclusive(() => loadKeys(listRows)),
+    loadKeys: (listRows) => pinMutex.runExclusive(() => loadKeys(listRows)),
     async sealValue(location, scope, value) {
-      if (scope === 'forum') assertCurrentEpoch();
+      if (pin.approvedKeys) await pinMutex.runExclusive(adoptStoredApproval);
+      assertSealable(scope);
       return cipher.sealValue(location, scope, value);
     },
     openValue: (location, ciphertext) => cipher.openValue(location, ciphertext),
-    createKeyRotation: async () => ({ command: rotateForumKey, args: await buildKeyRotation() }),
-    buildKeyRotation,
+    needsKeyRotation() {
+      if (pin.trust.epoch < serverState.epoch || status.getState().unapprovedMemberIds.length > 0) return false;
+      return serverState.keyRotationRequired || !isKeyExclusive(pin, serverState.activeMemberIds);
+    },
+    createKeyRotation: async () => ({ command: rotateForumKey, args: await buildRotation(holder.keyring) }),
+    buildKeyRotation: (excludedMemberId) => buildRotation(holder.keyring, excludedMemberId),
+    buildKeyReplacement: (keyring) => buildRotation(keyring),
+    approveRestoredMembers() {
+      const publicKeys = serverState.activeMemberIds.flatMap((memberId) => pin.trust.activeKeys[memberId] ?? []);
+      return pinMutex.runExclusive(() => approveKeys(publicKeys));
+    },
     getCurrentForumKey() {
       assertCurrentEpoch();
       return getForumKey(pin.trust, holder.forumId, pin.trust.epoch);

@@ -17,7 +17,7 @@ export const keyRotationSchema = forumRosters.args.pick({ epoch: true, sealedRos
 
 export type KeyRotation = z.output<typeof keyRotationSchema>;
 
-async function planOpenInviteRevocation({ read, now }: CommandContext): Promise<Change[]> {
+export async function planOpenInviteRevocation({ read, now }: CommandContext): Promise<Change[]> {
   const openInvites = (await read.listRows(invites)).filter((invite) => getInviteStatus(invite, now) === 'open');
   return openInvites.map(({ id }) => updateRow(invites, id, { revokedAt: now }));
 }

@@ -19,6 +19,8 @@ export const invites = defineTable('invites', {
     revokedAt: instantSchema.nullable(),
     /** The epoch of the forum key that the code wraps. */
     epoch: epochSchema,
+    /** Set for a vouch: the only member who can redeem the code. */
+    vouchedMemberId: idSchema.nullable(),
   },
 });
 

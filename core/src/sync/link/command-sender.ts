@@ -39,7 +39,7 @@ export class CommandSender {
     if (this.isBusy || this.isStopped) return;
     const [forum] = this.replica.views.get(forums) ?? [];
     const [entry] = this.replica.outbox.entries;
-    if (forum?.keyRotationRequired && this.rotatedAtVersion !== forum.version) {
+    if (forum && this.rotatedAtVersion !== forum.version && this.options.sealer.needsKeyRotation()) {
       this.rotatedAtVersion = forum.version;
       const id = generateId(this.options.platform.crypto);
       void this.sendCommand(id, () => this.createRotationFrame(id));

@@ -2,6 +2,7 @@ import { forumCreated } from '@forum/core/features/forum/commands';
 import { createForumRoute } from '@forum/core/features/forum/routes';
 import { forumKeyCopies, forumRosters } from '@forum/core/features/forum/tables';
 import { insertRow } from '@forum/core/sync/changes';
+import { refuseUnless } from '@forum/core/sync/errors';
 import { forums, members } from '@forum/core/sync/system-tables';
 import { getUser } from '../../accounts/users';
 import type { RateLimit } from '../../http/rate-limiter';
@@ -15,7 +16,11 @@ export const createForum = defineRouteHandler(createForumRoute, async (context, 
   const { forumId, memberId, name, timeZone, sealedRoster, sealedKey } = body;
   await context.rateLimiter.consume(FORUMS_PER_USER, userId);
   await requireNoMembership(context.db, userId);
-  const { displayName } = await getUser(context.db, userId);
+  const { displayName, email } = await getUser(context.db, userId);
+  refuseUnless(
+    context.settings.FORUM_CREATORS?.includes(email) ?? true,
+    'Your address may not create a forum here. Ask whoever runs this service, or join a forum with a code.',
+  );
   await context.engine.createForum(forumId, ({ now }) => ({
     changes: [
       insertRow(members, {

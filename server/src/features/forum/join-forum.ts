@@ -1,24 +1,17 @@
 import { memberJoined } from '@forum/core/features/forum/commands';
-import { INVALID_CODE_MESSAGE } from '@forum/core/features/forum/invite-code';
-import { getInviteStatus } from '@forum/core/features/forum/invite-status';
 import { joinForumRoute, lookUpInviteRoute } from '@forum/core/features/forum/routes';
 import { forumKeyCopies, invites, memberCards, type Invite } from '@forum/core/features/forum/tables';
 import { collectMembershipChanges } from '@forum/core/features/membership-changes';
-import { FieldError } from '@forum/core/http/errors';
 import { insertRow, updateRow, upsertRow } from '@forum/core/sync/changes';
 import type { CommandContext } from '@forum/core/sync/command';
 import { deriveId } from '@forum/core/sync/ids';
-import { forums, members, type Forum, type Member } from '@forum/core/sync/system-tables';
+import { members, type Forum, type Member } from '@forum/core/sync/system-tables';
 import { getUser } from '../../accounts/users';
-import type { RateLimit } from '../../http/rate-limiter';
 import { defineRouteHandler } from '../../http/route-handler';
-import type { ServerContext } from '../../server-context';
 import type { ServerCommitPlan } from '../../sync/engine-types';
-import { deleteInviteSecret, findInviteSecret, type InviteSecret } from './invite-secrets';
+import { refuseCodeUnless, requireInviteSecret, requireOpenInvite } from './invite-guards';
+import { deleteInviteSecret, type InviteSecret } from './invite-secrets';
 import { requireNoMembership } from './require-no-membership';
-
-const GUESSES_PER_USER: RateLimit = { name: 'invite-guesses-per-user', maxCount: 10, windowSeconds: 900 };
-const GUESSES_PER_IP: RateLimit = { name: 'invite-guesses-per-ip', maxCount: 50, windowSeconds: 900 };
 
 interface Admission {
   forum: Forum;
@@ -28,37 +21,15 @@ interface Admission {
   formerMember: Member | undefined;
 }
 
-function refuseCodeUnless(condition: unknown): asserts condition {
-  if (!condition) throw new FieldError('code', INVALID_CODE_MESSAGE);
-}
-
-function requireInviteSecret(
-  context: ServerContext,
-  lookupToken: string,
-  userId: string,
-  ip: string,
-): Promise<InviteSecret> {
-  const { limitFailures } = context.rateLimiter;
-  return limitFailures(GUESSES_PER_USER, userId, () =>
-    limitFailures(GUESSES_PER_IP, ip, async () => {
-      const inviteSecret = await findInviteSecret(context, lookupToken);
-      refuseCodeUnless(inviteSecret);
-      return inviteSecret;
-    }),
-  );
-}
-
 async function requireAdmission(
-  { read, now }: Pick<CommandContext, 'read' | 'now'>,
-  { forumId, inviteId }: InviteSecret,
+  context: Pick<CommandContext, 'read' | 'now'>,
+  inviteSecret: InviteSecret,
   userId: string,
 ): Promise<Admission> {
-  const forum = await read.getRow(forums, forumId);
-  const invite = await read.getRow(invites, inviteId);
-  refuseCodeUnless(forum && invite && getInviteStatus(invite, now) === 'open');
-  refuseCodeUnless(invite.epoch === forum.epoch && !forum.keyRotationRequired);
-  const [formerMember] = await read.listRows(members, { userId });
-  return { forum, invite, formerMember, memberId: formerMember?.id ?? deriveId(members.name, forumId, userId) };
+  const { forum, invite } = await requireOpenInvite(context, inviteSecret);
+  refuseCodeUnless(invite.vouchedMemberId === null);
+  const [formerMember] = await context.read.listRows(members, { userId });
+  return { forum, invite, formerMember, memberId: formerMember?.id ?? deriveId(members.name, forum.id, userId) };
 }
 
 export const lookUpInvite = defineRouteHandler(lookUpInviteRoute, async (context, { body, caller, request }) => {

@@ -1,0 +1,108 @@
+import { removeMember } from '@forum/core/features/membership/operations';
+import { afterAll, describe, expect, it } from 'vitest';
+import { addTestMember, createTestForum, restartTestMember } from '../support/forum';
+import { startTestServer } from '../support/server';
+import { copyIdentities, decryptSharedTexts } from './support/database-reader';
+import { getSealer, listSharedTexts, queueSharedText, sealText, writeSharedText } from './support/members';
+
+const server = await startTestServer();
+afterAll(server.close);
+
+/** Returns a function that puts the forum's rows back as they are now. */
+async function backUpForum(forumId: string) {
+  const { pool } = server.db;
+  const { rows: tables } = await pool.query(
+    "select table_name as name from information_schema.columns where table_schema = 'public' and column_name = 'forum_id'",
+  );
+  const selects = tables.map(({ name }) => `(select json_agg(stored)::text from ${name} stored where forum_id = $1)`);
+  const { rows } = await pool.query({ text: `select ${selects.join()}`, values: [forumId], rowMode: 'array' });
+  const inserts = tables.map(
+    ({ name }, index) =>
+      `t${index} as (insert into ${name} select * from json_populate_recordset(null::${name}, $${index + 1}))`,
+  );
+  return async () => {
+    await pool.query('delete from forum_versions where forum_id = $1', [forumId]);
+    await pool.query(`with ${inserts.join()} select`, rows[0]);
+  };
+}
+
+/** Backs a forum up, runs `changeForum`, and restores the backup. Returns the Moderator's restarted device. */
+async function createRestoredForum(changeForum) {
+  // A held write logs each attempt to seal it.
+  const options = { overridePlatform: () => ({ logError: () => undefined }) };
+  const [moderator, ben] = await createTestForum(server, ['Ann Archer', 'Ben Baker'], options);
+  await ben.client.close();
+  const restoreBackup = await backUpForum(moderator.sync.forumId);
+  const removedIdentities = await changeForum(moderator, ben);
+  await moderator.sync.waitUntilSynced();
+  await moderator.client.close();
+  await restoreBackup();
+
+  const ann = await restartTestMember(server, moderator);
+  await ann.sync.waitUntilSynced();
+  const [{ publicKey }] = await copyIdentities(ann);
+  return {
+    ann,
+    ben,
+    listLeakedTexts: () => decryptSharedTexts(server, ann.sync.forumId, removedIdentities, [publicKey]),
+  };
+}
+
+async function removeAndCopyIdentities(moderator, member) {
+  const identities = await copyIdentities(member);
+  await moderator.sync.waitUntilSynced();
+  await removeMember(moderator.client.session, member.memberId);
+  return identities;
+}
+
+it('a restore that undoes no membership change holds nothing back', async () => {
+  const { ann } = await createRestoredForum((moderator) => writeSharedText(moderator, 'Lost'));
+
+  await writeSharedText(ann, 'After');
+
+  expect(getSealer(ann).getCurrentForumKey().epoch).toBe(1);
+});
+
+it('a restore to before a removed member joined does not bring their key back into use', async () => {
+  const { ann, listLeakedTexts } = await createRestoredForum(async (moderator) =>
+    removeAndCopyIdentities(moderator, await addTestMember(server, moderator, 'Cleo Cruz')),
+  );
+
+  await writeSharedText(ann, 'After');
+
+  expect(await listLeakedTexts()).toEqual([]);
+});
+
+describe('a restore that undoes a removal', () => {
+  it('names the member who is back', async () => {
+    const { ann, ben } = await createRestoredForum(removeAndCopyIdentities);
+
+    expect(getSealer(ann).status.getState().unapprovedMemberIds).toEqual([ben.memberId]);
+  });
+
+  it('seals nothing for the forum', async () => {
+    const { ann } = await createRestoredForum(removeAndCopyIdentities);
+
+    await expect(sealText(ann, 'forum', 'Secret')).rejects.toThrow('must be rotated');
+  });
+
+  it('sends held writes under a new key once the member is removed again', async () => {
+    const { ann, ben, listLeakedTexts } = await createRestoredForum(removeAndCopyIdentities);
+    await queueSharedText(ann, 'Held');
+
+    await removeMember(ann.client.session, ben.memberId);
+
+    expect(await listSharedTexts(ann)).toEqual(['Held']);
+    expect(await listLeakedTexts()).toEqual([]);
+  });
+
+  it('sends held writes to the member once they are approved', async () => {
+    const { ann, ben } = await createRestoredForum(removeAndCopyIdentities);
+    await queueSharedText(ann, 'Held');
+
+    await getSealer(ann).approveRestoredMembers();
+
+    await ann.sync.waitUntilSynced();
+    expect(await listSharedTexts(await restartTestMember(server, ben))).toEqual(['Held']);
+  });
+});
