@@ -1,3 +1,5 @@
+import { cancelMeeting } from '@forum/core/features/meetings/commands';
+import { createMeeting } from '../meetings/support/meeting-builders';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { captureScreens, VIEWPORTS } from './support/screens';
@@ -58,11 +60,38 @@ test.describe('shell', { tag: '@meetings' }, () => {
     await page.getByRole('link', { name: 'More' }).click();
     await page.getByRole('link', { name: 'Profile' }).click();
     await page.getByLabel('Your name').fill('Nora Quillon');
-    await page.goBack();
+    // `page.goBack` would wait for a navigation that the app cancels.
+    await page.evaluate(() => history.back());
     await page.getByRole('button', { name: 'Keep editing' }).click();
 
     await expect(page.getByLabel('Your name')).toHaveValue('Nora Quillon');
     await expect(page).toHaveURL('/profile');
+
+    await page.evaluate(() => history.back());
+    await page.getByRole('button', { name: 'Discard' }).click();
+    await expect(page.getByRole('heading', { name: 'More' })).toBeVisible();
+  });
+
+  test('a refused queued change keeps its text until it is dismissed', async ({ createForum, openAs }) => {
+    const [nora] = await createForum(['Nora Ashdown']);
+    const meeting = await createMeeting(nora);
+    const page = await openAs(nora);
+    let isOnline = false;
+    await page.routeWebSocket(/./, (socket) => (isOnline ? socket.connectToServer() : socket.close()));
+    await page.goto(`/meetings/${meeting.id}/edit`);
+    await page.getByLabel('Title').fill('Spring retreat');
+    await page.getByRole('button', { name: 'Save meeting' }).click();
+    await expect(page).not.toHaveURL(/edit$/);
+    await nora.sync.execute(cancelMeeting, { id: meeting.id });
+    await nora.sync.waitUntilSynced();
+
+    isOnline = true;
+    const notice = page.getByRole('alert').filter({ hasText: 'Not allowed' });
+    await expect(notice).toContainText('Spring retreat');
+    await captureScreens(page, 'refused');
+    await notice.getByRole('button', { name: 'Dismiss' }).click();
+
+    await expect(notice).toBeHidden();
   });
 
   test('a select works by keyboard', async ({ createForum, openAs }) => {

@@ -8,7 +8,7 @@ import { useRunWithErrorToast } from './use-action';
 const CHANGE_CHANNEL = 'device-value';
 
 interface CachedValue {
-  store: StoreApi<{ value: unknown; isLoaded: boolean }>;
+  store: StoreApi<{ value: unknown }>;
   firstLoad: Promise<void>;
   reload: () => Promise<void>;
 }
@@ -17,7 +17,7 @@ interface CachedValue {
 const caches = new WeakMap<object, Map<string, CachedValue>>();
 
 function createCachedValue({ storage, session }: Client, key: string): CachedValue {
-  const store: CachedValue['store'] = createStore(() => ({ value: undefined as unknown, isLoaded: false }));
+  const store: CachedValue['store'] = createStore(() => ({ value: undefined as unknown }));
   async function reload(): Promise<void> {
     try {
       const [value] = await storage.getMany([key]);
@@ -25,7 +25,6 @@ function createCachedValue({ storage, session }: Client, key: string): CachedVal
     } catch (error) {
       session.platform.logError('Failed to read a device value', error);
     }
-    store.setState({ isLoaded: true });
   }
   return { store, firstLoad: reload(), reload };
 }
@@ -47,7 +46,7 @@ export function useDeviceValue<Value>(key: string, defaultValue: Value): [Value,
   const runWithErrorToast = useRunWithErrorToast();
   const { tabs } = client.session.platform;
   const { store, firstLoad, reload } = getCachedValue(client, state.phase === 'member' ? state.sync : state, key);
-  if (!store.getState().isLoaded) use(firstLoad);
+  use(firstLoad);
   const storedValue = useStore(store, ({ value }) => value as Value | undefined);
 
   useEffect(

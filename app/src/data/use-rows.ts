@@ -3,6 +3,12 @@ import { use, useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useSync } from './sync-context';
 
+/**
+ * The table loads that a render has suspended on. React resumes such a render only if it calls `use` again, while
+ * calling `use` on any other resolved promise would suspend for no reason.
+ */
+const suspendedLoads = new WeakSet<Promise<void>>();
+
 /** Returns the previous `value` for as long as the new one is shallowly equal to it. */
 function useStableValue<Value>(value: Value): Value {
   return useShallow((current: Value) => current)(value);
@@ -12,7 +18,11 @@ function useStableValue<Value>(value: Value): Value {
 export function useLoadedRows<T extends AnyTable>(table: T): readonly Row<T>[] | undefined {
   const sync = useSync();
   const subscribe = useCallback((listener: () => void) => sync.subscribeToTable(table, listener), [sync, table]);
-  if (table.loading !== 'paged' && !sync.getLoadedRows(table)) use(sync.loadTable(table));
+  if (table.loading === 'lazy') {
+    const load = sync.loadTable(table);
+    if (!sync.getLoadedRows(table)) suspendedLoads.add(load);
+    if (suspendedLoads.has(load)) use(load);
+  }
   return useSyncExternalStore(subscribe, () => sync.getLoadedRows(table));
 }
 

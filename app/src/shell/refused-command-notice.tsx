@@ -15,7 +15,7 @@ export function RefusedCommandNotice(): ReactElement | null {
   const dismissal = useAction((commandId: string) => sync.dismissRefusedCommand(commandId));
   if (!command) return null;
 
-  const text = command.texts.filter(Boolean).join('\n\n');
+  const text = command.texts.filter(Boolean).join('\n');
   return (
     <Stack paddingX="xl" paddingY="sm">
       <Notice tone="negative" title="Not allowed" message={command.reason}>
