@@ -4,10 +4,10 @@ import { defineTable, MODERATOR_AUDIENCE_ID, type Row } from './table';
 
 // The tables that the engine itself reads or writes.
 
-// eslint-disable-next-line no-control-regex -- the pattern exists to exclude control characters
 const singleLineSchema = z
   .string()
   .trim()
+  // eslint-disable-next-line no-control-regex -- the pattern exists to exclude control characters
   .regex(/^[^\u0000-\u001f\u007f]*$/, 'Keep this to one line.');
 
 /** One row, whose id is the forum's id. */
