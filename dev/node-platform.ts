@@ -2,7 +2,7 @@ import type { Argon2Parameters, Bytes, CryptoProvider, Network, Platform } from 
 import { createSingleTabCoordinator } from '@forum/core/single-tab';
 import { hashRaw } from '@node-rs/argon2';
 import { WebSocket } from 'ws';
-import { createMemoryKeyStore, createMemoryStorage } from './memory-storage';
+import { createMemoryKeyStore, createMemoryStorage } from '@forum/core/memory-storage';
 
 async function deriveArgon2id(parameters: Argon2Parameters): Promise<Bytes> {
   const { password, salt, memoryKiB, iterations, parallelism, outputLength } = parameters;

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
-import { readdir, readFile } from 'node:fs/promises';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { SERVICE_WORKER_PATH } from '@forum/core/http/web-app-paths';
 import { build } from 'esbuild';
 
 interface PrecacheEntry {
@@ -20,7 +21,7 @@ const EXCLUDED_URL_PATTERNS = [
 ];
 
 /** Lists the files in `buildDirectory` that the app needs offline. */
-export async function listPrecacheEntries(buildDirectory: string): Promise<PrecacheEntry[]> {
+async function listPrecacheEntries(buildDirectory: string): Promise<PrecacheEntry[]> {
   const directoryEntries = await readdir(buildDirectory, { recursive: true, withFileTypes: true });
   const urls = directoryEntries
     .filter((entry) => entry.isFile())
@@ -48,4 +49,9 @@ export async function bundleServiceWorker(precacheEntries: PrecacheEntry[]): Pro
     write: false,
   });
   return outputFiles.map((file) => file.text).join('');
+}
+
+export async function writeServiceWorker(buildDirectory: string): Promise<void> {
+  const script = await bundleServiceWorker(await listPrecacheEntries(buildDirectory));
+  await writeFile(path.join(buildDirectory, SERVICE_WORKER_PATH), script);
 }

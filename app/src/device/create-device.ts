@@ -4,29 +4,31 @@ import { cryptoProvider } from './crypto';
 import type { Device } from './device';
 import { getDeviceName } from './device-name';
 import { haptics } from './haptics';
-import { createKeyStore } from './key-store';
 import { localization } from './localization';
+import { lifecycle } from './locks/lifecycle';
+import { createPersistence } from './locks/persistence';
+import { screenPrivacy } from './locks/screen-privacy';
+import { unlock } from './locks/unlock';
 import { createMedia } from './media/create-media';
 import { createNetwork } from './network';
 import { createSharing } from './sharing';
-import { createStorage } from './storage';
-import { createTabCoordinator } from './tabs';
 
 export function createDevice(): Device {
   return {
+    ...createPersistence(),
     calendar,
     clipboard,
     clock: Date,
     crypto: cryptoProvider,
     haptics,
-    keyStore: createKeyStore(),
+    lifecycle,
     localization,
     logError: (message, error) => console.error(message, error),
     media: createMedia(),
     name: getDeviceName(),
     network: createNetwork(),
+    screenPrivacy,
     sharing: createSharing(),
-    storage: createStorage(),
-    tabs: createTabCoordinator(),
+    unlock,
   };
 }

@@ -1,18 +1,22 @@
 import type { CalendarEntry } from '@forum/core/features/meetings/calendar/calendar-entry';
+import type { LockPlatform } from '@forum/core/features/locks/lock-platform';
 import type { Bytes, Platform } from '@forum/core/platform';
+import type { Persistence, ScreenPrivacy, Unlock } from './locks/lock-parts';
 import type { DeviceMedia } from './media/device-media';
 
 /**
  * Everything that the app needs from a phone or a browser. Each part has a phone version (`NAME.ts`), a browser version
  * (`NAME.web.ts`) and a line in `create-device.ts`.
  */
-export interface Device extends Platform {
+export interface Device extends Platform, LockPlatform, Persistence {
   calendar: Calendar;
   clipboard: Clipboard;
   haptics: Haptics;
   localization: Localization;
   media: DeviceMedia;
+  screenPrivacy: ScreenPrivacy;
   sharing: Sharing;
+  unlock: Unlock;
 }
 
 export interface CalendarWrite {

@@ -1,12 +1,13 @@
 import { Stack } from 'expo-router';
 import { Suspense, type ReactElement } from 'react';
+import { AppLockGate } from '@/features/locks/app-lock-gate';
 import { ConfirmProvider } from '@/ui/confirm';
 import { BackgroundTasks } from './background-tasks';
 import { ForumGate } from './forum-gate';
 import { MemberFrame } from './member-frame';
 import { PhaseGuard } from './phase-guard';
 
-/** The layout of every forum screen. A gate around `ConfirmProvider`, such as a lock, covers all that a member sees. */
+/** The layout of every forum screen. The background tasks keep running while the app is locked. */
 export function MemberLayout(): ReactElement {
   return (
     <PhaseGuard phase="member">
@@ -14,11 +15,13 @@ export function MemberLayout(): ReactElement {
         <Suspense>
           <BackgroundTasks />
         </Suspense>
-        <ConfirmProvider>
-          <MemberFrame>
-            <Stack screenOptions={{ headerShown: false }} />
-          </MemberFrame>
-        </ConfirmProvider>
+        <AppLockGate>
+          <ConfirmProvider>
+            <MemberFrame>
+              <Stack screenOptions={{ headerShown: false }} />
+            </MemberFrame>
+          </ConfirmProvider>
+        </AppLockGate>
       </ForumGate>
     </PhaseGuard>
   );

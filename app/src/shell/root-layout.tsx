@@ -2,6 +2,8 @@ import { DefaultTheme, ThemeProvider as NavigationThemeProvider, Slot, SplashScr
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { ClientProvider } from '@/data/client-context';
 import { DeferredLinksProvider } from '@/data/deferred-links';
+import { AppSwitcherCover } from '@/features/locks/app-switcher-cover';
+import { LocksProvider } from '@/features/locks/lock-context';
 import { ConfirmProvider } from '@/ui/confirm';
 import { KeyboardProvider } from '@/ui/keyboard';
 import { Stack } from '@/ui/layout';
@@ -36,9 +38,12 @@ export function RootLayout(): ReactElement {
       <KeyboardProvider>
         <Stack grow background="background">
           <ClientProvider>
-            <ToastProvider>
-              <ConfirmProvider>{hasFonts && <Routes />}</ConfirmProvider>
-            </ToastProvider>
+            <LocksProvider>
+              <ToastProvider>
+                <ConfirmProvider>{hasFonts && <Routes />}</ConfirmProvider>
+              </ToastProvider>
+              <AppSwitcherCover />
+            </LocksProvider>
           </ClientProvider>
         </Stack>
       </KeyboardProvider>

@@ -1,9 +1,13 @@
-import { createContext, use, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import { Concealable } from './concealable';
 import { ToastOutlet } from './toast';
 
-/** Overlays are drawn above the whole app, so a lock screen provides `true` to hide those that it covers. */
+/**
+ * Overlays are drawn above the whole app, so a lock screen provides `true` to those that it covers. An open one is
+ * concealed and keeps its state. A new one waits, as it would open above the lock screen.
+ */
 export const OverlaysHiddenContext = createContext(false);
 
 interface OverlayProps {
@@ -20,21 +24,32 @@ interface OverlayProps {
  */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactElement | null {
   const isHidden = use(OverlaysHiddenContext);
+  const [hasOpened, setHasOpened] = useState(!isHidden);
+  if (!isHidden && !hasOpened) setHasOpened(true);
 
   useLayoutEffect(() => {
     if (Keyboard.isVisible()) Keyboard.dismiss();
   }, []);
 
-  if (isHidden) return null;
+  if (!hasOpened) return null;
   const content = (
     <View style={StyleSheet.absoluteFill} onAccessibilityEscape={onClose}>
-      {children}
-      <ToastOutlet />
+      <Concealable concealed={isHidden}>
+        {children}
+        <ToastOutlet />
+      </Concealable>
     </View>
   );
   if (Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
   return (
-    <Modal aria-label={label} transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Modal
+      aria-label={label}
+      aria-hidden={isHidden}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
       {content}
     </Modal>
   );

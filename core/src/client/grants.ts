@@ -33,6 +33,7 @@ export async function buildSessionRecord(
 
 export async function acceptGrant(session: Session, grant: Grant, accountKey: string): Promise<void> {
   const record = await buildSessionRecord(session, grant, accountKey);
+  session.grantCount.setState((count) => count + 1);
   await session.updateRecord(() => record);
 }
 

@@ -21,6 +21,8 @@ export interface Session {
   api: Api;
   storage: KeyValueStorage<unknown>;
   state: Pick<StoreApi<ClientState>, 'getState' | 'getInitialState' | 'subscribe'>;
+  /** Counts the grants that this tab has accepted. `state` also changes when another tab signs in. */
+  grantCount: StoreApi<number>;
   getRecord: () => SessionRecord | null;
   getForumConnection: () => ForumConnection | null;
   /**
@@ -117,6 +119,7 @@ export function createSession(platform: Platform, registry: Registry): Session {
       getToken: () => record?.token ?? null,
       onAccessEnded: (reason, token) => endAccess(reason, (stored) => stored.token === token),
     }),
+    grantCount: createStore(() => 0),
     getRecord: () => record,
     getForumConnection: () => connection,
     close() {

@@ -8,6 +8,8 @@ import { signIn, type Credentials } from './sign-in';
 
 export { expect };
 
+export const WEB_BUILD_DIRECTORY = path.resolve(process.env.WEB_BUILD_DIRECTORY || 'app/dist');
+
 interface TestFixtures {
   /** Any other console error or uncaught exception fails the test. */
   browserErrors: BrowserErrors;
@@ -31,8 +33,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern
     async ({}, use) => {
-      const webAppDirectory = path.resolve(process.env.WEB_BUILD_DIRECTORY || 'app/dist');
-      const server = await startTestServer({ webAppDirectory });
+      const server = await startTestServer({ webAppDirectory: WEB_BUILD_DIRECTORY });
       await use(server);
       await server.close();
     },

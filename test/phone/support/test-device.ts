@@ -5,6 +5,7 @@ import { createTestCalendar } from './device/calendar';
 import { createTestClipboard } from './device/clipboard';
 import { createTestHaptics } from './device/haptics';
 import { createTestLocalization } from './device/localization';
+import { createTestLockParts } from './device/locks';
 import { createTestMedia } from './device/media';
 import { createTestNetwork } from './device/network';
 import { createTestSharing } from './device/sharing';
@@ -14,6 +15,7 @@ import { server } from './server';
 export function createTestDevice() {
   return {
     ...createTestPlatform(server),
+    ...createTestLockParts(),
     calendar: createTestCalendar(),
     clipboard: createTestClipboard(),
     clock: createAdjustableClock(),

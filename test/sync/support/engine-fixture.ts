@@ -9,7 +9,7 @@ import { createSyncEngine } from '@forum/server/sync/engine';
 import { pino } from 'pino';
 import { afterAll, onTestFinished } from 'vitest';
 import { WebSocketServer } from 'ws';
-import { createMemoryStorage } from '../../../dev/memory-storage';
+import { createMemoryStorage } from '@forum/core/memory-storage';
 import { createNodeNetwork, createNodePlatform } from '../../../dev/node-platform';
 import { createTestDatabase } from '../../support/database';
 import { createFaultyNetwork } from '../../support/faulty-network';

@@ -4,6 +4,7 @@ import { useClient } from '@/data/client-context';
 import { FormTextField } from '@/data/form-fields';
 import { SubmitButton } from '@/data/submit-button';
 import { useSchemaForm } from '@/data/use-form';
+import { SharedComputerCheckbox } from '@/features/locks/shared-computer-checkbox';
 import { EmailCodeStep } from './email-code-step';
 import { EntryScreen } from './entry-screen';
 import { EMAIL_FIELD_PROPS } from './field-props';
@@ -37,6 +38,7 @@ export function CodeSignInScreen(): ReactElement {
       footer={<SubmitButton form={form} label="Send code" />}
     >
       <FormTextField form={form} name="email" {...EMAIL_FIELD_PROPS} />
+      <SharedComputerCheckbox />
     </EntryScreen>
   );
 }

@@ -4,6 +4,7 @@ import { useClient } from '@/data/client-context';
 import { FormTextField } from '@/data/form-fields';
 import { SubmitButton } from '@/data/submit-button';
 import { useSchemaForm } from '@/data/use-form';
+import { SharedComputerCheckbox } from '@/features/locks/shared-computer-checkbox';
 import { Button } from '@/ui/button';
 import { EntryScreen } from './entry-screen';
 import { EMAIL_FIELD_PROPS, PASSWORD_FIELD_PROPS } from './field-props';
@@ -30,6 +31,7 @@ export function PasswordSignInScreen(): ReactElement {
     >
       <FormTextField form={form} name="email" {...EMAIL_FIELD_PROPS} nextField="password" />
       <FormTextField form={form} name="password" {...PASSWORD_FIELD_PROPS} />
+      <SharedComputerCheckbox />
     </EntryScreen>
   );
 }

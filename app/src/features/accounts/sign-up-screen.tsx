@@ -4,6 +4,7 @@ import { useClient } from '@/data/client-context';
 import { FormTextField } from '@/data/form-fields';
 import { SubmitButton } from '@/data/submit-button';
 import { useSchemaForm } from '@/data/use-form';
+import { SharedComputerCheckbox } from '@/features/locks/shared-computer-checkbox';
 import { EmailCodeStep } from './email-code-step';
 import { EntryScreen } from './entry-screen';
 import { EMAIL_FIELD_PROPS, NAME_FIELD_PROPS, PASSWORD_FIELD_PROPS } from './field-props';
@@ -43,6 +44,7 @@ export function SignUpScreen(): ReactElement {
         autoComplete="new-password"
         hint="It protects everything your forum shares. Four unrelated words work well."
       />
+      <SharedComputerCheckbox />
     </EntryScreen>
   );
 }

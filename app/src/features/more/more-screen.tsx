@@ -1,5 +1,6 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Footprints from 'lucide-react-native/icons/footprints';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Repeat from 'lucide-react-native/icons/repeat';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
@@ -40,6 +41,7 @@ export function MoreScreen(): ReactElement {
       </Section>
       <Section title="You">
         <Group>
+          <ListRow icon={LockKeyhole} title="App lock" href="/app-lock" />
           <ListRow icon={Footprints} title="My activity" href="/activity" />
         </Group>
       </Section>

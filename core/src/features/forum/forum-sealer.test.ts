@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { createMemoryStorage } from '../../../../dev/memory-storage';
+import { createMemoryStorage } from '../../memory-storage';
 import { createKeyMaterial } from '../../../../test/support/key-material';
 import type { KeyRows } from '../../keys/forum-trust';
 import type { ListKeyRows } from '../../sync/sealer';

@@ -1,4 +1,4 @@
-import type { Bytes, KeyStore, KeyValueStorage } from '@forum/core/platform';
+import type { Bytes, KeyStore, KeyValueStorage } from './platform';
 
 export function createMemoryStorage<Value = Bytes>(): KeyValueStorage<Value> {
   const values = new Map<string, Value>();

@@ -1,0 +1,14 @@
+import { createKeyStore } from '../key-store';
+import { createStorage } from '../storage';
+import { createTabCoordinator } from '../tabs';
+import type { Persistence } from './lock-parts';
+
+export function createPersistence(): Persistence {
+  return {
+    keyStore: createKeyStore(),
+    storage: createStorage(),
+    tabs: createTabCoordinator(),
+    reloadStore: { loadBackgroundTime: () => null, saveBackgroundTime: () => undefined },
+    sharedComputerMode: null,
+  };
+}

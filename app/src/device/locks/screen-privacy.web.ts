@@ -1,0 +1,8 @@
+import { asyncNoop } from 'es-toolkit/function';
+import type { ScreenPrivacy } from './lock-parts';
+
+export const screenPrivacy: ScreenPrivacy = {
+  hideFromAppSwitcher: asyncNoop,
+  blockCapture: asyncNoop,
+  allowCapture: asyncNoop,
+};
