@@ -35,6 +35,17 @@ test('pages of a partition follow one another, newest first, across segments', a
   expect([...first.rows, ...second.rows].map((note) => Number(note.text))).toEqual(range(0, 280, 2).reverse());
 });
 
+test('an oldest-first page starts at its lower bound, across segments', async () => {
+  const [ann] = (await createForum(1)).devices;
+  for (const index of range(140)) await addNote(ann, { text: String(index) });
+  await ann.sync.waitUntilSynced();
+  const [oldest] = await ann.sync.listRows(notes);
+
+  const page = await ann.sync.readPage(notes, { after: oldest.sequence, limit: 2, order: 'oldest-first' });
+
+  expect(page).toMatchObject({ rows: [{ text: '1' }, { text: '2' }], hasMore: true });
+});
+
 test('a paged row is found by id after a restart', async () => {
   const [ann] = (await createForum(1)).devices;
   const note = await addNote(ann);

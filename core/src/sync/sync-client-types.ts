@@ -44,6 +44,8 @@ export interface SyncStatus {
   refusedCommands: readonly RefusedCommand[];
 }
 
+export type PageOrder = 'newest-first' | 'oldest-first';
+
 export interface PageQuery<T extends AnyTable> {
   /** A value of the table's `partitionBy` column. Omit it to read across partitions. */
   partition?: string;
@@ -51,13 +53,15 @@ export interface PageQuery<T extends AnyTable> {
   /** Exclusive bounds on `sequence`. */
   before?: number;
   after?: number;
+  /** The end of the range that the page starts from. Defaults to `'newest-first'`. */
+  order?: PageOrder;
   filter?: (row: Row<T>) => boolean;
 }
 
 export interface Page<T extends AnyTable> {
-  /** Newest first. */
+  /** In the query's `order`. */
   rows: readonly Row<T>[];
-  /** Whether older matching rows may exist, on the device or still on the server. */
+  /** Whether further matching rows may exist, on the device or still on the server. */
   hasMore: boolean;
 }
 

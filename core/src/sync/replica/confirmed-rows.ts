@@ -1,5 +1,5 @@
 import type { ListKeyRows } from '../sealer';
-import type { SyncClientOptions } from '../sync-client-types';
+import type { PageOrder, SyncClientOptions } from '../sync-client-types';
 import type { AnyTable, RawRow } from '../table';
 import { getSegmentNumber, listWholeTableSegmentKeys, parseSegmentKey } from './segment-keys';
 import type { ChangedSegments, SegmentStore } from './segment-store';
@@ -11,6 +11,7 @@ export interface RowScan {
   partition: string | undefined;
   before: number;
   after: number;
+  order: PageOrder;
   /** The scan stops once it has at least this many rows. */
   minCount: number;
   includesRow: (row: RawRow) => boolean;
@@ -61,7 +62,7 @@ export class ConfirmedRows {
     return segments.flat().find((row) => row.id === id);
   }
 
-  /** Reads segments newest first and returns the included rows, unordered. No newer included row is left out. */
+  /** Reads segments in `scan.order` and returns the included rows, unsorted but without a gap in that order. */
   async scanPagedRows(table: AnyTable, scan: RowScan): Promise<RawRow[]> {
     const keysByNumber = new Map<number, string[]>();
     for (const key of (await this.store.listPagedSegmentKeys(table)).sort().reverse()) {
@@ -73,6 +74,7 @@ export class ConfirmedRows {
     }
 
     const unreadKeys = [...keysByNumber.values()];
+    if (scan.order === 'oldest-first') unreadKeys.reverse();
     const rows: RawRow[] = [];
     let batchSize = 1;
     while (unreadKeys.length > 0 && rows.length < scan.minCount) {

@@ -63,7 +63,7 @@ export class Overlay implements Reader {
     const hasPartition = table.partitionBy !== undefined && table.partitionBy in where;
     const partition = hasPartition ? getPartition(table, where as RawRow) : undefined;
     const scan = { partition, before: Infinity, after: -1, minCount: Infinity, includesRow };
-    return (await this.scanPagedRows(table, scan)).reverse() as ReadableRow<T>[];
+    return (await this.scanPagedRows(table, { ...scan, order: 'oldest-first' })) as ReadableRow<T>[];
   };
 
   /** Returns the rows of an eager or lazy table in creation order. */
@@ -73,7 +73,7 @@ export class Overlay implements Reader {
     return [...new Map([...confirmedRows, ...pendingRows]).values()].filter((row) => row !== null);
   }
 
-  /** Returns the rows of a paged table that `scan` selects, newest first. */
+  /** Returns the rows of a paged table that `scan` selects, in `scan.order`. */
   async scanPagedRows(table: AnyTable, scan: RowScan): Promise<RawRow[]> {
     const pendingRows = this.pendingRows.get(table);
     const isSelected = (row: RawRow): boolean =>
@@ -84,6 +84,7 @@ export class Overlay implements Reader {
       const isInPartition = row && (scan.partition === undefined || scan.partition === getPartition(table, row));
       if (isInPartition && isSelected(row)) rows.push(row);
     }
-    return rows.sort((first, second) => second.sequence - first.sequence);
+    rows.sort((first, second) => first.sequence - second.sequence);
+    return scan.order === 'oldest-first' ? rows : rows.reverse();
   }
 }

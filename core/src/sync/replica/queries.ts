@@ -41,17 +41,19 @@ export function createQueries(replica: Replica): Queries {
     },
 
     async readPage<T extends AnyTable>(table: T, query: PageQuery<T>): Promise<Page<T>> {
-      const { partition, limit, before = Infinity, after = -1, filter } = query;
+      const { partition, limit, before = Infinity, after = -1, order = 'newest-first', filter } = query;
       // Below the backfill bound the device holds only isolated rows, which would show as a list with gaps.
       const completeAfter = (replica.checkpoint?.backfillBounds[table.name] ?? 0) - 1;
       const rows = await replica.overlay.scanPagedRows(table, {
         partition,
         before,
         after: Math.max(after, completeAfter),
+        order,
         minCount: limit + 1,
         includesRow: (row) => isRowVisible(table, row) && (filter?.(row as Row<T>) ?? true),
       });
-      return { rows: rows.slice(0, limit) as Row<T>[], hasMore: rows.length > limit || completeAfter > after };
+      const hasRowsOnServer = order === 'newest-first' && completeAfter > after;
+      return { rows: rows.slice(0, limit) as Row<T>[], hasMore: rows.length > limit || hasRowsOnServer };
     },
   };
 }
