@@ -1,3 +1,5 @@
+import * as chatCommands from './features/chat/commands';
+import * as chatTables from './features/chat/tables';
 import { financeModules } from './features/finance/modules';
 import * as forumCommands from './features/forum/commands';
 import * as forumTables from './features/forum/tables';
@@ -18,6 +20,8 @@ export const registry = createRegistry([
   ...meetingModules,
   ...financeModules,
   mediaTables,
+  chatTables,
+  chatCommands,
   vaultTables,
   vaultCommands,
   wellnessTables,

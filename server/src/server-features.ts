@@ -1,4 +1,5 @@
 import { accountsFeature } from './accounts/feature';
+import { chatFeature } from './features/chat/feature';
 import { devicesFeature } from './features/devices/feature';
 import { forumFeature } from './features/forum/feature';
 import { mediaFeature } from './features/media/feature';
@@ -17,5 +18,6 @@ export const serverFeatures: readonly ServerFeature[] = [
   recoveryFeature,
   myDataFeature,
   mediaFeature,
+  chatFeature,
   wellnessFeature,
 ];

@@ -1,11 +1,12 @@
 import type { Change } from '../sync/changes';
 import type { CommandContext } from '../sync/command';
+import { eraseChatContent } from './chat/deletion';
 
 /** Returns the changes that erase a feature's content by `context.actor`, who is leaving. It runs on the server. */
 export type ErasureHandler = (context: CommandContext) => Promise<Change[]>;
 
 /** One line per feature. */
-const erasureHandlers: readonly ErasureHandler[] = [];
+const erasureHandlers: readonly ErasureHandler[] = [eraseChatContent];
 
 export async function collectErasureChanges(context: CommandContext): Promise<Change[]> {
   return (await Promise.all(erasureHandlers.map((handler) => handler(context)))).flat();

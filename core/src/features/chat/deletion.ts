@@ -1,0 +1,31 @@
+import { deleteRow, updateRow, type Change } from '../../sync/changes';
+import type { CommandContext } from '../../sync/command';
+import { mediaItems } from '../media/tables';
+import { messageReactions, messages, type Message } from './tables';
+import { getReactionId } from './threads';
+
+export type DeletableMessage = Pick<Message, 'id' | 'mediaId' | 'reactorIds'>;
+
+/** Returns the changes that erase a message with its reactions and its photo. */
+export function buildMessageDeletion({ id, mediaId, reactorIds }: DeletableMessage): Change[] {
+  return [
+    deleteRow(messages, id),
+    ...reactorIds.map((memberId) => deleteRow(messageReactions, getReactionId(id, memberId))),
+    ...(mediaId === null ? [] : [deleteRow(mediaItems, mediaId)]),
+  ];
+}
+
+export function buildReactionDeletion({ id, reactorIds }: DeletableMessage, memberId: string): Change[] {
+  if (!reactorIds.includes(memberId)) return [];
+  return [
+    deleteRow(messageReactions, getReactionId(id, memberId)),
+    updateRow(messages, id, { reactorIds: reactorIds.filter((reactorId) => reactorId !== memberId) }),
+  ];
+}
+
+/** Erases the messages and reactions of `actor` in every thread. */
+export async function eraseChatContent({ read, actor }: CommandContext): Promise<Change[]> {
+  return (await read.listRows(messages)).flatMap((message) =>
+    message.senderId === actor.id ? buildMessageDeletion(message) : buildReactionDeletion(message, actor.id),
+  );
+}
