@@ -14,7 +14,6 @@ export function createQueries(replica: Replica): Queries {
     if (!load) {
       load = table.loading === 'lazy' ? replica.loadTable(table) : Promise.resolve();
       tableLoads.set(table, load);
-      load.catch(() => tableLoads.delete(table));
     }
     return load;
   }
