@@ -6,10 +6,13 @@ import { useSync } from './sync-context';
 type QueryOutcome<Result> = { result: Result } | { error: unknown };
 
 /**
- * Runs `query`, again after each change of `table`, and returns its latest result: `undefined` before the first.
- * Memoize `query`, or pass `null` to skip it. A failure is thrown to the error boundary.
+ * Runs `query`, again after each change of `tables`, and returns its latest result: `undefined` before the first.
+ * Memoize `query` and an array of `tables`. Pass `null` to skip the query. A failure is thrown to the error boundary.
  */
-export function useTableQuery<Result>(table: AnyTable, query: (() => Promise<Result>) | null): Result | undefined {
+export function useTableQuery<Result>(
+  tables: AnyTable | readonly AnyTable[],
+  query: (() => Promise<Result>) | null,
+): Result | undefined {
   const sync = useSync();
   const [outcome, setOutcome] = useState<QueryOutcome<Result>>();
 
@@ -35,12 +38,12 @@ export function useTableQuery<Result>(table: AnyTable, query: (() => Promise<Res
     };
 
     queueRun();
-    const unsubscribe = sync.subscribeToTable(table, queueRun);
+    const subscriptions = [tables].flat().map((table) => sync.subscribeToTable(table, queueRun));
     return () => {
       isCancelled = true;
-      unsubscribe();
+      for (const unsubscribe of subscriptions) unsubscribe();
     };
-  }, [sync, table, query]);
+  }, [sync, tables, query]);
 
   if (outcome && 'error' in outcome) throw outcome.error;
   return outcome?.result;

@@ -7,7 +7,8 @@ import { spacing } from './tokens';
 /** A connected device gets its confirmation sooner than this, so its rows do not flicker. */
 const LABEL_DELAY_MS = 500;
 
-function PendingLabel(): ReactElement | null {
+/** The marker alone, for a row that reserves a place for it. */
+export function PendingLabel(): ReactElement | null {
   const [isVisible, setIsVisible] = useState(false);
   useEffect(() => {
     const timeout = setTimeout(() => setIsVisible(true), LABEL_DELAY_MS);

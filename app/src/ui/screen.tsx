@@ -24,6 +24,8 @@ export interface ScreenProps extends ScreenHeaderProps {
   footer?: ReactNode;
   /** Pass false when the content scrolls by itself, as a FlashList does. */
   scroll?: boolean;
+  /** Drops the content's gutters, for a list that pads its own rows. The header keeps them. */
+  edgeToEdge?: boolean;
   /** The content's maximum width. */
   width?: keyof typeof contentWidths;
   /** The space between the children. */
@@ -50,6 +52,7 @@ export function Screen({
   header = 'large',
   footer,
   scroll = true,
+  edgeToEdge,
   width = 'readable',
   gap = 'xxl',
   children,
@@ -68,7 +71,7 @@ export function Screen({
   const isDetailPane = pane.kind === 'detail';
   const hasNavigationBar = header === 'large' && (visibleBack !== undefined || isDetailPane);
   const content = (
-    <Stack gap={gap} style={[columnStyle, scroll ? styles.scrollingContent : styles.fill]}>
+    <Stack gap={gap} style={[!edgeToEdge && columnStyle, scroll ? styles.scrollingContent : styles.fill]}>
       {header === 'large' && (
         <LargeTitle
           {...titles}
