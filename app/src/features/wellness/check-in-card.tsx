@@ -1,21 +1,26 @@
-import { formatOverallScore, type Scores } from '@forum/core/features/wellness/scores';
+import type { Scores } from '@forum/core/features/wellness/scores';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { useCurrentMember } from '@/data/use-members';
 import { useToday } from '@/data/use-now';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { darkColors, lightColors } from '@/ui/tokens';
+import { darkColors, lightColors, spacing } from '@/ui/tokens';
 import { useCheckIns } from './use-check-ins';
 import { WheelGraphic } from './wheel/wheel-graphic';
 
-const WHEEL_DIAMETER = 104;
+const NARROW_WINDOW_WIDTH = 360;
 const EMBLEM_SCORES: Scores = { business: 4, family: 8, health: 6, emotional: 5, relationships: 7, energy: 8.5 };
 
+function useWheelDiameter(): number {
+  return useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 72 : 104;
+}
+
 function PromptCard(): ReactElement {
+  const diameter = useWheelDiameter();
   const [firstName] = useCurrentMember().displayName.split(/\s/);
   // The card is dark in the light scheme and light in the dark one, so the emblem takes the other scheme's colours.
   const { primary, accent } = useColorScheme() === 'dark' ? lightColors : darkColors;
@@ -29,7 +34,7 @@ function PromptCard(): ReactElement {
       </Stack>
       <WheelGraphic
         scores={EMBLEM_SCORES}
-        diameter={WHEEL_DIAMETER}
+        diameter={diameter}
         backdrop="onPrimary"
         emblemColors={{ sector: primary, rim: accent }}
       />
@@ -38,18 +43,16 @@ function PromptCard(): ReactElement {
 }
 
 function DoneCard({ scores }: { scores: Scores }): ReactElement {
+  const diameter = useWheelDiameter();
   return (
     <Card tone="soft" paddingX="xxl" style={styles.card}>
-      <Stack grow gap="xs" align="start">
+      <Stack grow align="start">
         <Text variant="title" headingLevel={2} style={styles.title}>
           Checked in for&nbsp;today
         </Text>
-        <Text variant="small" tone="muted">
-          {formatOverallScore(scores)} overall
-        </Text>
         <Button variant="text" compact label="See your history" trailingIcon={ArrowRight} href="/wellness/history" />
       </Stack>
-      <WheelGraphic scores={scores} diameter={WHEEL_DIAMETER} backdrop="primarySoft" />
+      <WheelGraphic scores={scores} diameter={diameter} backdrop="primarySoft" />
     </Card>
   );
 }
@@ -63,6 +66,6 @@ export function CheckInCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', minHeight: 162 },
-  title: { maxWidth: '100%' },
+  card: { flexDirection: 'row', alignItems: 'center', minHeight: 156 },
+  title: { maxWidth: '100%', paddingTop: spacing.sm },
 });

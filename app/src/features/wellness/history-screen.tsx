@@ -1,4 +1,4 @@
-import { listDates } from '@forum/core/features/wellness/days';
+import { listDates, MAX_PERIOD_DAYS } from '@forum/core/features/wellness/days';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Users from 'lucide-react-native/icons/users';
@@ -19,7 +19,8 @@ import { useCheckIns } from './use-check-ins';
 function History(): ReactElement {
   const today = useToday();
   const [dayCount] = useDayCount();
-  const checkIns = useCheckIns(today, dayCount);
+  const dates = listDates(today, dayCount);
+  const checkIns = useCheckIns(today, MAX_PERIOD_DAYS)?.filter(({ date }) => dates.includes(date));
   const isReceivingRows = useSyncStatus((status) => status.isBackfilling && status.connection === 'online');
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
 
@@ -36,7 +37,7 @@ function History(): ReactElement {
   }
 
   const scoresByDate = new Map(checkIns.map(({ date, scores }) => [date, scores]));
-  const days = listDates(today, dayCount).map((date) => ({ date, scores: scoresByDate.get(date) }));
+  const days = dates.map((date) => ({ date, scores: scoresByDate.get(date) }));
   const selectedCheckIn = checkIns.find(({ date }) => date === selectedDate);
   return (
     <>

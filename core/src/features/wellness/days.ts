@@ -1,6 +1,9 @@
 import type { Instant } from '../../time/date-time-format';
 import { addDays, getPlainDate, HOUR_MS } from '../../time/plain-date';
 
+/** The longest period that History and Group trends show. */
+export const MAX_PERIOD_DAYS = 90;
+
 const CLOSING_DELAY_MS = 48 * HOUR_MS;
 const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
 

@@ -1,5 +1,5 @@
-import { listDates } from '@forum/core/features/wellness/days';
-import { groupTrendsRoute, TRENDS_DAY_COUNT } from '@forum/core/features/wellness/routes';
+import { listDates, MAX_PERIOD_DAYS } from '@forum/core/features/wellness/days';
+import { groupTrendsRoute } from '@forum/core/features/wellness/routes';
 import type { Scores } from '@forum/core/features/wellness/scores';
 import { defineRouteHandler } from '../../http/route-handler';
 import { updateFigures } from './update-figures';
@@ -11,7 +11,7 @@ declare module '../../db/database' {
 }
 
 export const readGroupTrends = defineRouteHandler(groupTrendsRoute, async (context, { caller, query }) => {
-  const dates = listDates(query.endDate, TRENDS_DAY_COUNT);
+  const dates = listDates(query.endDate, MAX_PERIOD_DAYS);
   // Only stored figures are returned, so the rule knows every figure that a member has seen.
   await updateFigures(context, caller.forumId, dates);
   const days = await context.db.kysely

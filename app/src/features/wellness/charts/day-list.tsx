@@ -7,6 +7,7 @@ import { Row, Stack } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { PendingMarker } from '@/ui/pending-marker';
 import { Text } from '@/ui/text';
+import { useIsLaptop } from '@/ui/use-is-laptop';
 import type { DayScores } from './day-scores';
 
 function ScoreColumns({ renderCell }: { renderCell: (dimension: Dimension) => ReactNode }): ReactElement {
@@ -21,12 +22,14 @@ function ScoreColumns({ renderCell }: { renderCell: (dimension: Dimension) => Re
   );
 }
 
-function renderHeaderCell(dimension: Dimension): ReactElement {
+function HeaderCell({ dimension }: { dimension: Dimension }): ReactElement {
+  const isLaptop = useIsLaptop();
+  const label = DIMENSION_LABELS[dimension];
   return (
     <>
       <Stack background={dimension} radius="pill" padding="xs" />
       <Text variant="caption" tone="muted" numberOfLines={1} adjustsFontSizeToFit>
-        {DIMENSION_LABELS[dimension].slice(0, 3)}
+        {isLaptop ? label : label.slice(0, 3)}
       </Text>
     </>
   );
@@ -83,7 +86,7 @@ export function DayList({ days, today, onSelectDate }: DayListProps): ReactEleme
         <Text variant="overline" tone="muted" headingLevel={2} grow>
           By day
         </Text>
-        <ScoreColumns renderCell={renderHeaderCell} />
+        <ScoreColumns renderCell={(dimension) => <HeaderCell dimension={dimension} />} />
       </Row>
       {[...days].reverse().map((day) => (
         <DayRow

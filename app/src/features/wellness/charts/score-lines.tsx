@@ -1,3 +1,4 @@
+import { getPlottedScore } from '@forum/core/features/wellness/plotted-score';
 import { MAX_SCORE, type Dimension } from '@forum/core/features/wellness/scores';
 import { formatDate } from '@forum/core/time/format';
 import { minBy } from 'es-toolkit/array';
@@ -9,8 +10,8 @@ import { useColors } from '@/ui/theme';
 import { spacing, typography } from '@/ui/tokens';
 import type { DayScores } from './day-scores';
 
-const PLOT_HEIGHT = 190;
-export const CHART_HEIGHT = PLOT_HEIGHT + spacing.xxxl + spacing.xs;
+/** The library's margin above the plot, plus the date labels below it. */
+const VERTICAL_MARGIN = 36;
 const Y_AXIS_WIDTH = 20;
 const PLOT_PADDING = spacing.lg;
 const DATE_LABEL_WIDTH = 44;
@@ -23,11 +24,12 @@ interface ScoreLinesProps {
   days: readonly DayScores[];
   dimensions: readonly Dimension[];
   width: number;
+  height: number;
   onSelectDate: (date: string) => void;
 }
 
 /** One line per dimension, interrupted at each day without scores. A tap selects the nearest day that has them. */
-export function ScoreLines({ days, dimensions, width, onSelectDate }: ScoreLinesProps): ReactElement {
+export function ScoreLines({ days, dimensions, width, height, onSelectDate }: ScoreLinesProps): ReactElement {
   const colors = useColors();
   const daySpacing = (width - Y_AXIS_WIDTH - 2 * PLOT_PADDING) / (days.length - 1);
   const hasAllDots = daySpacing >= MIN_DOT_SPACING;
@@ -41,8 +43,11 @@ export function ScoreLines({ days, dimensions, width, onSelectDate }: ScoreLines
   const dataSet = dimensions.map((dimension): DataSet => ({
     color: colors[dimension],
     dataPointsColor: colors[dimension],
-    dataPointsRadius: hasAllDots ? 3.5 : 2,
-    data: points.map(({ scores, hasDot }) => ({ value: scores?.[dimension], hideDataPoint: !hasDot })),
+    dataPointsRadius: hasAllDots ? 3 : 2,
+    data: points.map(({ scores, hasDot }) => ({
+      value: scores && getPlottedScore(scores, dimension, dimensions),
+      hideDataPoint: !hasDot,
+    })),
   }));
 
   function selectNearestDay({ nativeEvent: { locationX } }: GestureResponderEvent): void {
@@ -60,18 +65,20 @@ export function ScoreLines({ days, dimensions, width, onSelectDate }: ScoreLines
       onStartShouldSetResponder={() => true}
       onResponderRelease={selectNearestDay}
     >
-      <View aria-hidden style={styles.drawing}>
+      <View aria-hidden style={[styles.drawing, { height }]}>
         <LineChart
+          // LineChart does not recompute its lines when only `dataSet` changes.
+          key={JSON.stringify(dataSet)}
           dataSet={dataSet}
           interpolateMissingValues={false}
           extrapolateMissingValues={false}
           width={width - Y_AXIS_WIDTH}
-          height={PLOT_HEIGHT}
+          height={height - VERTICAL_MARGIN}
           spacing={daySpacing}
           initialSpacing={PLOT_PADDING}
           endSpacing={0}
           disableScroll
-          thickness={2}
+          thickness={hasAllDots ? 2 : 1.5}
           maxValue={MAX_SCORE}
           noOfSections={5}
           showFractionalValues={false}
@@ -104,6 +111,6 @@ export function ScoreLines({ days, dimensions, width, onSelectDate }: ScoreLines
 
 const styles = StyleSheet.create({
   touchArea: { cursor: 'pointer' },
-  drawing: { height: CHART_HEIGHT, pointerEvents: 'none' },
+  drawing: { pointerEvents: 'none' },
   dateLabel: { position: 'absolute', bottom: 0, width: DATE_LABEL_WIDTH },
 });

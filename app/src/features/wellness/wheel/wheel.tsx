@@ -10,6 +10,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, type LayoutChangeEvent, type TextStyle } from 'react-native';
 import { Row, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { spacing } from '@/ui/tokens';
 import { WheelGraphic } from './wheel-graphic';
 import { WheelInput } from './wheel-input';
 
@@ -32,7 +33,9 @@ interface WheelProps {
 export function Wheel({ label, scores, onChange }: WheelProps): ReactElement {
   const [width, setWidth] = useState(COMPACT_WIDTH);
   const labelVariant = width < COMPACT_WIDTH ? 'caption' : 'small';
-  const diameter = clamp(width - 2 * LABEL_WIDTHS[labelVariant], MIN_DIAMETER, MAX_DIAMETER);
+  // A label with a score is two lines high, and would touch the rim without a gap.
+  const labelGap = onChange ? 'none' : 'xs';
+  const diameter = clamp(width - 2 * (LABEL_WIDTHS[labelVariant] + spacing[labelGap]), MIN_DIAMETER, MAX_DIAMETER);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen that is covered by another reports a width of zero.
@@ -53,7 +56,7 @@ export function Wheel({ label, scores, onChange }: WheelProps): ReactElement {
   return (
     <Stack accessible role="img" aria-label={`${label}: ${describeScores(scores)}`} gap="xs" onLayout={handleLayout}>
       {renderLabel('business', 'center')}
-      <Row align="stretch">
+      <Row align="stretch" gap={labelGap}>
         <Stack grow justify="around">
           {renderLabel('energy', 'end')}
           {renderLabel('relationships', 'end')}
@@ -83,7 +86,7 @@ export function Wheel({ label, scores, onChange }: WheelProps): ReactElement {
 /** The overall score scales with the hub. Newsreader sits high in its line box, which the padding corrects. */
 function getHubTextStyle(diameter: number): TextStyle {
   const fontSize = Math.round(diameter * 0.11);
-  return { fontSize, lineHeight: fontSize * 1.2, paddingTop: fontSize * 0.2 };
+  return { fontSize, lineHeight: fontSize * 1.2, paddingTop: fontSize * 0.15 };
 }
 
 const styles = StyleSheet.create({
