@@ -1,12 +1,13 @@
 import type { Change } from '../sync/changes';
 import type { CommandContext } from '../sync/command';
 import { eraseChatContent } from './chat/deletion';
+import { eraseUploads } from './vault/erasure';
 
 /** Returns the changes that erase a feature's content by `context.actor`, who is leaving. It runs on the server. */
 export type ErasureHandler = (context: CommandContext) => Promise<Change[]>;
 
 /** One line per feature. */
-const erasureHandlers: readonly ErasureHandler[] = [eraseChatContent];
+const erasureHandlers: readonly ErasureHandler[] = [eraseChatContent, eraseUploads];
 
 export async function collectErasureChanges(context: CommandContext): Promise<Change[]> {
   return (await Promise.all(erasureHandlers.map((handler) => handler(context)))).flat();

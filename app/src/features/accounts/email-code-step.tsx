@@ -8,6 +8,7 @@ import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { useToast } from '@/ui/toast';
 import { EntryScreen } from './entry-screen';
+import { EMAIL_CODE_FIELD_PROPS } from './field-props';
 
 const codeFormSchema = codeSignInFormSchema.pick({ code: true });
 
@@ -32,15 +33,7 @@ export function EmailCodeStep({ email, onSubmit, onResend, onChangeEmail }: Emai
       subtitle={`Look for a ${EMAIL_CODE_LENGTH}-digit code at ${email.trim()}. It works for ten minutes.`}
       footer={<SubmitButton form={form} label="Confirm" />}
     >
-      <FormTextField
-        form={form}
-        name="code"
-        label="Code"
-        code
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus
-      />
+      <FormTextField form={form} name="code" {...EMAIL_CODE_FIELD_PROPS} autoFocus />
       <Row justify="between" wrap>
         <Button variant="text" label="Send a new code" busy={resend.isBusy} onPress={resend.run} />
         <Button variant="text" label="Change email" onPress={onChangeEmail} />

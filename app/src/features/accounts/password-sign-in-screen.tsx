@@ -30,7 +30,7 @@ export function PasswordSignInScreen(): ReactElement {
       }
     >
       <FormTextField form={form} name="email" {...EMAIL_FIELD_PROPS} nextField="password" />
-      <FormTextField form={form} name="password" {...PASSWORD_FIELD_PROPS} />
+      <FormTextField form={form} name="password" {...PASSWORD_FIELD_PROPS} hint="Forgotten it? Ask for a code below." />
       <SharedComputerCheckbox />
     </EntryScreen>
   );

@@ -4,6 +4,7 @@ import { useClient } from '@/data/client-context';
 import { FormTextField } from '@/data/form-fields';
 import { SubmitButton } from '@/data/submit-button';
 import { useSchemaForm } from '@/data/use-form';
+import { Button } from '@/ui/button';
 import { EntryScreen } from './entry-screen';
 import { PASSWORD_FIELD_PROPS } from './field-props';
 import { SignedInAccount } from './signed-in-account';
@@ -22,6 +23,7 @@ export function UnlockScreen(): ReactElement {
       footer={
         <>
           <SubmitButton form={form} label="Unlock" />
+          <Button variant="text" label="I forgot my password" href="/recover" />
           <SignedInAccount />
         </>
       }

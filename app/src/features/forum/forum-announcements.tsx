@@ -11,7 +11,7 @@ import { Stack } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 
 /** Returns "A", "A and B" or "A, B and C". Hermes has no Intl.ListFormat. */
-function joinNames(names: readonly string[]): string {
+export function joinNames(names: readonly string[]): string {
   return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
 }
 

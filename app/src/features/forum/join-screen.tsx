@@ -8,7 +8,9 @@ import { FormTextField } from '@/data/form-fields';
 import { SubmitButton } from '@/data/submit-button';
 import { useSchemaForm } from '@/data/use-form';
 import { EntryScreen } from '@/features/accounts/entry-screen';
+import { TYPED_CODE_FIELD_PROPS } from '@/features/accounts/field-props';
 import { SignedInAccount } from '@/features/accounts/signed-in-account';
+import { DeleteAccountRow } from '@/features/my-data/delete-account-row';
 import { Group } from '@/ui/group';
 import { Stack } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
@@ -34,15 +36,7 @@ function JoinForm({ linkCode }: { linkCode: string }): ReactElement {
   return (
     <Stack gap="lg">
       {linkCode !== '' && !form.isDirty && <InvitationNotice code={linkCode} />}
-      <FormTextField
-        form={form}
-        name="code"
-        label="Invite code"
-        code
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-      />
+      <FormTextField form={form} name="code" label="Invite code" code {...TYPED_CODE_FIELD_PROPS} />
       <SubmitButton form={form} label="Join forum" />
     </Stack>
   );
@@ -61,6 +55,11 @@ export function JoinScreen(): ReactElement {
       <Section title="Starting a new one?">
         <Group>
           <ListRow icon={Plus} title="Create a forum" subtitle="You will be its Moderator." href="/create-forum" />
+        </Group>
+      </Section>
+      <Section title="Not staying?">
+        <Group>
+          <DeleteAccountRow />
         </Group>
       </Section>
     </EntryScreen>

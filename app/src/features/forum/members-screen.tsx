@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useSync } from '@/data/sync-context';
 import { useForum, useIsModerator } from '@/data/use-forum';
 import { useMembers, type ActiveMember } from '@/data/use-members';
+import { MemberMenu } from '@/features/membership/member-menu';
 import { Button } from '@/ui/button';
 import { Group } from '@/ui/group';
 import { ListRow } from '@/ui/list-row';
@@ -24,6 +25,7 @@ function MemberRow({ member }: { member: ActiveMember }): ReactElement {
         title={member.displayName}
         subtitle={isCurrentMember ? 'You' : joinedLabel}
         trailing={member.id === forum.moderatorId && <Pill label="Moderator" />}
+        actions={<MemberMenu member={member} />}
       />
     </PendingMarker>
   );

@@ -4,7 +4,7 @@ import { useIsModerator } from '@/data/use-forum';
 import { EmptyState } from '@/ui/empty-state';
 
 /** Guards the content of a Moderator's screen, which any member can reach by its URL. */
-export function ModeratorOnly({ children }: { children: ReactNode }): ReactNode {
+export function ModeratorOnly({ children }: { children?: ReactNode }): ReactNode {
   if (useIsModerator()) return children;
   return <EmptyState icon={LockKeyhole} title="Not allowed" message="Only the Moderator can open this page." />;
 }

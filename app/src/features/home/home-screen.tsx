@@ -1,11 +1,15 @@
+import { recoveryStatusRoute } from '@forum/core/features/recovery/routes';
 import { formatDate } from '@forum/core/time/format';
 import { Suspense, type ReactElement } from 'react';
 import { useForum } from '@/data/use-forum';
 import { useToday } from '@/data/use-now';
+import { useRouteQuery } from '@/data/use-route-query';
 import { ForumAnnouncements } from '@/features/forum/forum-announcements';
 import { InvitePrompt } from '@/features/forum/invite-prompt';
 import { MyActionsSection } from '@/features/meetings/actions/my-actions-section';
 import { NextMeetingSection } from '@/features/meetings/next-meeting-section';
+import { RestoreNotice } from '@/features/membership/restore-notice';
+import { PendingStartOver, RecoveryCodePrompt, VouchAnnouncements } from '@/features/recovery/home-notices';
 import { CheckInCard } from '@/features/wellness/check-in-card';
 import { Columns, Stack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
@@ -14,8 +18,14 @@ import { Shortcuts } from './shortcuts';
 export function HomeScreen(): ReactElement {
   const forum = useForum();
   const today = useToday();
+  const recoveryQuery = useRouteQuery(recoveryStatusRoute);
   return (
     <Screen overline={formatDate(today, 'long')} title={forum.name} documentTitle="Home" width="wide">
+      <PendingStartOver query={recoveryQuery} />
+      <Suspense>
+        <RestoreNotice />
+        <VouchAnnouncements />
+      </Suspense>
       <Columns gap="xxl" stackOnPhone>
         <Stack gap="xxl">
           <CheckInCard />
@@ -27,6 +37,7 @@ export function HomeScreen(): ReactElement {
           <Shortcuts />
           <Suspense>
             <ForumAnnouncements />
+            <RecoveryCodePrompt query={recoveryQuery} />
           </Suspense>
         </Stack>
       </Columns>

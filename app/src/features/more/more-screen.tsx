@@ -1,9 +1,14 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import FileText from 'lucide-react-native/icons/file-text';
 import Footprints from 'lucide-react-native/icons/footprints';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import LogOut from 'lucide-react-native/icons/log-out';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import Repeat from 'lucide-react-native/icons/repeat';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Settings from 'lucide-react-native/icons/settings';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
@@ -37,16 +42,21 @@ export function MoreScreen(): ReactElement {
           <ListRow icon={Repeat} title="Role rotation" href="/rotation" />
           <ListRow icon={BookOpen} title="Exercise templates" href="/templates" />
           {isModerator && <ListRow icon={ScrollText} title="Audit trail" href="/audit" />}
+          {isModerator && <ListRow icon={Settings} title="Forum settings" href="/forum-settings" />}
         </Group>
       </Section>
       <Section title="You">
         <Group>
           <ListRow icon={LockKeyhole} title="App lock" href="/app-lock" />
           <ListRow icon={Footprints} title="My activity" href="/activity" />
+          <ListRow icon={KeyRound} title="Password and recovery" href="/recovery" />
+          <ListRow icon={MonitorSmartphone} title="Devices" href="/devices" />
+          <ListRow icon={FileText} title="My data" href="/my-data" />
         </Group>
       </Section>
       <Group>
         <ListRow icon={LogOut} title="Sign out" tone="negative" onPress={signOut} />
+        <ListRow icon={DoorOpen} title="Leave forum" tone="negative" href="/leave" />
       </Group>
     </Screen>
   );

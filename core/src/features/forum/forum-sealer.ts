@@ -18,7 +18,7 @@ import { forumKeyCopies, forumRosters, memberCards } from './tables';
 
 const PIN_STORAGE_KEY = 'keys/pin';
 
-interface KeyStatus {
+export interface KeyStatus {
   /** The vouches that this device has verified since its first sync. */
   vouches: Vouch[];
   /** Members whose access a database restore brought back. Shared writes wait until they are removed or approved. */
@@ -37,6 +37,10 @@ export interface ForumSealer extends Sealer {
   approveRestoredMembers: () => Promise<void>;
 }
 
+export function createKeyStatusStore(): StoreApi<KeyStatus> {
+  return createStore<KeyStatus>(() => ({ vouches: [], unapprovedMemberIds: [] }));
+}
+
 /** Connects the cryptography in `core/keys` to the forum's tables and the device's pin. */
 export async function createForumSealer(
   holder: KeyHolder,
@@ -47,7 +51,7 @@ export async function createForumSealer(
   let pin = await readStoredPin();
   let cipher = await createValueCipher(holder, pin.trust);
   let serverState = { epoch: 0, keyRotationRequired: false, cardCount: 0, activeMemberIds: [] as string[] };
-  const status = createStore<KeyStatus>(() => ({ vouches: [], unapprovedMemberIds: [] }));
+  const status = createKeyStatusStore();
   const pinMutex = new Mutex();
 
   async function setState(nextPin: Pin, nextServerState = serverState): Promise<void> {

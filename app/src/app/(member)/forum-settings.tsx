@@ -1,0 +1,1 @@
+export { ForumSettingsScreen as default } from '@/features/membership/forum-settings-screen';

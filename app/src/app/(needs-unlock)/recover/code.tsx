@@ -1,0 +1,1 @@
+export { RecoveryCodeUnlockScreen as default } from '@/features/recovery/code-unlock-screens';

@@ -1,0 +1,1 @@
+export { RecoveryOptionsScreen as default } from '@/features/recovery/recovery-options-screen';

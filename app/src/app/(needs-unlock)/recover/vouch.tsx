@@ -1,0 +1,1 @@
+export { VouchUnlockScreen as default } from '@/features/recovery/code-unlock-screens';

@@ -1,0 +1,73 @@
+import { invites } from '@forum/core/features/forum/tables';
+import type { recoveryStatusRoute } from '@forum/core/features/recovery/routes';
+import { listVouchAnnouncements } from '@forum/core/features/recovery/vouches';
+import type { RouteResponse } from '@forum/core/http/route';
+import { DAY_MS } from '@forum/core/time/plain-date';
+import Handshake from 'lucide-react-native/icons/handshake';
+import type { ReactElement } from 'react';
+import { useSync } from '@/data/sync-context';
+import { useDeviceValue } from '@/data/use-device-value';
+import { useKeyStatus } from '@/data/use-key-status';
+import { useMemberName } from '@/data/use-members';
+import { useNow } from '@/data/use-now';
+import type { RouteQuery } from '@/data/use-route-query';
+import { useRows } from '@/data/use-rows';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Row, Stack } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
+import { StartOverNotice } from './start-over-notice';
+
+const REMINDER_INTERVAL_MS = 90 * DAY_MS;
+
+interface RecoveryStatusProps {
+  query: RouteQuery<RouteResponse<typeof recoveryStatusRoute>>;
+}
+
+export function PendingStartOver({ query: { data, refresh } }: RecoveryStatusProps): ReactElement | null {
+  if (!data?.startOverAt) return null;
+  const message = 'Someone with access to your email asked to start over with your account.';
+  return <StartOverNotice startOverAt={data.startOverAt} message={message} onCancelled={refresh} />;
+}
+
+export function RecoveryCodePrompt({ query: { data } }: RecoveryStatusProps): ReactElement | null {
+  const now = useNow();
+  const [hiddenUntil, setHiddenUntil] = useDeviceValue('recovery/prompt-hidden-until', 0);
+  if (!data || data.hasRecoveryCode || now < hiddenUntil) return null;
+  return (
+    <Card gap="md">
+      <Stack gap="xs">
+        <Text variant="heading">If you lose your phone</Text>
+        <Text variant="small" tone="muted">
+          A recovery code brings everything back, even if you forget your password.
+        </Text>
+      </Stack>
+      <Row gap="lg" wrap>
+        <Button variant="secondary" compact label="Set up recovery" href="/recovery" />
+        <Button variant="text" compact label="Later" onPress={() => setHiddenUntil(now + REMINDER_INTERVAL_MS)} />
+      </Row>
+    </Card>
+  );
+}
+
+export function VouchAnnouncements(): ReactElement[] {
+  const { memberId: viewerId } = useSync();
+  const getName = useMemberName();
+  const [dismissedIds, setDismissedIds] = useDeviceValue<string[]>('recovery/dismissed-vouches', []);
+  const announcements = listVouchAnnouncements(useKeyStatus().vouches, useRows(invites), useNow());
+  return announcements
+    .filter(({ id }) => !dismissedIds.includes(id))
+    .map(({ id, memberId, vouchedBy }) => {
+      const voucher = vouchedBy === viewerId ? 'You' : getName(vouchedBy);
+      const outcome = memberId === viewerId ? 'you. Welcome back' : `${getName(memberId)}, who is back on a new device`;
+      return (
+        <Notice
+          key={id}
+          icon={Handshake}
+          message={`${voucher} vouched for ${outcome}.`}
+          onDismiss={() => setDismissedIds([...dismissedIds, id])}
+        />
+      );
+    });
+}
