@@ -6,6 +6,10 @@ import * as forumTables from './features/forum/tables';
 import * as mediaTables from './features/media/tables';
 import { meetingModules } from './features/meetings/modules';
 import { membershipModules } from './features/membership/modules';
+import * as parkingCommands from './features/parking-lot/commands';
+import * as parkingTables from './features/parking-lot/tables';
+import * as updateCommands from './features/updates/commands';
+import * as updateTables from './features/updates/tables';
 import * as vaultCommands from './features/vault/commands';
 import * as vaultTables from './features/vault/tables';
 import * as wellnessCommands from './features/wellness/commands';
@@ -22,6 +26,10 @@ export const registry = createRegistry([
   mediaTables,
   chatTables,
   chatCommands,
+  parkingTables,
+  parkingCommands,
+  updateTables,
+  updateCommands,
   vaultTables,
   vaultCommands,
   wellnessTables,

@@ -1,13 +1,14 @@
 import type { Change } from '../sync/changes';
 import type { CommandContext } from '../sync/command';
 import { eraseChatContent } from './chat/deletion';
+import { eraseUpdates } from './updates/erasure';
 import { eraseUploads } from './vault/erasure';
 
 /** Returns the changes that erase a feature's content by `context.actor`, who is leaving. It runs on the server. */
 export type ErasureHandler = (context: CommandContext) => Promise<Change[]>;
 
 /** One line per feature. */
-const erasureHandlers: readonly ErasureHandler[] = [eraseChatContent, eraseUploads];
+const erasureHandlers: readonly ErasureHandler[] = [eraseChatContent, eraseUpdates, eraseUploads];
 
 export async function collectErasureChanges(context: CommandContext): Promise<Change[]> {
   return (await Promise.all(erasureHandlers.map((handler) => handler(context)))).flat();

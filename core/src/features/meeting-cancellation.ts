@@ -1,11 +1,12 @@
 import type { Change } from '../sync/changes';
 import type { CommandContext } from '../sync/command';
 import { releaseMeetingRoles } from './meetings/roles/reassignment';
+import { unlinkParkingItems } from './parking-lot/release';
 
 type CancellationHandler = (context: CommandContext, meetingId: string) => Promise<Change[]>;
 
 /** A feature whose rows refer to a meeting adds the handler that releases them. */
-const HANDLERS: readonly CancellationHandler[] = [releaseMeetingRoles];
+const HANDLERS: readonly CancellationHandler[] = [releaseMeetingRoles, unlinkParkingItems];
 
 /** Returns the changes that are committed together with the cancellation of `meetingId`. */
 export async function listCancellationChanges(context: CommandContext, meetingId: string): Promise<Change[]> {

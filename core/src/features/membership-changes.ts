@@ -3,6 +3,7 @@ import type { CommandContext, Reader } from '../sync/command';
 import { members, type Member } from '../sync/system-tables';
 import { matchesWhere, type AnyTable, type ReadableRow, type Where } from '../sync/table';
 import { updateMeetingsForMembership } from './meetings/membership';
+import { unassignParkingItems } from './parking-lot/release';
 
 type MembershipContext = Pick<CommandContext, 'read' | 'now'>;
 
@@ -13,7 +14,7 @@ export type MembershipHandler = (
 ) => Promise<Change[]> | Change[];
 
 /** One line per feature. */
-const membershipHandlers: readonly MembershipHandler[] = [updateMeetingsForMembership];
+const membershipHandlers: readonly MembershipHandler[] = [updateMeetingsForMembership, unassignParkingItems];
 
 function overlayMember(read: Reader, member: Member): Reader {
   return {
