@@ -1,10 +1,12 @@
 // The service worker's entry point. Each module adds its own event listeners.
 import { clientsClaim } from 'workbox-core';
 import { registerBuildCache } from './build-cache';
+import { registerSealedVideo } from './sealed-video';
 import { registerUpdateActivation } from './update-activation';
 
 declare const self: ServiceWorkerGlobalScope;
 
 clientsClaim();
 registerUpdateActivation();
+registerSealedVideo();
 registerBuildCache(self.__WB_MANIFEST);

@@ -11,6 +11,11 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
+// Like the date picker, it publishes no mock and throws on import.
+jest.mock('expo-video', () => {
+  const player = { status: 'readyToPlay', play: jest.fn(), addListener: () => ({ remove: jest.fn() }) };
+  return { VideoView: 'VideoView', useVideoPlayer: jest.fn(() => player) };
+});
 
 // With a cold cache, a route is compiled while a query waits for it.
 configure({ asyncUtilTimeout: 60_000 });

@@ -2,8 +2,7 @@ import type { MediaFile } from '@forum/core/features/media/tables';
 import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import { useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/ui/icon-button';
 import { Row, Stack } from '@/ui/layout';
@@ -41,18 +40,12 @@ function ViewerContent({
 }: MediaViewerProps): ReactElement {
   const insets = useSafeAreaInsets();
   const photo = useRef<GestureSurfaceHandle>(null);
+  const [viewport, setViewport] = useState({ x: 0, y: 0, width: 0, height: 0 });
   const isPhoto = file.kind === 'photo';
   const handleSwipe = (swipe: Swipe): void => (swipe === 'dismiss' ? onClose() : onNavigate?.(swipe));
 
   return (
     <Stack grow background="background">
-      <Stack key={file.id} justify="center" style={StyleSheet.absoluteFill}>
-        {isPhoto ? (
-          <ZoomablePhoto ref={photo} file={file} onSwipe={handleSwipe} />
-        ) : (
-          <GestureSurface contentSize={file} onSwipe={handleSwipe} />
-        )}
-      </Stack>
       <Stack background="background" style={{ paddingTop: insets.top }}>
         <Row gap="sm" padding="sm">
           <IconButton label="Close" icon={X} tone="text" onPress={onClose} />
@@ -68,8 +61,15 @@ function ViewerContent({
           {actions}
         </Row>
       </Stack>
-      <Stack grow justify="center" style={styles.passThrough}>
-        {!isPhoto && children}
+      <Stack grow justify="center" onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}>
+        {isPhoto ? (
+          <ZoomablePhoto key={file.id} ref={photo} file={file} viewport={viewport} onSwipe={handleSwipe} />
+        ) : (
+          <>
+            <GestureSurface contentSize={file} viewport={viewport} onSwipe={handleSwipe} />
+            {children}
+          </>
+        )}
       </Stack>
       <Stack background="background" style={{ paddingBottom: insets.bottom }}>
         {footer}
@@ -92,5 +92,3 @@ export function MediaViewer(props: MediaViewerProps): ReactElement {
     </Overlay>
   );
 }
-
-const styles = StyleSheet.create({ passThrough: { pointerEvents: 'box-none' } });

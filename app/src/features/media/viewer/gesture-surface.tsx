@@ -1,6 +1,5 @@
 import { useImperativeHandle, useMemo, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { Animated, Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { Animated, Platform, StyleSheet, View, type GestureResponderEvent, type LayoutRectangle } from 'react-native';
 import type { PixelSize } from '@/device/media/device-media';
 import { GestureTracker, type Swipe } from './gesture-tracker';
 import { clampTranslation } from './zoom-geometry';
@@ -12,21 +11,23 @@ export interface GestureSurfaceHandle {
   toggleZoom: () => void;
 }
 
-interface GestureSurfaceProps {
+export interface GestureSurfaceProps {
+  /** The parent's position in the window. */
+  viewport: LayoutRectangle;
   contentSize: PixelSize;
   onSwipe: (swipe: Swipe) => void;
   ref?: Ref<GestureSurfaceHandle>;
   children?: ReactNode;
 }
 
-/** Fills the window, and moves its children with the member's touches or mouse. */
+/** Fills its parent, and moves its children with the member's touches or mouse. */
 export function GestureSurface({
+  viewport,
   contentSize: { width, height },
   onSwipe,
   ref,
   children,
 }: GestureSurfaceProps): ReactElement {
-  const viewport = useSafeAreaFrame();
   const [values] = useState(() => ({
     scale: new Animated.Value(1),
     x: new Animated.Value(0),
@@ -51,8 +52,8 @@ export function GestureSurface({
   function handleMove({ nativeEvent }: GestureResponderEvent): void {
     tracker.moveTouches(
       nativeEvent.touches.map(({ pageX, pageY }) => ({
-        x: pageX - viewport.width / 2,
-        y: pageY - viewport.height / 2,
+        x: pageX - viewport.x - viewport.width / 2,
+        y: pageY - viewport.y - viewport.height / 2,
       })),
     );
     for (const name of ZOOM_PROPERTIES) values[name].setValue(tracker.zoom[name]);

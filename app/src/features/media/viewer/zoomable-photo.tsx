@@ -1,28 +1,25 @@
 import type { MediaFile } from '@forum/core/features/media/tables';
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Stack } from '@/ui/layout';
 import { useColors } from '@/ui/theme';
 import { LoadFailureNotice } from '../load-failure-notice';
 import { UncachedImage } from '../uncached-image';
 import { useMediaUri } from '../use-media-uri';
-import { GestureSurface, type GestureSurfaceHandle } from './gesture-surface';
-import type { Swipe } from './gesture-tracker';
+import { GestureSurface, type GestureSurfaceProps } from './gesture-surface';
 
-interface ZoomablePhotoProps {
+interface ZoomablePhotoProps extends Pick<GestureSurfaceProps, 'viewport' | 'onSwipe' | 'ref'> {
   file: MediaFile;
-  onSwipe: (swipe: Swipe) => void;
-  ref: Ref<GestureSurfaceHandle>;
 }
 
 /** Shows the thumbnail at once, and the full photo above it when that has arrived. */
-export function ZoomablePhoto({ file, onSwipe, ref }: ZoomablePhotoProps): ReactElement {
+export function ZoomablePhoto({ file, ...surfaceProps }: ZoomablePhotoProps): ReactElement {
   const colors = useColors();
   const thumbnail = useMediaUri(file, 'thumbnail');
   const photo = useMediaUri(file, 'full');
   return (
     <>
-      <GestureSurface ref={ref} contentSize={file} onSwipe={onSwipe}>
+      <GestureSurface {...surfaceProps} contentSize={file}>
         <Stack grow accessible role="img" aria-label="Photo">
           {thumbnail.uri !== undefined && <UncachedImage uri={thumbnail.uri} fit="contain" />}
           {photo.uri !== undefined && <UncachedImage uri={photo.uri} fit="contain" />}

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { Row } from '@/ui/layout';
+import type { ItemActionProps } from './action-button';
+import { DeleteAction } from './delete-action';
+import { MoveAction } from './move-action';
+import { TagAction } from './tag-action';
+
+export function SelectionBar(props: ItemActionProps): ReactElement {
+  return (
+    <Row role="group" aria-label="Selected items" justify="around" wrap padding="xs" background="card" radius="group">
+      <TagAction {...props} />
+      <MoveAction {...props} />
+      <DeleteAction {...props} />
+    </Row>
+  );
+}
