@@ -1,6 +1,6 @@
 import { cancelMeeting, editMeeting } from '@forum/core/features/meetings/commands';
 import { meetings } from '@forum/core/features/meetings/tables';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { buildMeeting, createMeeting, getMinutes } from '../meetings/support/meeting-builders';
 import { createTestForum } from '../support/forum';
 import { renderAppAs } from './support/render-app';
@@ -10,7 +10,7 @@ async function addMeetingToCalendar() {
   const [nora, idris] = await createTestForum(server, ['Nora', 'Idris']);
   const meeting = await createMeeting(nora);
   const { calendar } = await renderAppAs(idris, { url: `/meetings/${meeting.id}` });
-  fireEvent.press(await screen.findByRole('button', { name: 'Add to calendar' }));
+  await fireEventAsync.press(await screen.findByRole('button', { name: 'Add to calendar' }));
   await screen.findByText('In your calendar');
   return { nora, meeting, getLastWrites: () => calendar.writeEntries.mock.lastCall[0] };
 }
@@ -20,8 +20,8 @@ test('a meeting is saved, with a notice, when calendar access is denied', async 
   const { calendar } = await renderAppAs(nora, { url: '/meetings/new' });
   calendar.requestAccess.mockResolvedValue(false);
 
-  fireEvent.press(await screen.findByRole('switch', { name: 'Add to device calendar' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Save meeting' }));
+  await fireEventAsync.press(await screen.findByRole('switch', { name: 'Add to device calendar' }));
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Save meeting' }));
 
   expect(await screen.findByText(/allow calendar access/)).toBeOnTheScreen();
   await waitFor(() => expect(nora.sync.getLoadedRows(meetings)).toHaveLength(1));
@@ -52,9 +52,9 @@ test('a completed mention is saved with the minutes', async () => {
   await renderAppAs(nora, { url: `/meetings/${meeting.id}/minutes` });
 
   const input = await screen.findByLabelText('Minutes');
-  fireEvent.changeText(input, '[ ] call @id');
-  fireEvent(input, 'selectionChange', { nativeEvent: { selection: { start: 12, end: 12 } } });
-  fireEvent.press(await screen.findByRole('button', { name: 'Mention Idris Okonta' }));
+  await fireEventAsync.changeText(input, '[ ] call @id');
+  await fireEventAsync(input, 'selectionChange', { nativeEvent: { selection: { start: 12, end: 12 } } });
+  await fireEventAsync.press(await screen.findByRole('button', { name: 'Mention Idris Okonta' }));
 
   await waitFor(async () => expect((await getMinutes(nora, meeting.id))?.body).toBe('[ ] call @Idris Okonta '));
 });
