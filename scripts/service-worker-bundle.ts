@@ -1,48 +1,50 @@
 import { createHash } from 'node:crypto';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { SERVICE_WORKER_PATH } from '@forum/core/http/web-app-paths';
+import { HASHED_FILE_PATTERN, SERVICE_WORKER_PATH } from '@forum/core/http/web-app-paths';
 import { build } from 'esbuild';
 
 interface PrecacheEntry {
   url: string;
-  revision: string;
+  /** `null` if `url` holds a content hash, which lets the worker take the file from the browser's HTTP cache. */
+  revision: string | null;
   /** Fails the installation if the server answers with another build's file, as it can during a deployment. */
   integrity: string;
 }
 
+interface BuildFiles {
+  precacheEntries: PrecacheEntry[];
+  deferredUrls: string[];
+}
+
 const ENTRY_POINT = path.join(import.meta.dirname, '../app/service-worker/main.ts');
 
-const EXCLUDED_URL_PATTERNS = [
-  // Large chunks whose tasks need a connection anyway: choosing a password, and uploading a HEIC photo.
-  /\/(password-strength|[\w-]*hei[cf][\w-]*)-[0-9a-f]{32}\.js$/,
-  /^\/(metadata\.json|service-worker\.js)$/,
-  /\.map$/,
-];
+const UNCACHED_URL_PATTERN = /^\/(metadata\.json|service-worker\.js)$|\.map$/;
 
-/** Lists the files in `buildDirectory` that the app needs offline. */
-async function listPrecacheEntries(buildDirectory: string): Promise<PrecacheEntry[]> {
+/** Large chunks for tasks that need a connection anyway: choosing a password, and uploading a HEIC photo. */
+const DEFERRED_URL_PATTERN = /\/(password-strength|[\w-]*hei[cf][\w-]*)-[0-9a-f]{32}\.js$/;
+
+async function listBuildUrls(buildDirectory: string): Promise<string[]> {
   const directoryEntries = await readdir(buildDirectory, { recursive: true, withFileTypes: true });
-  const urls = directoryEntries
+  return directoryEntries
     .filter((entry) => entry.isFile())
     .map((file) => path.relative(buildDirectory, path.join(file.parentPath, file.name)))
     .map((relativePath) => `/${relativePath.replaceAll(path.sep, '/')}`)
-    .filter((url) => !EXCLUDED_URL_PATTERNS.some((pattern) => pattern.test(url)))
+    .filter((url) => !UNCACHED_URL_PATTERN.test(url))
     .sort();
-  return Promise.all(
-    urls.map(async (url) => {
-      const content = await readFile(path.join(buildDirectory, url));
-      const hash = createHash('sha256').update(content).digest('base64');
-      return { url, revision: hash, integrity: `sha256-${hash}` };
-    }),
-  );
 }
 
-/** Returns the script of a service worker that caches `precacheEntries`. */
-export async function bundleServiceWorker(precacheEntries: PrecacheEntry[]): Promise<string> {
+async function createPrecacheEntry(buildDirectory: string, url: string): Promise<PrecacheEntry> {
+  const content = await readFile(path.join(buildDirectory, url));
+  const hash = createHash('sha256').update(content).digest('base64');
+  return { url, revision: HASHED_FILE_PATTERN.test(url) ? null : hash, integrity: `sha256-${hash}` };
+}
+
+/** Returns the script of a service worker that caches `buildFiles`. */
+export async function bundleServiceWorker(buildFiles: BuildFiles): Promise<string> {
   const { outputFiles } = await build({
     entryPoints: [ENTRY_POINT],
-    define: { 'self.__WB_MANIFEST': JSON.stringify(precacheEntries) },
+    define: { BUILD_FILES: JSON.stringify(buildFiles) },
     target: 'es2022',
     bundle: true,
     minify: true,
@@ -52,6 +54,11 @@ export async function bundleServiceWorker(precacheEntries: PrecacheEntry[]): Pro
 }
 
 export async function writeServiceWorker(buildDirectory: string): Promise<void> {
-  const script = await bundleServiceWorker(await listPrecacheEntries(buildDirectory));
+  const urls = await listBuildUrls(buildDirectory);
+  const precacheUrls = urls.filter((url) => !DEFERRED_URL_PATTERN.test(url));
+  const script = await bundleServiceWorker({
+    precacheEntries: await Promise.all(precacheUrls.map((url) => createPrecacheEntry(buildDirectory, url))),
+    deferredUrls: urls.filter((url) => DEFERRED_URL_PATTERN.test(url)),
+  });
   await writeFile(path.join(buildDirectory, SERVICE_WORKER_PATH), script);
 }

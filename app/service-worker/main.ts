@@ -4,9 +4,7 @@ import { registerBuildCache } from './build-cache';
 import { registerSealedVideo } from './sealed-video';
 import { registerUpdateActivation } from './update-activation';
 
-declare const self: ServiceWorkerGlobalScope;
-
 clientsClaim();
 registerUpdateActivation();
 registerSealedVideo();
-registerBuildCache(self.__WB_MANIFEST);
+registerBuildCache();

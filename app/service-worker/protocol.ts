@@ -1,2 +1,5 @@
 /** The message that a starting tab posts to a waiting worker. */
 export const ACTIVATION_REQUEST = 'request-activation';
+
+/** The message that asks the active worker to download the build's deferred files. */
+export const DEFERRED_CACHE_REQUEST = 'cache-deferred-files';

@@ -1,12 +1,14 @@
 import { existsSync } from 'node:fs';
 import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import type { Page } from '@playwright/test';
 import { runWithLowCostInvites } from '../../dev/setup-crypto';
 import { writeServiceWorker } from '../../scripts/service-worker-bundle';
 import { createTestForum } from '../support/forum';
 import { startTestServer } from '../support/server';
 import { expect, test, WEB_BUILD_DIRECTORY } from './support/fixtures';
 import { waitForServiceWorker, WITH_SERVICE_WORKER } from './support/service-worker';
+import { signIn } from './support/sign-in';
 
 /** Simulates a deployment: `index.html` gains a marker, and the previous build's chunk for /profile is gone. */
 async function deployNewBuild(buildDirectory: string) {
@@ -16,6 +18,15 @@ async function deployNewBuild(buildDirectory: string) {
   const chunkPath = filePaths.find((filePath) => /profile-\w+\.js$/.test(filePath));
   await rm(path.join(buildDirectory, chunkPath));
   await writeServiceWorker(buildDirectory);
+}
+
+/** Returns the pathnames in the caches whose name contains `nameFragment`. */
+function listCachedPaths(page: Page, nameFragment = '') {
+  return page.evaluate(async (fragment) => {
+    const cacheNames = (await caches.keys()).filter((name) => name.includes(fragment));
+    const requests = await Promise.all(cacheNames.map(async (name) => (await caches.open(name)).keys()));
+    return requests.flat().map(({ url }) => decodeURIComponent(new URL(url).pathname));
+  }, nameFragment);
 }
 
 test.use(WITH_SERVICE_WORKER);
@@ -29,23 +40,25 @@ test.describe('service worker', { tag: '@offline' }, () => {
 
     // Every test runs in a private window, where Chromium installs nothing.
     expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
-    expect(await session.send('Page.getAppManifest')).toMatchObject({ errors: [], manifest: { name: 'Private Forum' } });
+    expect(await session.send('Page.getAppManifest')).toMatchObject({
+      errors: [],
+      manifest: { name: 'Private Forum' },
+    });
   });
 
-  test('only the build’s files are cached, without the password dictionaries', async ({ createForum, openAs }) => {
+  test('only the build’s files are cached, and the password dictionaries last', async ({ createForum, page }) => {
     const [nora] = await createForum(['Nora Ashdown']);
-    const page = await openAs(nora);
+    await page.clock.install();
+    await signIn(page, nora);
     await waitForServiceWorker(page);
-    await Promise.all([page.waitForResponse(/\/api\//), page.reload()]);
+    await page.evaluate(() => fetch('/api/openapi.json'));
 
-    const cachedPaths = await page.evaluate(async () => {
-      const requests = await Promise.all((await caches.keys()).map(async (name) => (await caches.open(name)).keys()));
-      return requests.flat().map(({ url }) => decodeURIComponent(new URL(url).pathname));
-    });
+    await page.clock.fastForward('00:20');
 
-    expect(cachedPaths).toContain('/index.html');
+    await expect.poll(async () => (await listCachedPaths(page, 'deferred')).join()).toContain('password-strength');
+    expect((await listCachedPaths(page, 'precache')).join()).not.toContain('password-strength');
+    const cachedPaths = await listCachedPaths(page);
     expect(cachedPaths.filter((cachedPath) => !existsSync(path.join(WEB_BUILD_DIRECTORY, cachedPath)))).toEqual([]);
-    expect(cachedPaths.join()).not.toContain('password-strength');
   });
 
   test('an update waits until no other tab runs the older build', async ({ openAs }, testInfo) => {

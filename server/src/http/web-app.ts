@@ -2,13 +2,10 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import compress from '@fastify/compress';
 import fastifyStatic from '@fastify/static';
-import { NON_SCREEN_PATH_PATTERN } from '@forum/core/http/web-app-paths';
+import { HASHED_FILE_PATTERN, NON_SCREEN_PATH_PATTERN } from '@forum/core/http/web-app-paths';
 import type { FastifyInstance } from 'fastify';
 
 const INDEX_FILE = 'index.html';
-
-/** Expo puts a 32-digit content hash in the name of every bundle and asset. */
-const HASHED_FILE_PATTERN = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
 
 /** Serves the output of `expo export` in `directory`, with `index.html` at every screen's URL. */
 export async function registerWebApp(app: FastifyInstance, directory: string): Promise<void> {

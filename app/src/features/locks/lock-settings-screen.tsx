@@ -31,7 +31,7 @@ export function LockSettingsScreen(): ReactElement {
   return (
     <Screen
       title="App lock"
-      subtitle={`The app locks when it starts and after ${LOCK_TIMEOUT_MINUTES} minutes in the background. The vault always asks once more.`}
+      subtitle={`The app and the vault lock at every start, and after ${LOCK_TIMEOUT_MINUTES} minutes in the background.`}
       back={{ label: 'More', href: '/more' }}
     >
       {isSharedComputer && (
