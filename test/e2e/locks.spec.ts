@@ -77,6 +77,20 @@ test.describe('locks', { tag: '@vault' }, () => {
     await expect(page.getByRole('heading', { name: 'Members', level: 1 })).toBeVisible();
   });
 
+  test('a member who forgot the password sets a new one at the lock', async ({ createForum, openAs, server }) => {
+    const [nora] = await createForum(['Nora Ashdown']);
+    const page = await openAs(nora);
+    await stayInBackground(page, 5 * MINUTE_MS);
+
+    await page.getByRole('button', { name: 'Forgot your password?' }).click();
+    await page.getByLabel('New password', { exact: true }).fill('harbor-thimble-quartz-meadow');
+    await page.getByLabel('Code', { exact: true }).fill(server.mailbox.getLatestCode(nora.email));
+    await captureScreens(page, 'lock-password-reset');
+    await page.getByRole('button', { name: 'Save password' }).click();
+
+    await expect(page.getByRole('heading', { name: 'Test Forum' })).toBeVisible();
+  });
+
   test('"Lock now" locks every tab', async ({ createForum, openAs }) => {
     const [nora] = await createForum(['Nora Ashdown']);
     const firstTab = await openAs(nora);

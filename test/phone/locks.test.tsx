@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
 import { createTestForum } from '../support/forum';
+import { stayInBackground } from './support/background';
 import { renderApp, renderAppAs } from './support/render-app';
 import { server } from './support/server';
 import { createTestDevice } from './support/test-device';
@@ -16,13 +17,6 @@ beforeEach(async () => {
   [nora] = await createTestForum(server, ['Nora', 'Idris'], { name: 'Larkfield Forum' });
   device = createTestDevice();
 });
-
-async function stayInBackground({ wallMs, monotonicMs = wallMs }) {
-  await act(async () => device.lifecycle.setActivity('background'));
-  device.clock.advanceTime(wallMs);
-  device.lifecycle.advanceMonotonicTime(monotonicMs);
-  await act(async () => device.lifecycle.setActivity('active'));
-}
 
 /** Starts the app at `url` and cancels its prompt. Later prompts are approved. */
 async function startAndCancelPrompt(url = '/') {
@@ -68,7 +62,7 @@ test('a navigation while locked, as from a notification, opens after the unlock'
 test('a cancelled prompt does not reopen when the app becomes active again', async () => {
   await startAndCancelPrompt();
 
-  await stayInBackground({ wallMs: 1000 });
+  await stayInBackground(device, { wallMs: 1000 });
 
   expect(device.unlock.verifyUser).toHaveBeenCalledTimes(1);
 });
@@ -92,7 +86,7 @@ test('a phone with no passcode takes the account password, offline too', async (
 
   await enterPassword();
 
-  await waitFor(() => expect(screen.queryByText(APP_LOCK_TITLE)).toBeNull());
+  await screen.findByText('Larkfield Forum');
   expect(device.unlock.verifyUser).not.toHaveBeenCalled();
 });
 
@@ -105,7 +99,7 @@ test.each([
   fireEvent.changeText(await screen.findByLabelText('Your name'), 'Nora Quillon');
   device.unlock.verifyUser.mockResolvedValueOnce('cancelled');
 
-  await stayInBackground(durations);
+  await stayInBackground(device, durations);
   await waitFor(() => expect(device.unlock.verifyUser).toHaveBeenCalledTimes(2));
   expect(screen.queryByLabelText('Your name')).toBeNull();
   fireEvent.press(await screen.findByRole('button', { name: 'Unlock', busy: false }));

@@ -3,6 +3,7 @@ import type { UnlockSupport } from '@/device/locks/lock-parts';
 import { Button } from '@/ui/button';
 import { Stack } from '@/ui/layout';
 import { DeviceUnlockButton } from './device-unlock-button';
+import { ForgotPasswordButton } from './forgot-password-button';
 import { PasswordUnlockForm } from './password-unlock-form';
 import { usePasskey } from './use-passkey';
 
@@ -21,7 +22,10 @@ export function UnlockControls({ support, promptMessage, onUnlock }: UnlockContr
   return (
     <Stack gap="xs">
       {isUsingPassword || !hasDevicePrompt ? (
-        <PasswordUnlockForm offerPasskey={support === 'passkey' && passkeyId === null} onUnlock={onUnlock} />
+        <>
+          <PasswordUnlockForm offerPasskey={support === 'passkey' && passkeyId === null} onUnlock={onUnlock} />
+          <ForgotPasswordButton onPasswordReset={onUnlock} />
+        </>
       ) : (
         <DeviceUnlockButton promptMessage={promptMessage} passkeyId={passkeyId} onUnlock={onUnlock} />
       )}
