@@ -29,7 +29,8 @@ export function Field({
   return (
     <Stack gap="sm">
       {!hideLabel && (
-        <Row gap="md" justify="between">
+        // A button in `detail` overflows this row, and must stay above the control to be pressed.
+        <Row gap="md" justify="between" style={{ zIndex: 1 }}>
           <Text variant="overline" tone="muted">
             {label}
           </Text>

@@ -92,6 +92,8 @@ export const typography = {
   display: { fontFamily: fontFamilies.serif, fontSize: 34, lineHeight: 38, letterSpacing: -0.4 },
   title: { fontFamily: fontFamilies.serif, fontSize: 26, lineHeight: 30, letterSpacing: -0.2 },
   heading: { fontFamily: fontFamilies.serifMedium, fontSize: 20, lineHeight: 24 },
+  /** For members' writing that is read at length. */
+  prose: { fontFamily: fontFamilies.serif, fontSize: 19, lineHeight: 27 },
   body: { fontFamily: fontFamilies.regular, fontSize: 15, lineHeight: 21 },
   small: { fontFamily: fontFamilies.regular, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: fontFamilies.medium, fontSize: 11, lineHeight: 14 },
