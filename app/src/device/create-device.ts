@@ -11,6 +11,7 @@ import { screenPrivacy } from './locks/screen-privacy';
 import { unlock } from './locks/unlock';
 import { createMedia } from './media/create-media';
 import { createNetwork } from './network';
+import { printing } from './printing';
 import { createSharing } from './sharing';
 
 export function createDevice(): Device {
@@ -27,6 +28,7 @@ export function createDevice(): Device {
     media: createMedia(),
     name: getDeviceName(),
     network: createNetwork(),
+    printing,
     screenPrivacy,
     sharing: createSharing(),
     unlock,

@@ -14,6 +14,7 @@ export interface Device extends Platform, LockPlatform, Persistence {
   haptics: Haptics;
   localization: Localization;
   media: DeviceMedia;
+  printing: Printing;
   screenPrivacy: ScreenPrivacy;
   sharing: Sharing;
   unlock: Unlock;
@@ -51,6 +52,11 @@ export interface Localization {
   getLocale: () => string;
   /** An IANA name, such as `Europe/Berlin`. */
   getTimeZone: () => string;
+}
+
+export interface Printing {
+  /** Opens the print dialog for a self-contained HTML document. Dismissing it is not an error. */
+  printHtml: (html: string) => Promise<void>;
 }
 
 export interface SharedFile {

@@ -8,6 +8,7 @@ import { createTestLocalization } from './device/localization';
 import { createTestLockParts } from './device/locks';
 import { createTestMedia } from './device/media';
 import { createTestNetwork } from './device/network';
+import { createTestPrinting } from './device/printing';
 import { createTestSharing } from './device/sharing';
 import { server } from './server';
 
@@ -24,6 +25,7 @@ export function createTestDevice() {
     media: createTestMedia(),
     name: 'Test phone',
     network: createTestNetwork(),
+    printing: createTestPrinting(),
     sharing: createTestSharing(),
   } satisfies Device;
 }
