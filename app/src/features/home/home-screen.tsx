@@ -9,6 +9,7 @@ import { InvitePrompt } from '@/features/forum/invite-prompt';
 import { MyActionsSection } from '@/features/meetings/actions/my-actions-section';
 import { NextMeetingSection } from '@/features/meetings/next-meeting-section';
 import { RestoreNotice } from '@/features/membership/restore-notice';
+import { ParkingHomeSection } from '@/features/parking-lot/parking-home-section';
 import { PendingStartOver, RecoveryCodePrompt, VouchAnnouncements } from '@/features/recovery/home-notices';
 import { CheckInCard } from '@/features/wellness/check-in-card';
 import { Columns, Stack } from '@/ui/layout';
@@ -35,6 +36,7 @@ export function HomeScreen(): ReactElement {
         <Stack gap="xxl">
           <InvitePrompt />
           <Shortcuts />
+          <ParkingHomeSection />
           <Suspense>
             <ForumAnnouncements />
             <RecoveryCodePrompt query={recoveryQuery} />

@@ -1,5 +1,6 @@
 import type { Meeting } from '@forum/core/features/meetings/tables';
 import type { ComponentType } from 'react';
+import { LinkedItemsSection } from '@/features/parking-lot/linked-items-section';
 import { CarriedActionsSection } from './actions/carried-actions-section';
 import { MeetingActionsSection } from './actions/meeting-actions-section';
 import { AgendaSection } from './agenda/agenda-section';
@@ -16,6 +17,7 @@ const EDITABLE_SECTIONS: readonly MeetingSection[] = [
   OutdatedCalendarNotice,
   RolesSection,
   AgendaSection,
+  LinkedItemsSection,
   CarriedActionsSection,
   DraftMinutesSection,
 ];
@@ -31,6 +33,7 @@ export const SECTIONS_BY_STATUS: Record<Meeting['status'], readonly MeetingSecti
     FinalMinutesSection,
     AddendaSection,
     AgendaSection,
+    LinkedItemsSection,
   ],
   cancelled: [OutdatedCalendarNotice, AgendaSection, FinalMinutesSection],
 };

@@ -12,7 +12,7 @@ export function isOverdue({ dueDate, doneAt }: TrackedItem, today: string): bool
 }
 
 /** Earliest first; items without a due date come last. */
-export function sortByDueDate<Item extends TrackedItem>(items: readonly Item[]): Item[] {
+export function sortByDueDate<Item extends Pick<TrackedItem, 'dueDate'>>(items: readonly Item[]): Item[] {
   return sortBy(items, [({ dueDate }) => dueDate ?? NO_DUE_DATE]);
 }
 

@@ -1,0 +1,1 @@
+export { ParkingLotScreen as default } from '@/features/parking-lot/parking-lot-screen';

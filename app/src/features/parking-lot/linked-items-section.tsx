@@ -1,0 +1,17 @@
+import type { Meeting } from '@forum/core/features/meetings/tables';
+import { sortByPriority } from '@forum/core/features/parking-lot/matrix';
+import { parkingItems } from '@forum/core/features/parking-lot/tables';
+import type { ReactElement } from 'react';
+import { useRows } from '@/data/use-rows';
+import { Section } from '@/ui/section';
+import { ItemGroup } from './item-group';
+
+export function LinkedItemsSection({ meeting }: { meeting: Meeting }): ReactElement | null {
+  const items = useRows(parkingItems, { meetingId: meeting.id });
+  if (items.length === 0) return null;
+  return (
+    <Section title="From the parking lot">
+      <ItemGroup items={sortByPriority(items)} />
+    </Section>
+  );
+}
