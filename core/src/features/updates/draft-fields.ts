@@ -2,6 +2,8 @@ import { z } from 'zod';
 import {
   feelingsSchema,
   mapSections,
+  MAX_ROCK_LENGTH,
+  MAX_TEXT_LENGTH,
   ratingSchema,
   rockReviewsSchema,
   SECTIONS,
@@ -16,7 +18,7 @@ const ROCK_NAMES = ['rock1', 'rock2', 'rock3'] as const;
 const TEXT_NAMES = ['peak', 'valley', 'significance', ...ROCK_NAMES] as const;
 
 /** Above the limits of a shared update, so that an over-long paste is saved while the member shortens it. */
-export const MAX_DRAFT_TEXT_LENGTH = 50_000;
+const MAX_DRAFT_TEXT_LENGTH = 50_000;
 
 export type RockField = `${Section}.${(typeof ROCK_NAMES)[number]}`;
 export type TextField = `${Section}.${(typeof TEXT_NAMES)[number]}` | 'topic';
@@ -89,3 +91,13 @@ export const EMPTY_DRAFT = toDraftValues({
   })),
   topic: '',
 });
+
+/** Returns the most characters that `field` can hold in a shared update. */
+function getTextLimit(field: TextField): number {
+  return ROCK_NAMES.some((name) => field.endsWith(name)) ? MAX_ROCK_LENGTH : MAX_TEXT_LENGTH;
+}
+
+/** Returns how many characters of `field` must go before the update can be shared. */
+export function countExcessCharacters(values: DraftValues, field: TextField): number {
+  return Math.max(0, values[field].trim().length - getTextLimit(field));
+}

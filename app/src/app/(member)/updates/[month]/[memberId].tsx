@@ -1,0 +1,1 @@
+export { ForumUpdatesScreen as default } from '@/features/updates/forum-updates-screen';

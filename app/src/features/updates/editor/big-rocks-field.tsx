@@ -1,0 +1,77 @@
+import { findFreeRockField } from '@forum/core/features/updates/big-rocks';
+import { MAX_ROCK_COUNT, type Section } from '@forum/core/features/updates/content';
+import { listRockFields, type RockField } from '@forum/core/features/updates/draft-fields';
+import { FIELD_LABELS } from '@forum/core/features/updates/labels';
+import { union, without } from 'es-toolkit/array';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/ui/button';
+import { Field } from '@/ui/field';
+import { Group } from '@/ui/group';
+import { IconButton } from '@/ui/icon-button';
+import { Row, Stack } from '@/ui/layout';
+import { spacing } from '@/ui/tokens';
+import { RockNumber } from '../rock-number';
+import { DraftTextField } from './draft-text-field';
+import type { UpdateEditor } from './use-update-editor';
+
+export function BigRocksField({ editor, section }: { editor: UpdateEditor; section: Section }): ReactElement {
+  // A row that was added or focused stays in view while it is empty.
+  const [openedFields, setOpenedFields] = useState<RockField[]>([]);
+  const { values } = editor;
+  const visibleFields = listRockFields(section).filter((field) => values[field] !== '' || openedFields.includes(field));
+  const freeField = findFreeRockField(values, section);
+  const rockCount = editor.content.sections[section].bigRocks.length;
+  const openField = (field: RockField): void => setOpenedFields(union(openedFields, [field]));
+
+  function removeRock(field: RockField): void {
+    editor.setValues({ [field]: '' });
+    setOpenedFields(without(openedFields, field));
+  }
+
+  return (
+    <Field label={FIELD_LABELS.bigRocks} detail={`${rockCount} of ${MAX_ROCK_COUNT}`}>
+      <Group plain>
+        {visibleFields.map((field, index) => (
+          <Row key={field} gap="xs" style={styles.row}>
+            <RockNumber index={index} />
+            <Stack grow>
+              <DraftTextField
+                editor={editor}
+                field={field}
+                label={`Big rock ${index + 1}`}
+                hideLabel
+                placeholder="A goal for the month ahead"
+                minLines={1}
+                submitBehavior="blurAndSubmit"
+                enterKeyHint="done"
+                autoFocus={values[field] === ''}
+                onFocus={() => openField(field)}
+                onChangeText={(text) => editor.setValues({ [field]: text.replace(/\n/g, ' ') })}
+                style={styles.input}
+              />
+            </Stack>
+            <IconButton
+              label={`Remove big rock ${index + 1}`}
+              icon={X}
+              tone="muted"
+              onPress={() => removeRock(field)}
+            />
+          </Row>
+        ))}
+        {freeField && !visibleFields.includes(freeField) && (
+          <Row>
+            <Button variant="text" icon={Plus} label="Add a big rock" onPress={() => openField(freeField)} />
+          </Row>
+        )}
+      </Group>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginRight: -spacing.md },
+  input: { borderWidth: 0, paddingHorizontal: spacing.sm, backgroundColor: 'transparent' },
+});

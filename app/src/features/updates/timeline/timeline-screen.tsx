@@ -1,0 +1,55 @@
+import { addMonths } from '@forum/core/features/updates/months';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { useMemo, useState, type ReactElement } from 'react';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { IconText } from '@/ui/icon-text';
+import { LoadingState } from '@/ui/loading-state';
+import { Screen } from '@/ui/screen';
+import { useOwnUpdates } from '../use-own-updates';
+import { useUpdateMonths } from '../use-update-months';
+import { RatingChart } from './rating-chart';
+import { TimelineEntry } from './timeline-entry';
+
+/** A year, and the coming month. */
+const MONTHS_PER_PAGE = 13;
+
+export function TimelineScreen(): ReactElement {
+  const allMonths = useUpdateMonths();
+  const [monthCount, setMonthCount] = useState(MONTHS_PER_PAGE);
+  const updates = useOwnUpdates(useMemo(() => allMonths.slice(0, monthCount), [allMonths, monthCount]));
+  return (
+    <Screen
+      title="My timeline"
+      subtitle={<IconText icon={LockKeyhole}>Only you see this page</IconText>}
+      back={{ label: 'Updates', href: '/updates' }}
+      gap="lg"
+    >
+      {!updates && <LoadingState />}
+      {updates?.length === 0 && (
+        <EmptyState
+          icon={NotebookPen}
+          title="No recent updates"
+          message="Your ratings and big rocks will line up here, month by month."
+          action={{ label: 'Write an update', href: '/updates', linkMode: 'dismissTo' }}
+        />
+      )}
+      {updates?.[0] && <RatingChart lastMonth={updates[0].month} />}
+      {updates?.map((update) => (
+        <TimelineEntry
+          key={update.month}
+          update={update}
+          nextContent={updates.find(({ month }) => month === addMonths(update.month, 1))?.content}
+        />
+      ))}
+      {allMonths.length > monthCount && (
+        <Button
+          variant="text"
+          label="Show earlier months"
+          onPress={() => setMonthCount(monthCount + MONTHS_PER_PAGE)}
+        />
+      )}
+    </Screen>
+  );
+}
