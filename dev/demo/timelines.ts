@@ -1,3 +1,4 @@
+import { listChatSteps } from './chat';
 import { listMeetingSteps } from './meetings';
 import type { DemoTimeline } from './timeline';
 import { listWellnessSteps } from './wellness';
@@ -7,5 +8,6 @@ import { listVaultSteps } from './vault/steps';
 export const demoTimelines: DemoTimeline[] = [
   listMeetingSteps,
   listVaultSteps,
+  listChatSteps,
   listWellnessSteps,
 ];

@@ -10,6 +10,7 @@ import SquareParking from 'lucide-react-native/icons/square-parking';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ComponentType } from 'react';
+import { UnreadBadge } from '@/features/chat/unread-badge';
 import type { IconComponent } from '@/ui/icon';
 
 /** On a phone, `'tabs'` are in the tab bar and `'shortcuts'` are on Home. The sidebar shows every group. */
@@ -32,7 +33,7 @@ const DESTINATIONS: readonly Destination[] = [
   { label: 'Wellness', href: '/wellness', icon: HeartPulse, group: 'tabs' },
   { label: 'Updates', href: '/updates', icon: NotebookPen, group: 'tabs' },
   { label: 'Vault', href: '/vault', icon: LockKeyhole, group: 'tabs' },
-  { label: 'Chat', href: '/chat', icon: MessageCircle, group: 'shortcuts' },
+  { label: 'Chat', href: '/chat', icon: MessageCircle, group: 'shortcuts', Badge: UnreadBadge },
   { label: 'Parking lot', href: '/parking-lot', icon: SquareParking, group: 'shortcuts' },
   { label: 'Finance', href: '/finance', icon: Wallet, group: 'shortcuts' },
   { label: 'Assistant', href: '/assistant', icon: Sparkles, group: 'shortcuts' },

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useSync, useSyncStatus } from '@/data/sync-context';
 import { useAction } from '@/data/use-action';
 import { useCopyText } from '@/data/use-copy-text';
+import { useFailedMessages } from '@/features/chat/use-failed-messages';
+import { useVisibleThreadId } from '@/features/chat/use-visible-thread-id';
 import { Button } from '@/ui/button';
 import { Row, Stack } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
@@ -10,7 +12,10 @@ import { Text } from '@/ui/text';
 /** Shows the oldest queued command that the server refused, with its text, until the member dismisses it. */
 export function RefusedCommandNotice(): ReactElement | null {
   const sync = useSync();
-  const [command, ...laterCommands] = useSyncStatus((status) => status.refusedCommands);
+  const refusedCommands = useSyncStatus((status) => status.refusedCommands);
+  // The thread on screen shows its own refused messages.
+  const idsInThread = useFailedMessages(useVisibleThreadId()).map(({ id }) => id);
+  const [command, ...laterCommands] = refusedCommands.filter(({ id }) => !idsInThread.includes(id));
   const copyText = useCopyText();
   const dismissal = useAction((commandId: string) => sync.dismissRefusedCommand(commandId));
   if (!command) return null;

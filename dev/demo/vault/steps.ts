@@ -58,7 +58,7 @@ async function renderJpeg(landscape: Landscape, width: number): Promise<Bytes> {
   return new Uint8Array(await picture.resize(width).jpeg({ quality: 90 }).toBuffer());
 }
 
-async function prepareItem(item: DemoItem): Promise<PreparedMedia> {
+export async function prepareItem(item: DemoItem): Promise<PreparedMedia> {
   const thumbnail = await renderJpeg(item, THUMBNAIL_WIDTH);
   if (item.isVideo) {
     const content = createMemorySource(await readFile(path.join(import.meta.dirname, 'sunset.mp4')));

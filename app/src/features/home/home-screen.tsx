@@ -4,6 +4,7 @@ import { Suspense, type ReactElement } from 'react';
 import { useForum } from '@/data/use-forum';
 import { useToday } from '@/data/use-now';
 import { useRouteQuery } from '@/data/use-route-query';
+import { ChatButton } from '@/features/chat/unread-badge';
 import { ForumAnnouncements } from '@/features/forum/forum-announcements';
 import { InvitePrompt } from '@/features/forum/invite-prompt';
 import { MyActionsSection } from '@/features/meetings/actions/my-actions-section';
@@ -21,7 +22,13 @@ export function HomeScreen(): ReactElement {
   const today = useToday();
   const recoveryQuery = useRouteQuery(recoveryStatusRoute);
   return (
-    <Screen overline={formatDate(today, 'long')} title={forum.name} documentTitle="Home" width="wide">
+    <Screen
+      overline={formatDate(today, 'long')}
+      title={forum.name}
+      documentTitle="Home"
+      width="wide"
+      actions={<ChatButton />}
+    >
       <PendingStartOver query={recoveryQuery} />
       <Suspense>
         <RestoreNotice />

@@ -3,12 +3,12 @@ import { insertRow, updateRow, upsertRow } from '../../sync/changes';
 import { idSchema } from '../../sync/column-types';
 import { defineCommand, type CommandContext } from '../../sync/command';
 import { refuseUnless } from '../../sync/errors';
-import { isModerator, requireActiveMember, requireRow } from '../../sync/guards';
+import { requireActiveMember, requireRow } from '../../sync/guards';
 import { members } from '../../sync/system-tables';
 import type { ReadableRow } from '../../sync/table';
 import { DAY_MS } from '../../time/plain-date';
 import { insertMediaItem, uploadedMediaSchema } from '../media/attachment';
-import { buildMessageDeletion, buildReactionDeletion } from './deletion';
+import { buildMessageDeletion, buildReactionDeletion, canDeleteMessage } from './deletion';
 import { messageReactions, messages, readMarkers, threadSettings } from './tables';
 import { getPeerId, getThreadId } from './threads';
 
@@ -80,8 +80,7 @@ export const deleteMessage = defineCommand('message.deleted', {
   audit: { summary: 'deleted a message' },
   async run(context, { id }) {
     const message = await requireRow(context, messages, id);
-    const isModeratedByActor = message.recipientId === null && isModerator(context);
-    refuseUnless(message.senderId === context.actor.id || isModeratedByActor, 'You can delete only your own messages.');
+    refuseUnless(canDeleteMessage(context, message), 'You can delete only your own messages.');
     return buildMessageDeletion(message);
   },
 });

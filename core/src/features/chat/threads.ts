@@ -21,6 +21,11 @@ export function getThreadPath(peerId: string | null, messageId?: string): string
   return messageId === undefined ? path : `${path}?message=${messageId}`;
 }
 
+/** Returns the `peerId` that the last segment of a thread's path names. */
+export function parseThreadSegment(segment: string): string | null {
+  return segment === FORUM_THREAD_ID ? null : segment;
+}
+
 export function getReactionId(messageId: string, memberId: string): string {
   return deriveRowId(messageReactions, { messageId, memberId });
 }

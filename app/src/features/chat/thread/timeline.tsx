@@ -1,0 +1,127 @@
+import { buildTimeline, type TimelineItem } from '@forum/core/features/chat/timeline';
+import type { FlashListRef } from '@shopify/flash-list';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { useImperativeHandle, useMemo, useRef, useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTimeZone } from '@/data/use-now';
+import { Badge } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { IconButton } from '@/ui/icon-button';
+import { Stack } from '@/ui/layout';
+import { LoadingState } from '@/ui/loading-state';
+import { spacing } from '@/ui/tokens';
+import { formatUnreadCount } from '../chat-labels';
+import { MessageActionsProvider } from '../message/message-actions-provider';
+import { useFailedMessages } from '../use-failed-messages';
+import { EmptyThread } from './empty-thread';
+import type { Thread } from './thread';
+import { TimelineList } from './timeline-list';
+import { useMessageHighlight } from './use-message-highlight';
+import { useThreadWindow } from './use-thread-window';
+import { useUnreadMessages } from './use-unread-messages';
+
+export interface TimelineHandle {
+  showLatest: () => void;
+}
+
+interface TimelineProps {
+  thread: Thread;
+  initialMessageId: string | undefined;
+  onReply: (messageId: string) => void;
+  ref: Ref<TimelineHandle>;
+}
+
+export function Timeline({ thread, initialMessageId, onReply, ref }: TimelineProps): ReactElement {
+  const { threadId, settings } = thread;
+  const timeZone = useTimeZone();
+  const listRef = useRef<FlashListRef<TimelineItem>>(null);
+  const { threadWindow, anchor, loadOlder, loadNewer, openWindowAt } = useThreadWindow(threadId, initialMessageId);
+  const [highlightedId, highlightMessage] = useMessageHighlight(anchor, threadWindow);
+  const [isScrolledToEnd, setIsScrolledToEnd] = useState(true);
+  const isAtEnd = isScrolledToEnd && threadWindow?.hasNewer === false;
+  const { unreadCount, missedMessages } = useUnreadMessages(thread, isAtEnd);
+  const firstUnreadId = missedMessages?.firstMessageId;
+  const [unreadLine, setUnreadLine] = useState<{ messageId: string; wasSeen: boolean }>();
+  const failedMessages = useFailedMessages(threadId);
+  const items = useMemo(
+    () => (threadWindow ? buildTimeline(threadWindow, { timeZone, firstUnreadId, settings, failedMessages }) : []),
+    [threadWindow, timeZone, firstUnreadId, settings, failedMessages],
+  );
+
+  function showMessage(messageId: string): void {
+    const index = items.findIndex(({ key }) => key === messageId);
+    if (index === -1) return openWindowAt(messageId);
+    highlightMessage(messageId);
+    void listRef.current?.scrollToIndex({ index, viewPosition: 0.3 });
+  }
+
+  function showLatest(): void {
+    if (isAtEnd) return;
+    openWindowAt(undefined);
+    setIsScrolledToEnd(true);
+  }
+
+  function trackUnreadLine(visibleKeys: readonly string[]): void {
+    if (firstUnreadId === undefined) return;
+    const wasSeen = visibleKeys.includes(firstUnreadId);
+    const isChanged = unreadLine?.messageId !== firstUnreadId || (wasSeen && !unreadLine.wasSeen);
+    if (isChanged) setUnreadLine({ messageId: firstUnreadId, wasSeen });
+  }
+
+  useImperativeHandle(ref, () => ({ showLatest }));
+
+  if (!threadWindow) return <LoadingState />;
+  if (items.length === 0) return <EmptyThread thread={thread} isBackfilling={threadWindow.hasOlder} />;
+  const isUnreadLineAbove = isAtEnd && unreadLine?.messageId === firstUnreadId && unreadLine?.wasSeen === false;
+
+  return (
+    <MessageActionsProvider
+      thread={thread}
+      entries={threadWindow.entries}
+      onReply={onReply}
+      onShowMessage={showMessage}
+    >
+      <Stack grow>
+        <TimelineList
+          key={anchor.key}
+          ref={listRef}
+          items={items}
+          initialKey={anchor.messageId}
+          highlightedKey={highlightedId}
+          hasNewer={threadWindow.hasNewer}
+          onStartReached={loadOlder}
+          onEndReached={loadNewer}
+          onScrolledToEndChange={setIsScrolledToEnd}
+          onVisibleKeysChange={trackUnreadLine}
+        />
+        {missedMessages && isUnreadLineAbove && (
+          <Stack style={styles.unreadButton}>
+            <Button
+              compact
+              label={formatUnreadCount(missedMessages.count)}
+              icon={ArrowUp}
+              onPress={() => showMessage(missedMessages.firstMessageId)}
+            />
+          </Stack>
+        )}
+        {!isAtEnd && (
+          <Stack style={styles.latestButton}>
+            <IconButton
+              label="Go to the latest message"
+              icon={ArrowDown}
+              variant="outlined"
+              badge={<Badge count={unreadCount} />}
+              onPress={showLatest}
+            />
+          </Stack>
+        )}
+      </Stack>
+    </MessageActionsProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  unreadButton: { position: 'absolute', top: spacing.sm, alignSelf: 'center' },
+  latestButton: { position: 'absolute', right: spacing.md, bottom: spacing.md },
+});

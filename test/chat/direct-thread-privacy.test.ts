@@ -1,0 +1,102 @@
+import { randomUUID } from 'node:crypto';
+import { addReaction, setThreadRetention } from '@forum/core/features/chat/commands';
+import { deriveAccountSealingKey } from '@forum/core/keys/keyring';
+import { deriveForumSealingKey } from '@forum/core/keys/forum-key';
+import { derivePairKey } from '@forum/core/keys/pair-key';
+import { afterAll, describe, expect, test } from 'vitest';
+import { nodeCrypto } from '../../dev/node-platform';
+import { copyIdentities } from '../membership/support/database-reader';
+import { getSealer } from '../membership/support/members';
+import { createTestForum } from '../support/forum';
+import { uploadTestMedia } from '../support/media';
+import { openRawSocket } from '../support/raw-socket';
+import { startTestServer } from '../support/server';
+import { executeAndSync, sendText } from './support';
+
+const server = await startTestServer();
+afterAll(() => server.close());
+
+function recordReceivedFrames({ network }) {
+  const receivedFrames = [];
+  function openSocket(url, handlers) {
+    function onMessage(text) {
+      receivedFrames.push(text);
+      handlers.onMessage(text);
+    }
+    return network.openSocket(url, { ...handlers, onMessage });
+  }
+  return { network: { ...network, openSocket, receivedFrames } };
+}
+
+// The third member is the Moderator, who has the most rights.
+const members = await createTestForum(server, ['Nora', 'Idris', 'Mei'], { overridePlatform: recordReceivedFrames });
+const [thirdMember, sender, recipient] = members;
+const { forumId } = sender.sync;
+const recipientId = recipient.memberId;
+const media = { ...(await uploadTestMedia(sender)), recipientId };
+await executeAndSync(sender, setThreadRetention, { recipientId, retentionDays: 7 });
+const messageId = await sendText(sender, 'Between us', { recipientId, media });
+await executeAndSync(recipient, addReaction, { messageId, recipientId: sender.memberId, emoji: '👍' });
+
+const selectOnlyRow = (tableName) => server.db.kysely.selectFrom(tableName).selectAll().executeTakeFirstOrThrow();
+
+/** The member's account key, the forum key, and a pair key with every member. */
+async function deriveAllKeys(member) {
+  const [identity] = await copyIdentities(member);
+  const allIdentities = (await Promise.all(members.map(copyIdentities))).flat();
+  return Promise.all([
+    deriveAccountSealingKey(nodeCrypto, identity.accountKey),
+    deriveForumSealingKey(nodeCrypto, getSealer(member).getCurrentForumKey()),
+    ...allIdentities.map(({ publicKey }) => derivePairKey(nodeCrypto, identity, publicKey)),
+  ]);
+}
+
+describe.each([
+  { tableName: 'messages', columnName: 'body', plaintext: 'Between us' },
+  { tableName: 'message_reactions', columnName: 'emoji', plaintext: '👍' },
+  { tableName: 'media_items', columnName: 'fileKey', plaintext: media.fileKey },
+])('$tableName of a direct thread, read from the database', ({ tableName, columnName, plaintext }) => {
+  async function openWithAllKeys(member) {
+    const row = await selectOnlyRow(tableName);
+    const binding = ['value', forumId, tableName, row.id, columnName];
+    const results = await Promise.allSettled(
+      (await deriveAllKeys(member)).map((key) => key.open(binding, row[columnName])),
+    );
+    return results.filter(({ status }) => status === 'fulfilled').map(({ value }) => value);
+  }
+
+  test('open with the recipient’s keys', async () => {
+    expect(await openWithAllKeys(recipient)).toEqual([plaintext]);
+  });
+
+  test('open with none of a third member’s keys', async () => {
+    expect(await openWithAllKeys(thirdMember)).toEqual([]);
+  });
+});
+
+test('no row or audit event of a direct thread is sent to a third member', async () => {
+  const traces = [messageId, media.id, 'retentionDays', 'message.sent', 'thread.retention_set'];
+  async function listReceivedTraces({ sync, platform }) {
+    await sync.waitUntilSynced();
+    return traces.filter((trace) => platform.network.receivedFrames.join().includes(trace));
+  }
+
+  expect(await listReceivedTraces(sender)).toEqual(traces);
+  expect(await listReceivedTraces(thirdMember)).toEqual([]);
+});
+
+test.each(['message.edited', 'message.deleted', 'message.reaction_added', 'message.reaction_removed'])(
+  'the server refuses a third member’s %s as it does for a missing message',
+  async (name) => {
+    const { token } = thirdMember.client.session.getRecord();
+    const { sendCommand } = await openRawSocket(server.url, { forumId, token });
+    const ciphertext = { $sealed: (await selectOnlyRow('messages')).body };
+    async function getRefusal(id) {
+      const args = { id, messageId: id, recipientId, body: ciphertext, emoji: ciphertext };
+      return (await sendCommand({ name, args })).receipt.refusal;
+    }
+
+    expect(await getRefusal(messageId)).toBe('It is no longer there.');
+    expect(await getRefusal(randomUUID())).toBe('It is no longer there.');
+  },
+);
