@@ -3,9 +3,16 @@ import { UnsentWorkWarning } from '@/features/locks/unsent-work-warning';
 import { MediaCacheTask } from '@/features/media/media-cache-task';
 import { CalendarSync } from '@/features/meetings/calendar/calendar-sync';
 import { ServiceWorkerInstaller } from './service-worker';
+import { StoragePersistenceRequest } from './storage-persistence';
 
 /** Components that render nothing and stay mounted while a member is signed in. */
-const TASKS: readonly ComponentType[] = [ServiceWorkerInstaller, UnsentWorkWarning, MediaCacheTask, CalendarSync];
+const TASKS: readonly ComponentType[] = [
+  ServiceWorkerInstaller,
+  StoragePersistenceRequest,
+  UnsentWorkWarning,
+  MediaCacheTask,
+  CalendarSync,
+];
 
 export function BackgroundTasks(): ReactElement[] {
   return TASKS.map((Task, index) => <Task key={index} />);

@@ -38,7 +38,7 @@ export function VaultLockScreen(): ReactElement {
         <LockPanel
           title="The vault is locked"
           headingLevel={2}
-          message="Confirm that it’s you to see your forum’s photos and videos."
+          message="Confirm that it’s you to see photos and videos."
         >
           <VaultUnlockControls support={support} />
         </LockPanel>
