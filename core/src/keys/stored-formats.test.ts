@@ -1,5 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { nodeCrypto } from '../../../dev/node-platform';
+import { createNodePlatform, nodeCrypto } from '../../../dev/node-platform';
+import { decodeBase64Url, encodeUtf8 } from './encoding';
+import { createEncryptedStorage } from './encrypted-storage';
+import { createFileCipher } from './file-cipher';
 import { EMPTY_TRUST, extendTrust } from './forum-trust';
 import { deriveInviteKeys } from './invite-keys';
 import { deriveKeyVerifier, openKeyring } from './keyring';
@@ -39,6 +42,20 @@ describe('a stored sample', () => {
 
     expect(keys.lookupToken).toBe(sample.lookupToken);
     expect(await keys.unwrapForumKey(sample.forumKey, sample.inviteWrap)).toEqual(sample.forumKey);
+  });
+
+  it('of a file chunk opens with its file key', async () => {
+    const cipher = await createFileCipher(nodeCrypto, sample.file);
+
+    expect(await cipher.openPart(0, decodeBase64Url(sample.fileChunk))).toEqual(encodeUtf8(sample.plaintext));
+  });
+
+  it('of a value in device storage opens with its device key', async () => {
+    const platform = createNodePlatform('http://127.0.0.1');
+    await platform.keyStore.setSecret('device-key', sample.deviceKey);
+    await platform.storage.writeBatch([['sample', decodeBase64Url(sample.deviceValue)]]);
+
+    expect(await createEncryptedStorage(platform).getMany(['sample'])).toEqual([sample.plaintext]);
   });
 
   it.each(Object.entries(sample.values))(
