@@ -21,6 +21,16 @@ function requestRange(client: Client, request: VideoRangeRequest): Promise<Video
   });
 }
 
+/** A response made directly from bytes would keep a copy of them until a full garbage collection. */
+function createByteStream(bytes: Uint8Array): ReadableStream<Uint8Array> {
+  return new ReadableStream({
+    start(controller) {
+      controller.enqueue(bytes);
+      controller.close();
+    },
+  });
+}
+
 /** Responds with at most one chunk. The video element then requests the next range by itself. */
 async function respondWithRange({ request, clientId }: FetchEvent): Promise<Response> {
   const [, startText, lastText] = RANGE_PATTERN.exec(request.headers.get('range') ?? '') ?? [];
@@ -31,7 +41,7 @@ async function respondWithRange({ request, clientId }: FetchEvent): Promise<Resp
   if (!reply) return new Response(null, { status: 404 });
 
   const body = reply.bytes.subarray(0, Number(lastText ?? Infinity) - start + 1);
-  return new Response(body, {
+  return new Response(createByteStream(body), {
     status: 206,
     headers: {
       'accept-ranges': 'bytes',

@@ -9,6 +9,7 @@ import { UncachedImage } from '@/features/media/uncached-image';
 import { useMediaUri } from '@/features/media/use-media-uri';
 import { Stack } from '@/ui/layout';
 import { ProgressBar } from '@/ui/progress-bar';
+import { hideDownloadControl } from './hide-download-control';
 
 function Player({ uri, onRetry }: { uri: string; onRetry: () => void }): ReactElement {
   const isOffline = useSyncStatus(({ connection }) => connection === 'offline');
@@ -20,7 +21,10 @@ function Player({ uri, onRetry }: { uri: string; onRetry: () => void }): ReactEl
     return <LoadFailureNotice failure={isOffline ? 'offline' : 'unavailable'} onRetry={onRetry} />;
   return (
     <VideoView
+      ref={hideDownloadControl}
       player={player}
+      // Android's full-screen player is another activity, where screen capture is not blocked.
+      fullscreenOptions={{ enable: false }}
       nativeControls
       playsInline
       contentFit="contain"
