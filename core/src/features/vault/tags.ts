@@ -10,7 +10,7 @@ export interface TagGroup {
   mediaIds: Set<string>;
 }
 
-export function getTagKey(name: string): string {
+function getTagKey(name: string): string {
   return name.normalize('NFC').toLowerCase();
 }
 

@@ -23,7 +23,7 @@ export function scaleAroundPoint(zoom: Zoom, focus: Point, factor: number): Zoom
 }
 
 /** Returns the largest size with the proportions of `content` that fits in `viewport`. */
-export function fitInViewport(content: PixelSize, viewport: PixelSize): PixelSize {
+function fitInViewport(content: PixelSize, viewport: PixelSize): PixelSize {
   const scale = Math.min(viewport.width / content.width, viewport.height / content.height);
   return { width: content.width * scale, height: content.height * scale };
 }
