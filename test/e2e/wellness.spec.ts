@@ -72,6 +72,7 @@ test(
     await page.getByRole('button', { name: 'Refresh' }).click();
     await expect(getTodayRow(page)).toHaveAccessibleName(/Business 7, Family 7/);
 
+    await expect(page.getByRole('img', { name: /^Line chart/ }).locator('circle')).toHaveCount(6);
     await page.context().setOffline(true);
     await page.getByRole('link', { name: 'Back to History' }).click();
     await page.getByRole('link', { name: 'Group trends' }).click();
@@ -91,7 +92,7 @@ test('a member explores their history and deletes an entry', { tag: '@wellness' 
   /** A dimension has one visible line per run of consecutive days. */
   const countVisibleLines = () =>
     chart
-      .locator('path:not([stroke="transparent"])')
+      .locator('path[stroke^="#"]')
       .evaluateAll((paths: SVGPathElement[]) => paths.filter((path) => path.getTotalLength() > 0).length);
 
   await expect.poll(countVisibleLines).toBe(12);

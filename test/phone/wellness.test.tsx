@@ -60,7 +60,7 @@ test('tapping the chart opens the nearest check-in', async () => {
   await openScreen(nora, '/wellness/history');
   fireEvent(await screen.findByLabelText(/^Line chart/), 'layout', { nativeEvent: { layout: { width: 320 } } });
 
-  fireEvent(screen.getByTestId('score-lines'), 'responderRelease', { nativeEvent: { locationX: 200 } });
+  fireEvent(await screen.findByTestId('score-lines'), 'responderRelease', { nativeEvent: { locationX: 200 } });
 
   expect(await screen.findByLabelText(/^Your scores: Business 4/)).toBeOnTheScreen();
 });

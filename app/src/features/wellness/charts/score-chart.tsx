@@ -1,15 +1,12 @@
 import { DIMENSION_LABELS, DIMENSIONS, type Dimension } from '@forum/core/features/wellness/scores';
 import { xor } from 'es-toolkit/array';
-import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Card } from '@/ui/card';
 import { Chip } from '@/ui/chip';
 import { Row, Stack } from '@/ui/layout';
-import { LoadingState } from '@/ui/loading-state';
 import { spacing } from '@/ui/tokens';
 import type { DayScores } from './day-scores';
-
-// A static import that two routes share would move the chart library into the bundle that every web page loads.
-const ScoreLines = lazy(async () => ({ default: (await import('./score-lines')).ScoreLines }));
+import { LazyScoreLines } from './lazy-score-lines';
 
 const CHART_HEIGHT = 226;
 
@@ -34,17 +31,15 @@ export function ScoreChart({ days, onSelectDate }: ScoreChartProps): ReactElemen
           style={{ height: CHART_HEIGHT }}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         >
-          <Suspense fallback={<LoadingState />}>
-            {width > 0 && (
-              <ScoreLines
-                days={days}
-                dimensions={dimensions}
-                width={width}
-                height={CHART_HEIGHT}
-                onSelectDate={onSelectDate}
-              />
-            )}
-          </Suspense>
+          {width > 0 && (
+            <LazyScoreLines
+              days={days}
+              dimensions={dimensions}
+              width={width}
+              height={CHART_HEIGHT}
+              onSelectDate={onSelectDate}
+            />
+          )}
         </Stack>
       </Card>
       <Row role="group" aria-label="Dimensions" wrap style={{ columnGap: spacing.sm }}>

@@ -19,7 +19,7 @@ const MIN_DATE_LABEL_SPACING = 64;
 /** With days closer together than this, only a day that no line reaches gets a dot. */
 const MIN_DOT_SPACING = 16;
 
-interface ScoreLinesProps {
+export interface ScoreLinesProps {
   /** Consecutive days, oldest first. */
   days: readonly DayScores[];
   dimensions: readonly Dimension[];
