@@ -1,7 +1,7 @@
 import { readCheckIns } from '@forum/core/features/wellness/check-ins';
 import { listDates } from '@forum/core/features/wellness/days';
 import { parseDateTime } from '@internationalized/date';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createTestForum } from '../support/forum';
 import { submitCheckIn } from '../wellness/support';
 import { createTestLocalization } from './support/device/localization';
@@ -23,8 +23,8 @@ describe.each(['America/Chicago', 'Europe/Berlin', 'Pacific/Auckland'])('in %s',
   }
 
   async function saveBusinessScore(score) {
-    fireEvent(await screen.findByLabelText('Business'), 'valueChange', score);
-    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await fireEventAsync(await screen.findByLabelText('Business'), 'valueChange', score);
+    await fireEventAsync.press(screen.getByRole('button', { name: 'Save' }));
     await screen.findByLabelText(new RegExp(`^Today: Business ${score}`));
   }
 
@@ -39,7 +39,7 @@ describe.each(['America/Chicago', 'Europe/Berlin', 'Pacific/Auckland'])('in %s',
     await saveBusinessScore(3);
 
     setLocalTime('2027-03-01T20:30');
-    fireEvent.press(screen.getByLabelText('Back to Wellness'));
+    await fireEventAsync.press(screen.getByLabelText('Back to Wellness'));
     await saveBusinessScore(9);
 
     await expectSyncedCheckIns([{ date: '2027-03-01', scores: { business: 9 } }]);
@@ -49,7 +49,7 @@ describe.each(['America/Chicago', 'Europe/Berlin', 'Pacific/Auckland'])('in %s',
     setLocalTime('2027-03-01T23:55');
     await renderAppAs(nora, { url: '/wellness', device });
     await screen.findByLabelText('Business');
-    act(() => device.network.setMode('offline'));
+    await act(async () => device.network.setMode('offline'));
     await saveBusinessScore(3);
     screen.unmount();
 

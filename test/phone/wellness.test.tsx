@@ -1,5 +1,5 @@
 import { getPlainDate } from '@forum/core/time/plain-date';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createTestForum } from '../support/forum';
 import { getMiddayTimeZone, submitCheckIn } from '../wellness/support';
@@ -22,8 +22,8 @@ test('check 4: a second check-in today replaces the first', async () => {
   await openScreen(nora, '/wellness');
   await screen.findByText('Saving again replaces today’s check-in.');
 
-  fireEvent(screen.getByLabelText('Business'), 'valueChange', 9);
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await fireEventAsync(screen.getByLabelText('Business'), 'valueChange', 9);
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Save' }));
 
   expect(await screen.findByRole('button', { name: /^Today: Business 9, Family 4/ })).toBeOnTheScreen();
   expect(screen.getAllByRole('button', { name: /^Today: / })).toHaveLength(1);
@@ -39,7 +39,7 @@ test('check 5: two of five check-ins are not enough, and a third shows the avera
   expect(await screen.findAllByText('Not enough check-ins')).toHaveLength(7);
 
   await act(() => submitCheckIn(tomas, today, 4));
-  fireEvent.press(screen.getByRole('button', { name: 'Refresh' }));
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Refresh' }));
 
   expect(await screen.findByRole('button', { name: /^Today: Business 7, Family 7/ })).toBeOnTheScreen();
 });
@@ -49,7 +49,7 @@ test('touching the rim of a sector sets its score to 10', async () => {
   await openScreen(nora, '/wellness');
   await screen.findByLabelText(/^Wellness wheel: Business 5/);
 
-  act(() => fireGestureHandler(getByGestureTestId('drag-surface'), [{ x: 84, y: 0 }]));
+  await act(async () => fireGestureHandler(getByGestureTestId('drag-surface'), [{ x: 84, y: 0 }]));
 
   expect(await screen.findByLabelText(/^Wellness wheel: Business 10, Family 5/)).toBeOnTheScreen();
 });
@@ -58,9 +58,13 @@ test('tapping the chart opens the nearest check-in', async () => {
   const [nora] = await createTestForum(server, ['Nora'], { timeZone });
   await submitCheckIn(nora, today, 4);
   await openScreen(nora, '/wellness/history');
-  fireEvent(await screen.findByLabelText(/^Line chart/), 'layout', { nativeEvent: { layout: { width: 320 } } });
+  await fireEventAsync(await screen.findByLabelText(/^Line chart/), 'layout', {
+    nativeEvent: { layout: { width: 320 } },
+  });
 
-  fireEvent(await screen.findByTestId('score-lines'), 'responderRelease', { nativeEvent: { locationX: 200 } });
+  await fireEventAsync(await screen.findByTestId('score-lines'), 'responderRelease', {
+    nativeEvent: { locationX: 200 },
+  });
 
   expect(await screen.findByLabelText(/^Your scores: Business 4/)).toBeOnTheScreen();
 });
@@ -70,8 +74,8 @@ test('a note over the limit shows the limit and keeps its text', async () => {
   const note = 'a'.repeat(501);
   await openScreen(nora, '/wellness');
 
-  fireEvent.changeText(await screen.findByLabelText('Note'), note);
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await fireEventAsync.changeText(await screen.findByLabelText('Note'), note);
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Save' }));
 
   expect(await screen.findByText('Not saved')).toBeOnTheScreen();
   expect(screen.getByText('Only you · 501/500')).toBeOnTheScreen();
@@ -81,7 +85,7 @@ test('a note over the limit shows the limit and keeps its text', async () => {
 test('an unsaved note survives a restart', async () => {
   const [nora] = await createTestForum(server, ['Nora']);
   const device = await openScreen(nora, '/wellness');
-  fireEvent.changeText(await screen.findByLabelText('Note'), 'Short on sleep.');
+  await fireEventAsync.changeText(await screen.findByLabelText('Note'), 'Short on sleep.');
   await waitFor(async () => expect(await device.storage.listKeys('wellness/')).not.toEqual([]));
 
   screen.unmount();

@@ -78,6 +78,8 @@ export function ScoreLines({ days, dimensions, width, height, onSelectDate }: Sc
           initialSpacing={PLOT_PADDING}
           endSpacing={0}
           disableScroll
+          // Even without `isAnimated`, LineChart runs timers of this duration, one line after another.
+          animationDuration={0}
           thickness={hasAllDots ? 2 : 1.5}
           maxValue={MAX_SCORE}
           noOfSections={5}
