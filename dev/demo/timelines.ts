@@ -1,4 +1,5 @@
 import { listChatSteps } from './chat';
+import { listFinanceSteps } from './finance';
 import { listMeetingSteps } from './meetings';
 import type { DemoTimeline } from './timeline';
 import { listWellnessSteps } from './wellness';
@@ -7,6 +8,7 @@ import { listVaultSteps } from './vault/steps';
 // prettier-ignore
 export const demoTimelines: DemoTimeline[] = [
   listMeetingSteps,
+  listFinanceSteps,
   listVaultSteps,
   listChatSteps,
   listWellnessSteps,

@@ -12,6 +12,7 @@ const LEDGER_ENTRY_COLUMNS = `
   amount_minor integer not null check (amount_minor between 1 and 10000000),
   paid jsonb not null check (is_split_of(paid, amount_minor)),
   shares jsonb not null check (is_split_of(shares, amount_minor)),
+  receipt_id uuid,
   author_id uuid not null,
   recorded_by_id uuid not null,
   recorded_at timestamptz not null,

@@ -3,6 +3,7 @@ import { clipboard } from './clipboard';
 import { cryptoProvider } from './crypto';
 import type { Device } from './device';
 import { getDeviceName } from './device-name';
+import { documents } from './documents';
 import { haptics } from './haptics';
 import { localization } from './localization';
 import { lifecycle } from './locks/lifecycle';
@@ -21,6 +22,7 @@ export function createDevice(): Device {
     clipboard,
     clock: Date,
     crypto: cryptoProvider,
+    documents,
     haptics,
     lifecycle,
     localization,

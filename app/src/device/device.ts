@@ -11,6 +11,7 @@ import type { DeviceMedia } from './media/device-media';
 export interface Device extends Platform, LockPlatform, Persistence {
   calendar: Calendar;
   clipboard: Clipboard;
+  documents: Documents;
   haptics: Haptics;
   localization: Localization;
   media: DeviceMedia;
@@ -38,6 +39,17 @@ export interface Calendar {
 export interface Clipboard {
   /** Rejects if the system refuses the write. */
   copyText: (text: string) => Promise<void>;
+}
+
+export interface TextFile {
+  fileName: string;
+  /** Decoded as UTF-8, with U+FFFD for invalid bytes. */
+  text: string;
+}
+
+export interface Documents {
+  /** Opens the file picker. A file above `maxBytes` is not read. */
+  pickCsvFile: (maxBytes: number) => Promise<TextFile | 'cancelled' | 'too-large'>;
 }
 
 export type HapticFeedback = 'selection' | 'impact' | 'success' | 'warning' | 'error';

@@ -3,6 +3,7 @@ import { createAdjustableClock } from '../../../dev/adjustable-clock';
 import { createTestPlatform } from '../../support/forum';
 import { createTestCalendar } from './device/calendar';
 import { createTestClipboard } from './device/clipboard';
+import { createTestDocuments } from './device/documents';
 import { createTestHaptics } from './device/haptics';
 import { createTestLocalization } from './device/localization';
 import { createTestLockParts } from './device/locks';
@@ -20,6 +21,7 @@ export function createTestDevice() {
     calendar: createTestCalendar(),
     clipboard: createTestClipboard(),
     clock: createAdjustableClock(),
+    documents: createTestDocuments(),
     haptics: createTestHaptics(),
     localization: createTestLocalization(),
     media: createTestMedia(),

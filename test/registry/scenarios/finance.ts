@@ -1,6 +1,7 @@
-import { exportLedger, importLedger, voidEntry } from '@forum/core/features/finance/commands';
+import { deleteReceipt, exportLedger, importLedger, voidEntry } from '@forum/core/features/finance/commands';
 import { saveEntry } from '@forum/core/features/finance/save-entry';
 import { buildDues, buildExpense, buildPayment } from '../../finance/support/entry-builders';
+import { createTestPhoto, uploadTestMedia } from '../../support/media';
 import { markText, type Scenario } from '../support/scenario';
 
 export const scenario: Scenario = {
@@ -9,9 +10,11 @@ export const scenario: Scenario = {
     const memberIds = members.map((member) => member.sync.memberId);
     const marked = { description: markText('Retreat') };
 
-    const expenseId = await saveEntry(sync, buildExpense(sync.memberId, 9000, memberIds, marked));
+    const receipt = await uploadTestMedia(members[0], createTestPhoto(markText('A receipt')));
+    const expenseId = await saveEntry(sync, buildExpense(sync.memberId, 9000, memberIds, { ...marked, receipt }));
     const correctionId = await saveEntry(sync, buildExpense(sync.memberId, 9600, memberIds, marked), expenseId);
     await sync.execute(voidEntry, { id: correctionId });
+    await sync.execute(deleteReceipt, { id: receipt.id });
     await saveEntry(sync, buildPayment(memberIds[1], 3000, sync.memberId, marked));
     await saveEntry(sync, buildDues(10000, memberIds, marked));
     await saveEntry(sync, buildDues(2000, [memberIds[2]], { ...marked, kind: 'fine' }));

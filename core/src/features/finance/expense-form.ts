@@ -1,6 +1,7 @@
 import { mapValues } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import { z } from 'zod';
+import type { UploadedMedia } from '../media/attachment';
 import { createEntryFormSchema, entryFieldsSchema, type FieldProblem } from './forms';
 import type { MinorUnits } from './money/minor-units';
 import { formatAmountInput, parseAmount } from './money/parse-amount';
@@ -15,6 +16,8 @@ const expenseFieldsSchema = entryFieldsSchema.extend({
   /** The parties of an equal split, in joining order. */
   sharerIds: z.array(z.string()),
   customShares: z.record(z.string(), z.string()),
+  /** A new photo. In a correction, `null` erases the previous one and `undefined` keeps it. */
+  receipt: z.custom<UploadedMedia>().nullish(),
 });
 
 export type ExpenseForm = z.input<typeof expenseFieldsSchema>;
@@ -58,13 +61,15 @@ export function createExpenseFormSchema(
   previousPaid: AmountsByParty = {},
 ): z.ZodType<EntryContent, ExpenseForm> {
   return createEntryFormSchema(expenseFieldsSchema, locale, (values, amountMinor) => {
-    const { currency, payerId } = values;
+    const { currency, payerId, receipt } = values;
     const paid = payerId === null ? previousPaid : { [payerId]: amountMinor };
     if (findSplitProblem(amountMinor, paid, currency) !== undefined) {
       return { path: ['payerId'], message: 'Choose who paid the new amount.' };
     }
     const result = buildShares(values, amountMinor, locale);
-    return 'shares' in result ? { kind: 'expense', currency, amountMinor, paid, shares: result.shares } : result;
+    return 'shares' in result
+      ? { kind: 'expense', currency, amountMinor, paid, shares: result.shares, receipt }
+      : result;
   });
 }
 

@@ -2,17 +2,12 @@
 import { stringify } from 'csv-stringify/browser/esm/sync';
 import { computeBalances, getBalance, getNet, sortByDate } from './balances';
 import { ENTRY_KIND_LABELS, involvesParty, isKittyCharge } from './entry-rules';
+import type { ExportPeriod } from './export-period';
 import { summarizeKitty } from './kitty';
 import { formatDecimal } from './money/format-money';
 import type { MinorUnits } from './money/minor-units';
 import type { Party } from './parties';
 import type { EntryContent } from './tables';
-
-/** Both dates are included. `null` leaves that end open. */
-export interface ExportPeriod {
-  startDate: string | null;
-  endDate: string | null;
-}
 
 /** Text, or an amount. Amounts are exempt from formula escaping, which would turn "-30.00" into text. */
 type Cell = string | null | { decimal: string };

@@ -1,10 +1,9 @@
 import type { SyncClient } from '../../sync/sync-client-types';
-import { forums, members } from '../../sync/system-tables';
 import { getBalance } from './balances';
 import { summarizeLedger, type CurrencySummary } from './ledger-summary';
 import type { MinorUnits } from './money/minor-units';
-import { listParties, type Party } from './parties';
-import { ledgerEntries, ledgerGuests } from './tables';
+import type { Party } from './parties';
+import { readLedger } from './read-ledger';
 
 export interface Debt {
   /** The other side: a member, a former member, a guest or the kitty. */
@@ -45,14 +44,7 @@ export function listMemberBalances(
 
 /** `listMemberBalances` for other features. It reads the device's replica, so it works offline. */
 export async function readMemberBalances(sync: SyncClient, memberId = sync.memberId): Promise<MemberBalance[]> {
-  const [forum, allMembers, guests, entries] = await Promise.all([
-    sync.getRow(forums, sync.forumId),
-    sync.listRows(members),
-    sync.listRows(ledgerGuests),
-    sync.listRows(ledgerEntries, { status: 'current' }),
-  ]);
-  if (!forum) throw new Error('readMemberBalances requires a replica that has its snapshot');
-  const parties = listParties(allMembers, guests, forum.timeZone);
+  const { parties, entries } = await readLedger(sync);
   const partyIds = parties.map(({ id }) => id);
   return listMemberBalances({ summaries: summarizeLedger(entries, partyIds), parties }, memberId);
 }

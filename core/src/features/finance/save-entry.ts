@@ -1,4 +1,5 @@
 import type { SyncClient } from '../../sync/sync-client-types';
+import type { UploadedMedia } from '../media/attachment';
 import { addExpense, callForDues, correctEntry, recordFine, recordPayment } from './commands';
 import type { EntryContent } from './tables';
 
@@ -7,7 +8,7 @@ const COMMANDS_BY_KIND = { expense: addExpense, payment: recordPayment, dues: ca
 /** Adds an entry, or corrects the revision `previousId`. Returns the id of the new revision. */
 export async function saveEntry(
   sync: SyncClient,
-  { kind, ...content }: EntryContent,
+  { kind, ...content }: EntryContent & { receipt?: UploadedMedia | null },
   previousId?: string,
 ): Promise<string> {
   const id = sync.generateId();

@@ -36,6 +36,8 @@ export const ledgerEntries = defineTable('ledger_entries', {
     amountMinor: minorUnitsSchema,
     paid: amountsByPartySchema,
     shares: amountsByPartySchema,
+    /** A `mediaItems` row. A replaced revision keeps the id even if that photo has been erased. */
+    receiptId: idSchema.nullable(),
     /** The member who entered revision 0. */
     authorId: idSchema,
     recordedById: idSchema,

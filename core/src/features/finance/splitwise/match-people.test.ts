@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { suggestPartyIds } from './match-people';
+import { suggestMatches } from './match-people';
 
 const PARTIES = ['José Núñez', 'Mary Cole', 'Mary Diaz', 'Ben'].map((name) => ({ id: name, type: 'member', name }));
 
@@ -8,12 +8,13 @@ test.each([
   ['José', 'José Núñez'],
   ['Mary D.', 'Mary Diaz'],
   ['Ben Brook (removed)', 'Ben'],
-  ['Mary', undefined],
-  ['Benedict', undefined],
-])('matches %s to %s', (person, expectedId) => {
-  expect(suggestPartyIds([person], PARTIES)).toEqual([expectedId]);
+  ['Dee (removed)', null],
+  ['Mary', ''],
+  ['Benedict', ''],
+])('matches %s to %j', (person, expectedId) => {
+  expect(suggestMatches([person], PARTIES)).toEqual([expectedId]);
 });
 
 test('suggests nobody when two people fit one member', () => {
-  expect(suggestPartyIds(['Ben Brook', 'Ben Stone'], PARTIES)).toEqual([undefined, undefined]);
+  expect(suggestMatches(['Ben Brook', 'Ben Stone'], PARTIES)).toEqual(['', '']);
 });

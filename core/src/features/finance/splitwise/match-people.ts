@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { normalizeName } from '../../meetings/minutes/mentions';
 import type { Party } from '../parties';
 
@@ -25,9 +26,22 @@ function findMatchingPartyId(person: string, parties: readonly Party[]): string 
   return matches.length === 1 ? matches[0]?.id : undefined;
 }
 
-/** Returns a party id for each of `people` whose name fits exactly one party that fits nobody else. */
-export function suggestPartyIds(people: readonly string[], parties: readonly Party[]): (string | undefined)[] {
-  const candidates = parties.filter(({ type }) => type === 'member' || type === 'guest');
-  const partyIds = people.map((person) => findMatchingPartyId(person, candidates));
-  return partyIds.map((id) => (partyIds.indexOf(id) === partyIds.lastIndexOf(id) ? id : undefined));
+/** One value per person in the file: a party id, `null` for a new guest, or `''` while undecided. */
+export const importFormSchema = z.object({
+  partyIds: z.array(z.string().min(1, 'Choose who this is.').nullable()).superRefine((partyIds, context) => {
+    partyIds.forEach((partyId, index) => {
+      if (!partyId || partyIds.indexOf(partyId) === index) return;
+      context.addIssue({ code: 'custom', path: [index], message: 'Someone above is already matched to this member.' });
+    });
+  }),
+});
+
+/** Matches each person whose name fits exactly one party that fits nobody else. Others who left become guests. */
+export function suggestMatches(people: readonly string[], parties: readonly Party[]): (string | null)[] {
+  const partyIds = people.map((person) => findMatchingPartyId(person, parties));
+  return people.map((person, index) => {
+    const partyId = partyIds[index];
+    if (partyId !== undefined && partyIds.indexOf(partyId) === partyIds.lastIndexOf(partyId)) return partyId;
+    return stripRemovedSuffix(person) === person ? '' : null;
+  });
 }

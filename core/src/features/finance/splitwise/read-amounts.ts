@@ -19,6 +19,9 @@ const ZERO_CELL = /^[-–]?$/;
 /** A currency symbol, with its country's prefix as in "CA$". Anything else, such as "k" or "%", changes the value. */
 const CURRENCY_SYMBOL = /^(?:[A-Z]{0,2}[$£¥\u20a0-\u20bf])?$/;
 
+/** Spreadsheets use it for the residue of a formula, such as 7.1E-15. */
+const SCIENTIFIC_NOTATION = /^-?\d(?:[.,]\d+)?e[+-]?\d{1,2}$/i;
+
 /** Returns the decimal mark that a cell proves, as "72,50" does. */
 export function detectDecimalMark(rows: readonly TextRow[]): DecimalMark | undefined {
   for (const { cost, nets } of rows) {
@@ -40,6 +43,7 @@ function chooseDecimalMark(digits: string, row: TextRow, fileMark: DecimalMark |
 
 /** Returns the amount in `cell` at `EXACT_SCALE`. */
 export function readExactAmount(cell: string, row: TextRow, fileMark: DecimalMark | undefined): number {
+  if (SCIENTIFIC_NOTATION.test(cell)) return Math.round(Number(cell.replace(',', '.')) * EXACT_SCALE);
   const { digits = '', affix = '', isNegative = false } = splitNumberText(cell) ?? {};
   const hasValidAffix = affix.toUpperCase() === row.currency || CURRENCY_SYMBOL.test(affix);
   const decimalMark = digits !== '' && hasValidAffix ? chooseDecimalMark(digits, row, fileMark) : undefined;

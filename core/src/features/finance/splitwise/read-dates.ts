@@ -12,6 +12,7 @@ interface DateCell {
 const MONTH_NAMES = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 const WEEKDAY_PREFIX = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 const TIME_SUFFIX = /[t\s]\d{1,2}:\d{2}.*$/;
+const SHORT_NUMERIC_DATE = /^\d\d\D\d\d?\D\d\d$/;
 const ORDINAL_SUFFIX = /(\d)(?:st|nd|rd|th)/;
 
 /** Day 0 of the serial numbers that spreadsheets show for an unformatted date. */
@@ -60,6 +61,22 @@ export function detectDateOrder(cells: readonly DateCell[]): DateOrder {
   if (!ambiguousCell) return 'day-first';
   const cause = `The date ${quoteCell(ambiguousCell.date)} could have the day or the month first.`;
   throw new DateOrderProblem(cause, ambiguousCell.line);
+}
+
+function isChronological(dates: readonly (string | undefined)[]): boolean {
+  return dates.every((date, index) => date !== undefined && date >= (dates[index - 1] ?? ''));
+}
+
+/** Throws if dates such as 25-10-03 are in order, as an export's rows are, only when read with the year first. */
+export function assertYearIsLast(cells: readonly DateCell[], order: DateOrder): void {
+  const [firstCell] = cells;
+  const yearFirstDates = cells.map(({ date }) =>
+    SHORT_NUMERIC_DATE.test(date) ? parseDate(`20${date}`, order) : undefined,
+  );
+  if (!firstCell || !isChronological(yearFirstDates)) return;
+  if (isChronological(cells.map(({ date }) => parseDate(date, order)))) return;
+  const cause = `The date ${quoteCell(firstCell.date)} may have the year first. Save the dates with four-digit years.`;
+  throw new FileProblem(cause, firstCell.line);
 }
 
 export function readDate({ line, date }: DateCell, order: DateOrder): string {

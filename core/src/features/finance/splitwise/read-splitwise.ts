@@ -7,7 +7,7 @@ import { toMinorUnits, type MinorUnits } from '../money/minor-units';
 import { MAX_DESCRIPTION_LENGTH } from '../tables';
 import { DateOrderProblem, FileProblem } from './file-problem';
 import { detectDecimalMark, EXACT_SCALE, readExactAmount, readExactNets } from './read-amounts';
-import { detectDateOrder, readDate, type DateOrder } from './read-dates';
+import { assertYearIsLast, detectDateOrder, readDate, type DateOrder } from './read-dates';
 import { readTable, type TextRow } from './read-table';
 import { addVectors, roundNets } from './round-nets';
 
@@ -104,6 +104,7 @@ function readFile(text: string, chosenDateOrder: DateOrder | undefined): Splitwi
   const allRows = [...entryRows, ...totalsRows];
   const decimalMark = detectDecimalMark(allRows);
   const dateOrder = chosenDateOrder ?? detectDateOrder(allRows);
+  assertYearIsLast(entryRows, dateOrder);
   const exactEntries = entryRows.map((row) => readEntry(row, decimalMark, dateOrder));
   const entriesByCurrency = groupBy(exactEntries, ({ currency }) => currency);
   const entries = Object.entries(entriesByCurrency).flatMap(([currency, group]) => roundEntries(currency, group));

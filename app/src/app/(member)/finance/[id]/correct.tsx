@@ -1,0 +1,1 @@
+export { CorrectExpenseScreen as default } from '@/features/finance/forms/correct-expense-screen';

@@ -1,0 +1,1 @@
+export { AllEntriesScreen as default } from '@/features/finance/entries/all-entries-screen';

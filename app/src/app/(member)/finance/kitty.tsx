@@ -1,0 +1,1 @@
+export { KittyScreen as default } from '@/features/finance/kitty-screen';
