@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { rm, writeFile } from 'node:fs/promises';
+import { sendMessage } from '@forum/core/features/chat/commands';
 import { downloadContent, downloadPart } from '@forum/core/features/media/download';
 import { evictDeletedFiles, evictOldestParts, readCachedPart } from '@forum/core/features/media/part-cache';
 import { deleteVaultItems } from '@forum/core/features/vault/commands';
@@ -13,7 +14,7 @@ const server = await startTestServer();
 afterAll(() => server.close());
 afterEach(() => vi.restoreAllMocks());
 
-const [ann, ben] = await createTestForum(server, ['Ann Archer', 'Ben Baker']);
+const [ann, ben, cleo] = await createTestForum(server, ['Ann Archer', 'Ben Baker', 'Cleo Cruz']);
 const { session } = ben.client;
 
 async function addViewedPhoto() {
@@ -33,6 +34,15 @@ test("another forum's token cannot read a file", async () => {
 
 test('another member cannot read an upload that has no row yet', async () => {
   await expect(downloadContent(session, await uploadTestMedia(ann))).rejects.toThrow('no longer there');
+});
+
+test("a direct thread's photo is served to its recipient and not to the Moderator", async () => {
+  const media = { ...(await uploadTestMedia(cleo)), recipientId: ben.memberId };
+  await cleo.sync.execute(sendMessage, { id: cleo.sync.generateId(), recipientId: ben.memberId, body: 'Look', media });
+  await cleo.sync.waitUntilSynced();
+
+  expect(await downloadContent(session, media)).toHaveLength(media.byteCount);
+  await expect(downloadContent(ann.client.session, media)).rejects.toThrow('no longer there');
 });
 
 test('a chunk that the store swapped for another is refused', async () => {

@@ -1,3 +1,4 @@
+import { sendMessage } from '@forum/core/features/chat/commands';
 import { mediaItems } from '@forum/core/features/media/tables';
 import {
   addTags,
@@ -10,7 +11,7 @@ import {
 import { mediaTags } from '@forum/core/features/vault/tables';
 import { afterAll, expect, test } from 'vitest';
 import { createTestForum } from '../support/forum';
-import { addTestVaultItem, createTestPhoto } from '../support/media';
+import { addTestVaultItem, createTestPhoto, uploadTestMedia } from '../support/media';
 import { startTestServer } from '../support/server';
 
 const server = await startTestServer();
@@ -107,4 +108,11 @@ test('a selection that includes a deleted item still moves the rest', async () =
   await executeAndSync(ben, moveVaultItems, { ids: [ben.sync.generateId(), id], albumId });
 
   expect(await cleo.sync.getRow(mediaItems, id)).toMatchObject({ albumId });
+});
+
+test('a vault command does not reach a chat image', async () => {
+  const media = await uploadTestMedia(ben);
+  await executeAndSync(ben, sendMessage, { id: ben.sync.generateId(), recipientId: null, body: 'Look', media });
+
+  await expect(executeAndSync(moderator, deleteVaultItems, { ids: [media.id] })).rejects.toThrow('no longer there');
 });

@@ -5,7 +5,7 @@ import { Notice } from '@/ui/notice';
 import { contentWidths } from '@/ui/tokens';
 
 const NOTICES = {
-  offline: { title: 'Needs connection', message: 'This will load when you are back online.' },
+  offline: { title: 'Needs connection', message: 'This has not been saved on your device.' },
   unavailable: { title: 'Can’t be shown', message: 'It may have been deleted, or this device can’t open it.' },
 };
 
