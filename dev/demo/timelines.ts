@@ -1,7 +1,9 @@
 import { listChatSteps } from './chat';
 import { listFinanceSteps } from './finance';
 import { listMeetingSteps } from './meetings';
+import { listParkingSteps } from './parking-lot';
 import type { DemoTimeline } from './timeline';
+import { listUpdateSteps } from './updates/steps';
 import { listWellnessSteps } from './wellness';
 import { listVaultSteps } from './vault/steps';
 
@@ -9,6 +11,8 @@ import { listVaultSteps } from './vault/steps';
 export const demoTimelines: DemoTimeline[] = [
   listMeetingSteps,
   listFinanceSteps,
+  listParkingSteps,
+  listUpdateSteps,
   listVaultSteps,
   listChatSteps,
   listWellnessSteps,

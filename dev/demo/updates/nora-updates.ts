@@ -1,0 +1,60 @@
+import type { DraftValues } from '@forum/core/features/updates/draft-fields';
+
+/** Newest first: this month's private draft, then one shared update per month. */
+export const NORA_UPDATES: readonly Partial<DraftValues>[] = [
+  {
+    'business.rating': 7,
+    'business.peak': 'Signed our largest contract yet, and the team closed it without me in the room.',
+    'business.valley':
+      'My CFO of nine years resigned. I saw the signs and put off the conversation until it was too late.',
+    'business.rock1': 'Appoint an interim CFO',
+    'business.rock2': 'Take the three-year plan to the board',
+    'business.feelings': ['Proud', 'Exposed'],
+    'family.rating': 6,
+    'family.valley': 'Missed the school concert for a call that could have waited.',
+  },
+  {
+    'business.rating': 6,
+    'business.feelings': ['Determined', 'Uncertain'],
+    'business.peak': 'We made the final two for the hospital contract.',
+    'business.valley': 'My CFO has gone quiet in meetings, and I keep finding reasons not to ask why.',
+    'business.significance': 'We built this together. I do not know what the company is without her.',
+    'business.rock1': 'Close the hospital contract',
+    'business.rockReviews': [{ text: 'Hire a head of sales', outcome: 'done' }],
+    'family.rating': 8,
+    'family.feelings': ['Grateful'],
+    'family.peak': 'A whole weekend at the coast with the laptop left at home.',
+    'family.valley': 'My daughter asked whether I would be at her concert, and looked surprised when I said yes.',
+    'family.rock1': 'Home for dinner three nights a week',
+    'personal.rating': 5,
+    'personal.peak': 'Swam twice a week, all month.',
+    'personal.valley': 'Awake at four on most nights.',
+    'personal.rock1': 'No phone in the bedroom',
+    'personal.rockReviews': [{ text: 'Swim twice a week', outcome: 'done' }],
+  },
+  {
+    'business.rating': 8,
+    'business.peak': 'Our best quarter, and the first without a single late delivery.',
+    'business.valley': 'Our first choice for head of sales took another offer.',
+    'business.rock1': 'Hire a head of sales',
+    'business.rockReviews': [
+      { text: 'Hire a head of sales', outcome: 'carried' },
+      { text: 'Open a second warehouse', outcome: 'dropped' },
+    ],
+    'family.rating': 7,
+    'family.peak': 'My son cooked dinner for all of us, unprompted.',
+    'personal.rating': 6,
+    'personal.valley': 'I have not seen a friend outside work in two months.',
+    'personal.rock1': 'Swim twice a week',
+  },
+  {
+    'business.rating': 5,
+    'business.valley': 'I am still the only one who can close a large deal.',
+    'business.rock1': 'Hire a head of sales',
+    'business.rock2': 'Open a second warehouse',
+    'family.rating': 9,
+    'family.peak': 'Two weeks away with all four of us under one roof.',
+    'personal.rating': 7,
+    'personal.peak': 'Finished a novel for the first time in years.',
+  },
+];
