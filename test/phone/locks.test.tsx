@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
 import { createTestForum } from '../support/forum';
@@ -27,14 +27,14 @@ async function startAndCancelPrompt(url = '/') {
 }
 
 async function enterPassword() {
-  fireEvent.changeText(await screen.findByLabelText('Password'), nora.password);
-  fireEvent(screen.getByLabelText('Password'), 'submitEditing');
+  await fireEventAsync.changeText(await screen.findByLabelText('Password'), nora.password);
+  await fireEventAsync(screen.getByLabelText('Password'), 'submitEditing');
 }
 
 test('signing in counts as the unlock', async () => {
   renderApp({ url: '/sign-in', device });
 
-  fireEvent.changeText(await screen.findByLabelText('Email'), nora.email);
+  await fireEventAsync.changeText(await screen.findByLabelText('Email'), nora.email);
   await enterPassword();
 
   await screen.findByText('Larkfield Forum');
@@ -45,7 +45,7 @@ test('a link that starts the app opens only after the unlock', async () => {
   const unlockButton = await startAndCancelPrompt('/members');
   expect(screen.queryByText('Idris', { includeHiddenElements: true })).toBeNull();
 
-  fireEvent.press(unlockButton);
+  await fireEventAsync.press(unlockButton);
 
   expect(await screen.findByText('Idris')).toBeOnTheScreen();
 });
@@ -54,7 +54,7 @@ test('a navigation while locked, as from a notification, opens after the unlock'
   await startAndCancelPrompt();
 
   await act(async () => router.navigate('/profile'));
-  fireEvent.press(await screen.findByRole('button', { name: 'Unlock' }));
+  await fireEventAsync.press(await screen.findByRole('button', { name: 'Unlock' }));
 
   expect(await screen.findByLabelText('Your name')).toBeOnTheScreen();
 });
@@ -72,7 +72,7 @@ test('after a failed prompt the account password unlocks the app', async () => {
   await renderAppAs(nora, { device });
   await screen.findByText('This device could not confirm that it’s you');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Use password instead' }));
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Use password instead' }));
   await enterPassword();
 
   expect(await screen.findByText('Larkfield Forum')).toBeOnTheScreen();
@@ -96,13 +96,13 @@ test.each([
   ['the phone sleeps', { wallMs: 6 * MINUTE_MS, monotonicMs: 0 }],
 ])('the app locks and keeps typed text when, in the background, %s', async (_name, durations) => {
   await renderAppAs(nora, { url: '/profile', device });
-  fireEvent.changeText(await screen.findByLabelText('Your name'), 'Nora Quillon');
+  await fireEventAsync.changeText(await screen.findByLabelText('Your name'), 'Nora Quillon');
   device.unlock.verifyUser.mockResolvedValueOnce('cancelled');
 
   await stayInBackground(device, durations);
   await waitFor(() => expect(device.unlock.verifyUser).toHaveBeenCalledTimes(2));
   expect(screen.queryByLabelText('Your name')).toBeNull();
-  fireEvent.press(await screen.findByRole('button', { name: 'Unlock', busy: false }));
+  await fireEventAsync.press(await screen.findByRole('button', { name: 'Unlock', busy: false }));
 
   expect(await screen.findByLabelText('Your name')).toHaveDisplayValue('Nora Quillon');
 });

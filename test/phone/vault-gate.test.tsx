@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { createTestForum } from '../support/forum';
 import { stayInBackground } from './support/background';
@@ -51,8 +51,8 @@ test('a vault that is not on screen does not prompt', async () => {
 test('the vault stays shut until the phone has a passcode', async () => {
   device.unlock.getSupport.mockResolvedValue('passcode-not-set');
   await renderAppAs(nora, { url: '/vault', device });
-  fireEvent.changeText(await screen.findByLabelText('Password'), nora.password);
-  fireEvent.press(screen.getByRole('button', { name: 'Unlock' }));
+  await fireEventAsync.changeText(await screen.findByLabelText('Password'), nora.password);
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Unlock' }));
   await screen.findByText('Set a passcode to open the vault');
   expect(screen.queryByRole('button', { name: 'Unlock' })).toBeNull();
 
