@@ -22,7 +22,9 @@ import { demoTimelines } from './timelines';
 function createMembers(serverUrl: string, mailbox: MemoryMailbox, clock: AdjustableClock): Promise<HeadlessMember[]> {
   return runWithLowCostInvites(async (crypto) => {
     const users = await Promise.all(
-      DEMO_ACCOUNTS.map((account) => signUpUser(createNodePlatform(serverUrl, { crypto, clock }), mailbox, account)),
+      DEMO_ACCOUNTS.map((account) =>
+        signUpUser(createNodePlatform(serverUrl, { name: 'iPhone 16', crypto, clock }), mailbox, account),
+      ),
     );
     return createHeadlessForum(users, { name: DEMO_FORUM_NAME, timeZone: DEMO_TIME_ZONE });
   });
@@ -64,7 +66,6 @@ export async function seedDemo(db: Database): Promise<void> {
   const members = await createMembers(serverUrl, mailbox, clock);
   try {
     await runTimelines(members, clock);
-    await Promise.all(members.map(({ client }) => client.signOut()));
   } finally {
     await Promise.all(members.map(({ client }) => client.close()));
     await server.close();

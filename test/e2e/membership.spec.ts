@@ -4,6 +4,7 @@ import { saveCheckIn } from '@forum/core/features/wellness/check-ins';
 import { mapDimensions } from '@forum/core/features/wellness/scores';
 import type { Page } from '@playwright/test';
 import { buildExpense } from '../finance/support/entry-builders';
+import { backUpForum } from '../membership/support/backup';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { captureScreens } from './support/screens';
@@ -11,6 +12,12 @@ import { captureScreens } from './support/screens';
 async function chooseMemberOption(page: Page, memberName: string, option: string) {
   await page.getByRole('button', { name: `Options for ${memberName}` }).click();
   await page.getByRole('menuitem', { name: option }).click();
+}
+
+async function removeMember(page: Page, memberName: string) {
+  await chooseMemberOption(page, memberName, 'Remove from forum');
+  await page.getByRole('button', { name: 'Remove', exact: true }).click();
+  await expect(page.getByText('Only you so far')).toBeVisible();
 }
 
 const expectJoinScreen = (page: Page) => expect(page.getByRole('heading', { name: 'Join your forum' })).toBeVisible();
@@ -23,9 +30,9 @@ test.describe('membership', { tag: '@membership' }, () => {
     await expect(noraPage.getByText('Idris Okafor')).toBeVisible();
     await captureScreens(noraPage, 'members');
 
-    await chooseMemberOption(noraPage, 'Idris Okafor', 'Remove from forum');
-    await noraPage.getByRole('button', { name: 'Remove', exact: true }).click();
+    await removeMember(noraPage, 'Idris Okafor');
 
+    await expect(idrisPage.getByText('You are no longer in the forum')).toBeVisible();
     await expectJoinScreen(idrisPage);
     await noraPage.goto('/audit');
     await expect(noraPage.getByText(/Former member \(left/).first()).toBeVisible();
@@ -34,6 +41,24 @@ test.describe('membership', { tag: '@membership' }, () => {
     await idrisPage.getByLabel('Invite code').fill((await nora.client.issueInvite()).code);
     await idrisPage.getByRole('button', { name: 'Join forum' }).click();
     await expect(idrisPage.getByRole('heading', { name: 'Test Forum' })).toBeVisible();
+  });
+
+  test('Home tells the Moderator when a restore undoes a removal', async ({ server, createForum, openAs }) => {
+    const [nora] = await createForum(['Nora Achebe', 'Idris Okafor']);
+    const restoreBackup = await backUpForum(server.db, nora.sync.forumId);
+    const page = await openAs(nora);
+    await page.goto('/members');
+    await removeMember(page, 'Idris Okafor');
+
+    await restoreBackup();
+
+    await page.goto('/');
+    await expect(page.getByText(/This undid .* for Idris Okafor/)).toBeVisible();
+    await captureScreens(page, 'restore-notice');
+    await page.getByRole('link', { name: 'Check the members' }).click();
+    await removeMember(page, 'Idris Okafor');
+    await page.goBack();
+    await expect(page.getByText('anyone who joined needs a new code')).toBeVisible();
   });
 
   test('a leaver is told their balance, downloads their data and leaves', async ({ createForum, openAs }) => {

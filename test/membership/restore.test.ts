@@ -2,29 +2,12 @@ import { removeMember } from '@forum/core/features/membership/operations';
 import { afterAll, describe, expect, it } from 'vitest';
 import { addTestMember, createTestForum, restartTestMember } from '../support/forum';
 import { startTestServer } from '../support/server';
+import { backUpForum } from './support/backup';
 import { copyIdentities, decryptSharedTexts } from './support/database-reader';
 import { getSealer, listSharedTexts, queueSharedText, sealText, writeSharedText } from './support/members';
 
 const server = await startTestServer();
 afterAll(server.close);
-
-/** Returns a function that puts the forum's rows back as they are now. */
-async function backUpForum(forumId: string) {
-  const { pool } = server.db;
-  const { rows: tables } = await pool.query(
-    "select table_name as name from information_schema.columns where table_schema = 'public' and column_name = 'forum_id'",
-  );
-  const selects = tables.map(({ name }) => `(select json_agg(stored)::text from ${name} stored where forum_id = $1)`);
-  const { rows } = await pool.query({ text: `select ${selects.join()}`, values: [forumId], rowMode: 'array' });
-  const inserts = tables.map(
-    ({ name }, index) =>
-      `t${index} as (insert into ${name} select * from json_populate_recordset(null::${name}, $${index + 1}))`,
-  );
-  return async () => {
-    await pool.query('delete from forum_versions where forum_id = $1', [forumId]);
-    await pool.query(`with ${inserts.join()} select`, rows[0]);
-  };
-}
 
 /** Backs a forum up, runs `changeForum`, and restores the backup. Returns the Moderator's restarted device. */
 async function createRestoredForum(changeForum) {
@@ -32,7 +15,7 @@ async function createRestoredForum(changeForum) {
   const options = { overridePlatform: () => ({ logError: () => undefined }) };
   const [moderator, ben] = await createTestForum(server, ['Ann Archer', 'Ben Baker'], options);
   await ben.client.close();
-  const restoreBackup = await backUpForum(moderator.sync.forumId);
+  const restoreBackup = await backUpForum(server.db, moderator.sync.forumId);
   const removedIdentities = await changeForum(moderator, ben);
   await moderator.sync.waitUntilSynced();
   await moderator.client.close();

@@ -2,6 +2,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { UnsentWorkWarning } from '@/features/locks/unsent-work-warning';
 import { MediaCacheTask } from '@/features/media/media-cache-task';
 import { CalendarSync } from '@/features/meetings/calendar/calendar-sync';
+import { MembershipEndToast } from '@/features/membership/membership-end-toast';
 import { ServiceWorkerInstaller } from './service-worker';
 import { StoragePersistenceRequest } from './storage-persistence';
 
@@ -12,6 +13,7 @@ const TASKS: readonly ComponentType[] = [
   UnsentWorkWarning,
   MediaCacheTask,
   CalendarSync,
+  MembershipEndToast,
 ];
 
 export function BackgroundTasks(): ReactElement[] {

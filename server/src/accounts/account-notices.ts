@@ -4,8 +4,8 @@ import { findActiveMembership } from './memberships';
 import type { User } from './users';
 
 const DEFAULT_ADVICE =
-  'If this was not you, open Private Forum and go to More, then Devices. Sign out any device that you do not know, ' +
-  'and change your password. If you cannot get in, tell your Moderator.';
+  'If this was not you, open Private Forum and go to More, then Devices. For any device that you do not know, choose ' +
+  '“This device was stolen”. If you cannot get in, tell your Moderator.';
 
 /** Emails the account's owner in the background: a slow or failing mail service must not fail the action itself. */
 export function sendAccountNotice(

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useAccount } from '@/data/client-context';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
@@ -6,15 +6,18 @@ import { Text } from '@/ui/text';
 import { useSignOut } from './use-sign-out';
 
 /** Names the account and offers to sign out, for the screens that come before More is reachable. */
-export function SignedInAccount(): ReactElement {
+export function SignedInAccount({ children }: { children?: ReactNode }): ReactElement {
   const account = useAccount();
   const signOut = useSignOut();
   return (
-    <Row gap="md" justify="center">
+    <Row gap="md" justify="center" wrap>
       <Text variant="small" tone="muted" numberOfLines={1}>
         {account?.email}
       </Text>
-      <Button variant="text" compact label="Sign out" onPress={signOut} />
+      <Row gap="xxl">
+        <Button variant="text" compact label="Sign out" onPress={signOut} />
+        {children}
+      </Row>
     </Row>
   );
 }

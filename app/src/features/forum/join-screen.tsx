@@ -10,7 +10,7 @@ import { useSchemaForm } from '@/data/use-form';
 import { EntryScreen } from '@/features/accounts/entry-screen';
 import { TYPED_CODE_FIELD_PROPS } from '@/features/accounts/field-props';
 import { SignedInAccount } from '@/features/accounts/signed-in-account';
-import { DeleteAccountRow } from '@/features/my-data/delete-account-row';
+import { DeleteAccountButton } from '@/features/my-data/account-deletion';
 import { Group } from '@/ui/group';
 import { Stack } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
@@ -49,17 +49,16 @@ export function JoinScreen(): ReactElement {
       overline="By invitation"
       title="Join your forum"
       subtitle="Enter the 8-character code from your Moderator."
-      footer={<SignedInAccount />}
+      footer={
+        <SignedInAccount>
+          <DeleteAccountButton />
+        </SignedInAccount>
+      }
     >
       <JoinForm key={linkCode} linkCode={linkCode} />
       <Section title="Starting a new one?">
         <Group>
           <ListRow icon={Plus} title="Create a forum" subtitle="You will be its Moderator." href="/create-forum" />
-        </Group>
-      </Section>
-      <Section title="Not staying?">
-        <Group>
-          <DeleteAccountRow />
         </Group>
       </Section>
     </EntryScreen>

@@ -17,7 +17,7 @@ import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
-import { DeleteAccountRow } from './delete-account-row';
+import { DeleteAccountRow } from './account-deletion';
 
 function MemberDeletionRow(): ReactElement {
   const { name } = useForum();

@@ -63,11 +63,11 @@ export function RecoveryCodeSection({ hasRecoveryCode, onCreated }: RecoveryCode
   }
 
   return (
-    <Section title="Recovery code" detail={hasRecoveryCode && <Pill label="Set up" />}>
+    <Section title="Recovery code" detail={hasRecoveryCode && <Pill label="Active" />}>
       <Card gap="lg">
         <Text tone="muted">
-          If you lose your phone and forget your password, a recovery code brings everything back. Nobody else can reset
-          it for you.
+          If you lose your phone and forget your password, a recovery code brings everything back. Without one, your
+          private history would stay closed.
         </Text>
         {hasRecoveryCode ? (
           <Button variant="secondary" label="Replace my code" busy={creation.isBusy} onPress={requestReplacement} />

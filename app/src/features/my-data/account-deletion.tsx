@@ -7,6 +7,7 @@ import { SubmitButton } from '@/data/submit-button';
 import { useSchemaForm } from '@/data/use-form';
 import { PASSWORD_FIELD_PROPS } from '@/features/accounts/field-props';
 import { ERASE_OPTION_PROPS } from '@/features/membership/erase-option';
+import { Button } from '@/ui/button';
 import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
@@ -50,6 +51,17 @@ export function DeleteAccountRow(props: DeleteAccountProps): ReactElement {
     <>
       <ListRow icon={Trash} title="Delete my account" tone="negative" onPress={() => setIsOpen(true)} />
       {isOpen && <DeleteAccountSheet {...props} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+/** For a user who has no forum, and so no More screen. */
+export function DeleteAccountButton(): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button variant="text" compact label="Delete my account" onPress={() => setIsOpen(true)} />
+      {isOpen && <DeleteAccountSheet onClose={() => setIsOpen(false)} />}
     </>
   );
 }
