@@ -1,5 +1,5 @@
 import { issueVouch } from '@forum/core/features/recovery/key-operations';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createTestForum, openTestClient } from '../support/forum';
 import { renderApp, renderAppAs } from './support/render-app';
 import { server } from './support/server';
@@ -9,9 +9,9 @@ test('the Moderator removes a member', async () => {
   const [nora, idris] = await createTestForum(server, ['Nora', 'Idris']);
   await renderAppAs(nora, { url: '/members' });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Options for Idris' }));
-  fireEvent.press(await screen.findByText('Remove from forum'));
-  fireEvent.press(await screen.findByRole('button', { name: 'Remove' }));
+  await fireEventAsync.press(await screen.findByRole('button', { name: 'Options for Idris' }));
+  await fireEventAsync.press(await screen.findByText('Remove from forum'));
+  await fireEventAsync.press(await screen.findByRole('button', { name: 'Remove' }));
 
   expect(await screen.findByText('Only you so far')).toBeOnTheScreen();
   await waitFor(() => expect(idris.client.state.getState().phase).toBe('no-forum'));
@@ -27,9 +27,9 @@ test('a new phone gets in with a vouch', async () => {
   const { code } = await issueVouch(nora.client.session, idris.memberId);
   renderApp({ url: '/recover/vouch', device });
 
-  fireEvent.changeText(await screen.findByLabelText('Vouch code'), code);
-  fireEvent.changeText(screen.getByLabelText('New password'), 'glacier-trumpet-saffron-pebble');
-  fireEvent.press(screen.getByRole('button', { name: 'Set password and unlock' }));
+  await fireEventAsync.changeText(await screen.findByLabelText('Vouch code'), code);
+  await fireEventAsync.changeText(screen.getByLabelText('New password'), 'glacier-trumpet-saffron-pebble');
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Set password and unlock' }));
 
   expect(await screen.findByText('Nora vouched for you. Welcome back.')).toBeOnTheScreen();
 });
