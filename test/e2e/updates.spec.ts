@@ -31,7 +31,7 @@ test.describe('monthly updates', { tag: '@updates' }, () => {
     await page.getByRole('slider', { name: 'Business rating' }).fill('7');
     await peak.fill('Signed the contract');
     await page.getByRole('button', { name: 'Add a big rock' }).click();
-    await page.keyboard.type('Hire a CFO');
+    await page.keyboard.type('Hire a CFO\nPlan');
     await page.getByRole('button', { name: 'Choose words' }).click();
     await page.getByRole('checkbox', { name: 'Proud' }).click();
     await expectAccessible(page);
@@ -41,10 +41,14 @@ test.describe('monthly updates', { tag: '@updates' }, () => {
     await expect(peak).toHaveValue('Signed the contract');
     await expectAccessible(page);
 
+    await page.getByRole('button', { name: 'Continue to Family' }).click();
+    await expect(page.getByRole('slider', { name: 'Family rating' })).toBeInViewport();
+    await page.getByRole('radio', { name: 'Business' }).click();
+
     await page.getByRole('button', { name: 'Share', exact: true }).click();
     await expect(page.getByRole('dialog')).toContainText('including members who join later');
     await page.getByRole('button', { name: 'Share with the forum' }).click();
-    const business = { rating: 7, peak: 'Signed the contract', bigRocks: ['Hire a CFO'], feelings: ['Proud'] };
+    const business = { rating: 7, peak: 'Signed the contract', bigRocks: ['Hire a CFO', 'Plan'], feelings: ['Proud'] };
     await expect.poll(listReceivedUpdates).toMatchObject([{ content: { sections: { business } }, editedAt: null }]);
 
     await peak.fill('Signed two contracts');
@@ -119,7 +123,7 @@ test.describe('monthly updates', { tag: '@updates' }, () => {
     await expect(firstRock).toHaveValue('Plan a trip');
   });
 
-  test('a shared valley is read, and parked after a preview', async ({ createForum, openAs }) => {
+  test('an update is read by another member until it is unshared', async ({ createForum, openAs }) => {
     const [nora, idris] = await createForum(['Nora Ashdown', 'Idris Okonta']);
     const authorEditor = await writeAndShare(idris, { 'family.valley': 'My father’s diagnosis' }, month);
     const page = await openAs(nora);
@@ -127,18 +131,29 @@ test.describe('monthly updates', { tag: '@updates' }, () => {
     await page.getByRole('link', { name: 'Forum · 1 shared' }).click();
     await expect(page.getByText('1 of 2')).toBeVisible();
     await expectAccessible(page);
+
     await page.getByRole('link', { name: 'Idris Okonta' }).click();
+    await expect(page.getByRole('article')).toContainText('My father’s diagnosis');
+    await expect(page.getByRole('button', { name: 'Park it' })).toBeHidden();
+    await expectAccessible(page);
+
+    await authorEditor.unshareUpdate();
+    await expect(page.getByText('No update to read')).toBeVisible();
+  });
+
+  test('a valley is parked after a preview that can be edited', async ({ createForum, openAs }) => {
+    const [nora] = await createForum(['Nora Ashdown']);
+    await writeAndShare(nora, { 'family.valley': 'My father’s diagnosis' }, month);
+    const page = await openAs(nora);
+    await page.goto(`/updates/${month}/${nora.memberId}`);
 
     await page.getByRole('button', { name: 'Park it: Family valley' }).click();
     const topic = page.getByRole('dialog').getByRole('textbox', { name: 'Topic' });
     await expect(topic).toHaveValue('My father’s diagnosis');
     await topic.fill('Caring for a parent');
     await page.getByRole('button', { name: 'Add to parking lot' }).click();
-    await expect.poll(() => idris.sync.listRows(parkingItems)).toMatchObject([{ text: 'Caring for a parent' }]);
-    await expectAccessible(page);
 
-    await authorEditor.unshareUpdate();
-    await expect(page.getByText('No update to read')).toBeVisible();
+    await expect.poll(() => nora.sync.listRows(parkingItems)).toMatchObject([{ text: 'Caring for a parent' }]);
   });
 
   test('printing shows markup in an update as text', async ({ createForum, openAs }) => {

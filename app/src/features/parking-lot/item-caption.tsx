@@ -7,6 +7,8 @@ import { useShortName } from '@/features/meetings/use-short-name';
 import { Text } from '@/ui/text';
 import { STATUS_LABELS } from './labels';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** The assignee, the due date, and any status other than open. */
 export function ItemCaption({ item }: { item: ParkingItem }): ReactElement {
   const getShortName = useShortName();
@@ -24,7 +26,7 @@ export function ItemCaption({ item }: { item: ParkingItem }): ReactElement {
           </Text>
         </>
       )}
-      {status !== 'open' && ` · ${STATUS_LABELS[status]}`}
+      {status !== 'open' && ` · ${STATUS_LABELS[status].replace(' ', NO_BREAK_SPACE)}`}
     </Text>
   );
 }

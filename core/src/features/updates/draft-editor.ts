@@ -124,6 +124,7 @@ export class DraftEditor {
     const results = listFieldEntries(this.edits).map((entry) => fieldEntrySchema.safeParse(entry));
     const validEntries = results.flatMap(({ data }) => data ?? []);
     if (validEntries.length > 0) await this.saveEntries(validEntries);
+    await this.reloadDraft(validEntries);
     // Thrown last, so that one over-long field does not keep the others from being saved.
     const validationError = results.find(({ error }) => error)?.error;
     if (validationError) throw validationError;
@@ -138,7 +139,6 @@ export class DraftEditor {
       const idsSeenMeanwhile = this.baseIds.get(entry.field)?.filter((baseId) => !replacedIds.includes(baseId)) ?? [];
       this.baseIds.set(entry.field, [...idsSeenMeanwhile, id]);
     }
-    await this.reloadDraft(entries);
   }
 
   /** Drops each edit that still equals its entry in `savedEntries`, in the same step that shows the stored value. */

@@ -6,7 +6,7 @@ import { union, without } from 'es-toolkit/array';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextInputKeyPressEvent } from 'react-native';
 import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
 import { Group } from '@/ui/group';
@@ -25,6 +25,12 @@ export function BigRocksField({ editor, section }: { editor: UpdateEditor; secti
   const freeField = findFreeRockField(values, section);
   const rockCount = editor.content.sections[section].bigRocks.length;
   const openField = (field: RockField): void => setOpenedFields(union(openedFields, [field]));
+
+  function addRockOnEnter(event: TextInputKeyPressEvent): void {
+    if (event.nativeEvent.key !== 'Enter') return;
+    event.preventDefault();
+    if (freeField) openField(freeField);
+  }
 
   function removeRock(field: RockField): void {
     editor.setValues({ [field]: '' });
@@ -48,6 +54,7 @@ export function BigRocksField({ editor, section }: { editor: UpdateEditor; secti
                 submitBehavior="blurAndSubmit"
                 enterKeyHint="done"
                 autoFocus={values[field] === ''}
+                onKeyPress={addRockOnEnter}
                 onFocus={() => openField(field)}
                 onChangeText={(text) => editor.setValues({ [field]: text.replace(/\n/g, ' ') })}
                 style={styles.input}

@@ -1,7 +1,7 @@
-import { isUpdateEmpty } from '@forum/core/features/updates/content';
+import { isUpdateEmpty, type Section } from '@forum/core/features/updates/content';
 import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useDescribeError } from '@/data/failure';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
@@ -35,11 +35,18 @@ export function EditorScreen({ month }: { month: string }): ReactElement {
   const isLaptop = useIsLaptop();
   const describeError = useDescribeError();
   const editor = useUpdateEditor(month);
+  const [section, setSection] = useState<Section>('business');
+  const [screenKey, setScreenKey] = useState(0);
   const { error, isLoading } = editor;
   const failure = useMemo(() => (error ? describeError(error) : null), [error, describeError]);
 
   async function switchMonth(nextMonth: string): Promise<void> {
     if (await editor.flush()) router.setParams({ month: nextMonth });
+  }
+
+  function continueToSection(nextSection: Section): void {
+    setSection(nextSection);
+    setScreenKey(screenKey + 1);
   }
 
   const menu = <EditorMenu editor={editor} />;
@@ -56,6 +63,8 @@ export function EditorScreen({ month }: { month: string }): ReactElement {
   );
   return (
     <Screen
+      // Remounting scrolls to the top of the next section.
+      key={screenKey}
       title="Monthly update"
       status={getStatusLabel(editor)}
       subtitle={toolbar}
@@ -77,7 +86,16 @@ export function EditorScreen({ month }: { month: string }): ReactElement {
           onResolve={(value) => editor.resolveConflict(conflict, value)}
         />
       ))}
-      {isLoading ? <LoadingState /> : <UpdateForm editor={editor} />}
+      {isLoading ? (
+        <LoadingState />
+      ) : (
+        <UpdateForm
+          editor={editor}
+          selectedSection={section}
+          onSelectSection={setSection}
+          onContinue={continueToSection}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,8 @@
 import { SECTIONS, type Section } from '@forum/core/features/updates/content';
 import { FIELD_LABELS, SECTION_LABELS } from '@forum/core/features/updates/labels';
-import { Fragment, useState, type ReactElement } from 'react';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { Fragment, type ReactElement } from 'react';
+import { Button } from '@/ui/button';
 import { Divider } from '@/ui/divider';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { useIsLaptop } from '@/ui/use-is-laptop';
@@ -12,11 +14,19 @@ import type { UpdateEditor } from './use-update-editor';
 
 const SECTION_OPTIONS = SECTIONS.map((section) => ({ value: section, label: SECTION_LABELS[section] }));
 
+interface UpdateFormProps {
+  editor: UpdateEditor;
+  selectedSection: Section;
+  onSelectSection: (section: Section) => void;
+  /** Called from the end of a section, with the one that follows it. */
+  onContinue: (section: Section) => void;
+}
+
 /** A phone shows one section at a time. A laptop shows all three, so that Tab runs through the whole update. */
-export function UpdateForm({ editor }: { editor: UpdateEditor }): ReactElement {
+export function UpdateForm({ editor, selectedSection, onSelectSection, onContinue }: UpdateFormProps): ReactElement {
   const isLaptop = useIsLaptop();
   const previousContent = usePreviousContent(editor.month);
-  const [selectedSection, setSelectedSection] = useState<Section>('business');
+  const nextSection = isLaptop ? undefined : SECTIONS[SECTIONS.indexOf(selectedSection) + 1];
   return (
     <>
       {isLaptop ? (
@@ -26,7 +36,7 @@ export function UpdateForm({ editor }: { editor: UpdateEditor }): ReactElement {
           label="Section"
           options={SECTION_OPTIONS}
           value={selectedSection}
-          onChange={setSelectedSection}
+          onChange={onSelectSection}
         />
       )}
       {(isLaptop ? SECTIONS : [selectedSection]).map((section) => (
@@ -36,16 +46,25 @@ export function UpdateForm({ editor }: { editor: UpdateEditor }): ReactElement {
             section={section}
             previousRocks={previousContent?.sections[section].bigRocks ?? []}
           />
-          <Divider />
+          {!nextSection && <Divider />}
         </Fragment>
       ))}
-      <DraftTextField
-        editor={editor}
-        field="topic"
-        label={FIELD_LABELS.topic}
-        placeholder="Anything you would like to explore together?"
-        detail={<ParkButton subject="topic" text={editor.values.topic} />}
-      />
+      {nextSection ? (
+        <Button
+          variant="secondary"
+          label={`Continue to ${SECTION_LABELS[nextSection]}`}
+          trailingIcon={ArrowRight}
+          onPress={() => onContinue(nextSection)}
+        />
+      ) : (
+        <DraftTextField
+          editor={editor}
+          field="topic"
+          label={FIELD_LABELS.topic}
+          placeholder="Anything you would like to explore together?"
+          detail={<ParkButton subject="topic" text={editor.values.topic} />}
+        />
+      )}
     </>
   );
 }

@@ -1,7 +1,8 @@
+import { formatDate } from '@forum/core/time/format';
 import { difference, sortBy } from 'es-toolkit/array';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useSync } from '@/data/sync-context';
+import { useSync, useSyncStatus } from '@/data/sync-context';
 import { useMembers } from '@/data/use-members';
 import { Button } from '@/ui/button';
 import { Group } from '@/ui/group';
@@ -10,6 +11,7 @@ import { LoadingState } from '@/ui/loading-state';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
+import { sizes, spacing } from '@/ui/tokens';
 import { useIsLaptop } from '@/ui/use-is-laptop';
 import { MonthSelect } from '../month-select';
 import { MemberUpdateRow } from './member-update-row';
@@ -26,6 +28,7 @@ interface MonthScreenProps {
 export function MonthScreen({ month, selectedId, isBesideEditor = false }: MonthScreenProps): ReactElement {
   const isLaptop = useIsLaptop();
   const ownId = useSync().memberId;
+  const isBackfilling = useSyncStatus((status) => status.isBackfilling);
   const updates = useSharedUpdates(month);
   const activeIds = useMembers().map(({ id }) => id);
   const authorIds = updates?.map(({ memberId }) => memberId) ?? [];
@@ -49,15 +52,24 @@ export function MonthScreen({ month, selectedId, isBesideEditor = false }: Month
     );
   }
 
-  const monthSelect = (
-    <Row>
-      <MonthSelect month={month} onChange={(nextMonth) => router.setParams({ month: nextMonth })} />
+  const emptyMessage = isBackfilling
+    ? 'Updates are still arriving on this device.'
+    : 'Nobody has shared for this month.';
+  const subtitle = (
+    <Row style={{ minHeight: sizes.touchTarget, marginVertical: -spacing.sm }}>
+      {isBesideEditor ? (
+        <Text weight="medium" tone="muted">
+          {formatDate(month, 'monthYear')}
+        </Text>
+      ) : (
+        <MonthSelect month={month} onChange={(nextMonth) => router.setParams({ month: nextMonth })} />
+      )}
     </Row>
   );
   return (
     <Screen
       title={isLaptop ? 'Updates' : 'Forum updates'}
-      subtitle={!isBesideEditor && monthSelect}
+      subtitle={subtitle}
       back={{ label: 'Your update', href: '/updates' }}
       actions={
         <Button
@@ -71,11 +83,7 @@ export function MonthScreen({ month, selectedId, isBesideEditor = false }: Month
       {!updates && <LoadingState />}
       {updates && (
         <Section title="Shared" detail={`${authorIds.length} of ${authorIds.length + otherIds.length}`}>
-          {authorIds.length > 0 ? (
-            renderMembers(authorIds)
-          ) : (
-            <Text tone="muted">Nobody has shared for this month.</Text>
-          )}
+          {authorIds.length > 0 ? renderMembers(authorIds) : <Text tone="muted">{emptyMessage}</Text>}
         </Section>
       )}
       {updates && otherIds.length > 0 && <Section title="Not shared">{renderMembers(otherIds)}</Section>}

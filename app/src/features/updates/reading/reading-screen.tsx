@@ -41,6 +41,7 @@ export function ReadingScreen({ month, update, isLoading }: ReadingScreenProps):
     );
   }
 
+  const isAuthor = update.memberId === memberId;
   const authorActions = (
     <>
       <IconButton label="Print" icon={Printer} onPress={() => printUpdate(month, update.content)} />
@@ -53,9 +54,10 @@ export function ReadingScreen({ month, update, isLoading }: ReadingScreenProps):
       title={getMemberName(update.memberId)}
       subtitle={describeSharing(update)}
       status={update.pending && <PendingLabel />}
-      actions={update.memberId === memberId && authorActions}
+      actions={isAuthor && authorActions}
     >
-      <UpdateArticle content={update.content} canPark />
+      {/* A parked copy outlives unsharing, so only the author can make one. */}
+      <UpdateArticle content={update.content} canPark={isAuthor} />
     </Screen>
   );
 }

@@ -93,7 +93,8 @@ export function UpdateArticle({
   canPark?: boolean;
 }): ReactElement {
   return (
-    <Stack gap="xxl">
+    // Focusable, so that the keyboard can scroll a page that holds only text.
+    <Stack role="article" tabIndex={0} gap="xxl">
       {SECTIONS.filter((section) => !isSectionEmpty(content.sections[section])).map((section) => (
         <SectionArticle key={section} section={section} content={content.sections[section]} canPark={canPark} />
       ))}
