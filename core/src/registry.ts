@@ -1,13 +1,20 @@
+import * as attendanceCommands from './features/attendance/commands';
+import * as attendanceTables from './features/attendance/tables';
 import * as chatCommands from './features/chat/commands';
 import * as chatTables from './features/chat/tables';
 import { financeModules } from './features/finance/modules';
 import * as forumCommands from './features/forum/commands';
 import * as forumTables from './features/forum/tables';
 import * as mediaTables from './features/media/tables';
+import * as meetingModeCommands from './features/meeting-mode/commands';
+import * as meetingModeTables from './features/meeting-mode/tables';
+import * as timerCommands from './features/meeting-mode/timer-commands';
 import { meetingModules } from './features/meetings/modules';
 import { membershipModules } from './features/membership/modules';
 import * as parkingCommands from './features/parking-lot/commands';
 import * as parkingTables from './features/parking-lot/tables';
+import * as pollCommands from './features/polls/commands';
+import * as pollTables from './features/polls/tables';
 import * as updateCommands from './features/updates/commands';
 import * as updateTables from './features/updates/tables';
 import * as vaultCommands from './features/vault/commands';
@@ -22,6 +29,13 @@ export const registry = createRegistry([
   forumCommands,
   ...membershipModules,
   ...meetingModules,
+  meetingModeTables,
+  meetingModeCommands,
+  timerCommands,
+  attendanceTables,
+  attendanceCommands,
+  pollTables,
+  pollCommands,
   ...financeModules,
   mediaTables,
   chatTables,

@@ -1,5 +1,6 @@
 import { listChatSteps } from './chat';
 import { listFinanceSteps } from './finance';
+import { listMeetingYearSteps } from './meeting-year';
 import { listMeetingSteps } from './meetings';
 import { listParkingSteps } from './parking-lot';
 import type { DemoTimeline } from './timeline';
@@ -13,6 +14,7 @@ export const demoTimelines: DemoTimeline[] = [
   listFinanceSteps,
   listParkingSteps,
   listUpdateSteps,
+  listMeetingYearSteps,
   listVaultSteps,
   listChatSteps,
   listWellnessSteps,

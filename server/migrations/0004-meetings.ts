@@ -16,7 +16,7 @@ const COLUMNS_BY_TABLE = {
     starts_at timestamptz not null,
     ends_at timestamptz not null check (ends_at > starts_at),
     time_zone text not null,
-    status text not null check (status in ('scheduled', 'in_progress', 'minutes_locked', 'cancelled')),
+    status text not null check (status in ('scheduled', 'in_progress', 'ended', 'minutes_locked', 'cancelled')),
     scheduler_id uuid not null,
     is_agenda_approved boolean not null,
     agenda_revision integer not null,

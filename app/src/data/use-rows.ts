@@ -10,7 +10,7 @@ import { useSync } from './sync-context';
 const suspendedLoads = new WeakSet<Promise<void>>();
 
 /** Returns the previous `value` for as long as the new one is shallowly equal to it. */
-function useStableValue<Value>(value: Value): Value {
+export function useStableValue<Value>(value: Value): Value {
   return useShallow((current: Value) => current)(value);
 }
 

@@ -14,6 +14,8 @@ import { createMedia } from './media/create-media';
 import { createNetwork } from './network';
 import { printing } from './printing';
 import { createSharing } from './sharing';
+import { timerSignal } from './timer-signal';
+import { wakeLock } from './wake-lock';
 
 export function createDevice(): Device {
   return {
@@ -33,6 +35,8 @@ export function createDevice(): Device {
     printing,
     screenPrivacy,
     sharing: createSharing(),
+    timerSignal,
     unlock,
+    wakeLock,
   };
 }

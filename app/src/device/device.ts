@@ -18,7 +18,9 @@ export interface Device extends Platform, LockPlatform, Persistence {
   printing: Printing;
   screenPrivacy: ScreenPrivacy;
   sharing: Sharing;
+  timerSignal: TimerSignal;
   unlock: Unlock;
+  wakeLock: WakeLock;
 }
 
 export interface CalendarWrite {
@@ -85,4 +87,16 @@ export interface Sharing {
   shareText: (text: string) => Promise<void>;
   /** Opens the share sheet on a phone, and downloads the file in a browser. */
   shareFile: (file: SharedFile) => Promise<void>;
+}
+
+export type TimerSignalKind = 'last-minute' | 'expired';
+
+export interface TimerSignal {
+  /** A vibration on a phone and a chime in a browser: one for `'last-minute'`, two for `'expired'`. */
+  playSignal: (kind: TimerSignalKind) => void;
+}
+
+export interface WakeLock {
+  /** Keeps the screen on until the returned function is called. Never fails: if the system refuses, it does nothing. */
+  keepScreenAwake: () => () => void;
 }

@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { InlineRefusalsProvider } from '@/data/inline-refusals';
 import { Row, Stack } from '@/ui/layout';
 import { useIsLaptop } from '@/ui/use-is-laptop';
 import { ConnectionBar } from './connection-bar';
@@ -16,8 +17,10 @@ export function MemberFrame({ children }: { children: ReactNode }): ReactElement
       {isLaptop && <Sidebar />}
       <Stack grow>
         <ConnectionBar />
-        <RefusedCommandNotice />
-        <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
+        <InlineRefusalsProvider>
+          <RefusedCommandNotice />
+          <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
+        </InlineRefusalsProvider>
       </Stack>
     </Row>
   );

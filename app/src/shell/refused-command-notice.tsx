@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useInlineRefusalIds } from '@/data/inline-refusals';
 import { useSync, useSyncStatus } from '@/data/sync-context';
 import { useAction } from '@/data/use-action';
 import { useCopyText } from '@/data/use-copy-text';

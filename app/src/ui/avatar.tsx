@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import { Icon, type IconComponent } from './icon';
 import { Stack } from './layout';
 import { Text } from './text';
 import { useColors } from './theme';
 
 const avatarSizes = {
   sm: { diameter: 28, variant: 'caption' },
+  compact: { diameter: 36, variant: 'small' },
   md: { diameter: 40, variant: 'small' },
   lg: { diameter: 56, variant: 'heading' },
 } as const;
@@ -18,6 +20,8 @@ const tones = {
 
 export interface AvatarProps {
   name: string;
+  /** Replaces the initials. */
+  icon?: IconComponent;
   size?: keyof typeof avatarSizes;
   /** `'accent'` marks the signed-in member. */
   tone?: keyof typeof tones;
@@ -32,7 +36,7 @@ function getInitials(name: string): string {
 }
 
 /** Decorative: show the name beside it. */
-export function Avatar({ name, size = 'md', tone = 'soft' }: AvatarProps): ReactElement {
+export function Avatar({ name, icon, size = 'md', tone = 'soft' }: AvatarProps): ReactElement {
   const colors = useColors();
   const { diameter, variant } = avatarSizes[size];
   const { fill, content } = tones[tone];
@@ -48,9 +52,13 @@ export function Avatar({ name, size = 'md', tone = 'soft' }: AvatarProps): React
         tone === 'accent' && { borderWidth: 1, borderColor: colors.accent },
       ]}
     >
-      <Text variant={variant} weight="semibold" tone={content} allowFontScaling={false}>
-        {getInitials(name)}
-      </Text>
+      {icon ? (
+        <Icon icon={icon} size="sm" tone={content} bold />
+      ) : (
+        <Text variant={variant} weight="semibold" tone={content} allowFontScaling={false}>
+          {getInitials(name)}
+        </Text>
+      )}
     </Stack>
   );
 }

@@ -2,11 +2,12 @@ import type { Change } from '../sync/changes';
 import type { CommandContext } from '../sync/command';
 import { releaseMeetingRoles } from './meetings/roles/reassignment';
 import { unlinkParkingItems } from './parking-lot/release';
+import { withdrawMeetingPolls } from './polls/release';
 
 type CancellationHandler = (context: CommandContext, meetingId: string) => Promise<Change[]>;
 
 /** A feature whose rows refer to a meeting adds the handler that releases them. */
-const HANDLERS: readonly CancellationHandler[] = [releaseMeetingRoles, unlinkParkingItems];
+const HANDLERS: readonly CancellationHandler[] = [releaseMeetingRoles, unlinkParkingItems, withdrawMeetingPolls];
 
 /** Returns the changes that are committed together with the cancellation of `meetingId`. */
 export async function listCancellationChanges(context: CommandContext, meetingId: string): Promise<Change[]> {

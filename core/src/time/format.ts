@@ -16,6 +16,8 @@ const dateFormats = {
   month: defineFormat({ month: 'long' }),
   /** Jan */
   monthShort: defineFormat({ month: 'short' }),
+  /** Thursday */
+  weekday: defineFormat({ weekday: 'long' }),
   /** 14 */
   day: defineFormat({ day: 'numeric' }),
 };

@@ -2,7 +2,8 @@ import { defineFormat, type Instant } from './date-time-format';
 
 // A plain date is 'YYYY-MM-DD', a plain month 'YYYY-MM' and a plain time 'HH:mm'. None belongs to a time zone.
 
-export const MINUTE_MS = 60_000;
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 

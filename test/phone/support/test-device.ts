@@ -8,6 +8,7 @@ import { createTestHaptics } from './device/haptics';
 import { createTestLocalization } from './device/localization';
 import { createTestLockParts } from './device/locks';
 import { createTestMedia } from './device/media';
+import { createTestMeetingModeParts } from './device/meeting-mode';
 import { createTestNetwork } from './device/network';
 import { createTestPrinting } from './device/printing';
 import { createTestSharing } from './device/sharing';
@@ -18,6 +19,7 @@ export function createTestDevice() {
   return {
     ...createTestPlatform(server),
     ...createTestLockParts(),
+    ...createTestMeetingModeParts(),
     calendar: createTestCalendar(),
     clipboard: createTestClipboard(),
     clock: createAdjustableClock(),

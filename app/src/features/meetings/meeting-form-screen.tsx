@@ -4,16 +4,17 @@ import { toMeetingTimes } from '@forum/core/features/meetings/local-times';
 import { meetings } from '@forum/core/features/meetings/tables';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { FormDateField, FormSelect, FormSwitchRow, FormTextField, FormTimeField } from '@/data/form-fields';
+import { FormDateField, FormSelect, FormTextField } from '@/data/form-fields';
 import { FormScreen } from '@/data/form-screen';
 import { useSync } from '@/data/sync-context';
 import { useSchemaForm, type Form } from '@/data/use-form';
 import { useTimeZone } from '@/data/use-now';
 import { Checkbox } from '@/ui/checkbox';
-import { Group } from '@/ui/group';
-import { Columns, Stack } from '@/ui/layout';
+import { Stack } from '@/ui/layout';
 import type { ScreenProps } from '@/ui/screen';
+import { CalendarFields } from './calendar/calendar-fields';
 import { useMeetingCalendar } from './calendar/use-meeting-calendar';
+import { DateTimeFields } from './date-time-fields';
 import { listTimeZoneOptions } from './time-zone-options';
 
 interface MeetingFormScreenProps extends Pick<ScreenProps, 'title' | 'back'> {
@@ -67,23 +68,14 @@ export function MeetingFormScreen({
     onSubmit: saveMeeting,
     onSuccess: onSaved,
   });
-  const [startDate, endDate, isInCalendar] = useWatch({
-    control: form.control,
-    name: ['startDate', 'endDate', 'isInCalendar'],
-  });
+  const [startDate, endDate] = useWatch({ control: form.control, name: ['startDate', 'endDate'] });
   useSuggestedTitle(form, startDate);
 
   return (
     <FormScreen {...screen} form={form} submitLabel="Save meeting">
       <FormTextField form={form} name="title" label="Title" />
       <Stack gap="xs">
-        <Columns stackOnPhone>
-          <FormDateField form={form} name="startDate" label="Date" />
-          <Columns>
-            <FormTimeField form={form} name="startTime" label="Start time" />
-            <FormTimeField form={form} name="endTime" label="End time" />
-          </Columns>
-        </Columns>
+        <DateTimeFields form={form} names={['startDate', 'startTime', 'endTime']} />
         <Checkbox
           label="Runs over several days"
           checked={endDate !== null}
@@ -98,22 +90,7 @@ export function MeetingFormScreen({
         label="Time zone"
         options={listTimeZoneOptions([defaultValues.timeZone, viewerTimeZone])}
       />
-      <Group>
-        <FormSwitchRow
-          form={form}
-          name="isInCalendar"
-          label="Add to device calendar"
-          description="By default it reads only “Forum”, with the time and place."
-        />
-        {isInCalendar && (
-          <FormSwitchRow
-            form={form}
-            name="isTitleInCalendar"
-            label="Show the meeting’s name"
-            description="Anyone who reads your calendar will see it."
-          />
-        )}
-      </Group>
+      <CalendarFields form={form} />
     </FormScreen>
   );
 }

@@ -4,13 +4,16 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useRows } from '@/data/use-rows';
+import { PollCards } from '@/features/polls/poll-cards';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Group } from '@/ui/group';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
+import { useAddAllAction } from './calendar/use-add-all-action';
 import { MeetingRow } from './meeting-row';
+import { PlanningLinks } from './planning-links';
 import { useCurrentInstant } from './use-current-instant';
 
 const PAST_PAGE_SIZE = 24;
@@ -21,16 +24,19 @@ export function MeetingListScreen({ selectedId }: { selectedId?: string }): Reac
   const { upcoming, past } = partitionSchedule(allMeetings, now);
   const nextMeeting = findNextMeeting(allMeetings, now);
   const [pastLimit, setPastLimit] = useState(past.findIndex(({ id }) => id === selectedId) + 1 + PAST_PAGE_SIZE);
+  const addAllAction = useAddAllAction(upcoming);
 
   if (allMeetings.length === 0) {
     return (
       <Screen title="Meetings">
+        <PollCards />
         <EmptyState
           icon={CalendarDays}
           title="No meetings yet"
           message="Pick a date. Roles are shared out for you, and everyone can add to the agenda."
           action={{ label: 'Schedule meeting', href: '/meetings/new' }}
         />
+        <PlanningLinks justify="center" />
       </Screen>
     );
   }
@@ -57,7 +63,9 @@ export function MeetingListScreen({ selectedId }: { selectedId?: string }): Reac
         />
       }
     >
-      <Section title="Upcoming">
+      <PlanningLinks />
+      <PollCards />
+      <Section title="Upcoming" action={addAllAction}>
         {upcoming.length > 0 ? (
           <Group plain>{upcoming.map(renderRow)}</Group>
         ) : (

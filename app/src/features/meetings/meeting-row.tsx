@@ -1,4 +1,5 @@
 import { actionItems } from '@forum/core/features/meetings/actions/tables';
+import { getEffectiveStatus } from '@forum/core/features/meetings/schedule';
 import type { Meeting } from '@forum/core/features/meetings/tables';
 import { formatTime } from '@forum/core/time/format';
 import { router } from 'expo-router';
@@ -16,6 +17,7 @@ import { DateBadge } from './date-badge';
 import { formatZoneSuffix } from './format-meeting-time';
 import { ROLE_LABELS } from './roles/role-labels';
 import { useMyRoles } from './roles/use-my-roles';
+import { useCurrentInstant } from './use-current-instant';
 
 function LockedSubtitle({ meeting }: { meeting: Meeting }): ReactElement {
   const actionCount = useRows(actionItems, { meetingId: meeting.id }).length;
@@ -29,8 +31,9 @@ function LockedSubtitle({ meeting }: { meeting: Meeting }): ReactElement {
 function ScheduledSubtitle({ meeting }: { meeting: Meeting }): ReactElement {
   const myRoles = useMyRoles(meeting.id).map((role) => ROLE_LABELS[role]);
   const startTime = formatTime(meeting.startsAt, meeting.timeZone) + formatZoneSuffix(meeting, useTimeZone());
+  const isInProgress = getEffectiveStatus(meeting, useCurrentInstant()) === 'in_progress';
   const parts = [
-    meeting.status === 'in_progress' ? 'In progress' : startTime,
+    isInProgress ? 'In progress' : startTime,
     myRoles.length > 0 ? `You are ${myRoles.join(', ')}` : meeting.location,
   ];
   return (
@@ -54,10 +57,11 @@ interface MeetingRowProps {
 
 export function MeetingRow({ meeting, isNext, isSelected }: MeetingRowProps): ReactElement {
   const isLaptop = useIsLaptop();
-  // Beside an open meeting, changing the route's parameter keeps the list mounted at its scroll position.
-  const target = usePane().isPrimary
-    ? { href: `/meetings/${meeting.id}` }
-    : { onPress: () => router.setParams({ id: meeting.id }) };
+  const parameterName = usePane().isPrimary ? 'selectedId' : 'id';
+  // On a laptop, changing a parameter of the route keeps the list mounted at its scroll position.
+  const target = isLaptop
+    ? { onPress: () => router.setParams({ [parameterName]: meeting.id }) }
+    : { href: `/meetings/${meeting.id}` };
   return (
     <PendingMarker pending={meeting.pending}>
       <ListRow

@@ -1,6 +1,8 @@
 import type { Meeting } from '@forum/core/features/meetings/tables';
 import type { ComponentType } from 'react';
 import { LinkedItemsSection } from '@/features/parking-lot/linked-items-section';
+import { AttendanceSection } from '@/features/attendance/attendance-section';
+import { PollCards } from '@/features/polls/poll-cards';
 import { CarriedActionsSection } from './actions/carried-actions-section';
 import { MeetingActionsSection } from './actions/meeting-actions-section';
 import { AgendaSection } from './agenda/agenda-section';
@@ -15,7 +17,9 @@ type MeetingSection = ComponentType<{ meeting: Meeting }>;
 
 const EDITABLE_SECTIONS: readonly MeetingSection[] = [
   OutdatedCalendarNotice,
+  PollCards,
   RolesSection,
+  AttendanceSection,
   AgendaSection,
   LinkedItemsSection,
   CarriedActionsSection,
@@ -26,12 +30,14 @@ const EDITABLE_SECTIONS: readonly MeetingSection[] = [
 export const SECTIONS_BY_STATUS: Record<Meeting['status'], readonly MeetingSection[]> = {
   scheduled: EDITABLE_SECTIONS,
   in_progress: EDITABLE_SECTIONS,
+  ended: EDITABLE_SECTIONS,
   minutes_locked: [
     RolesSection,
     SummarySection,
     MeetingActionsSection,
     FinalMinutesSection,
     AddendaSection,
+    AttendanceSection,
     AgendaSection,
     LinkedItemsSection,
   ],

@@ -4,6 +4,7 @@ import type { Meeting } from '@forum/core/features/meetings/tables';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import FileText from 'lucide-react-native/icons/file-text';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Vote from 'lucide-react-native/icons/vote';
 import type { ReactElement } from 'react';
 import { useExecute } from '@/data/use-action';
 import { Button } from '@/ui/button';
@@ -52,6 +53,11 @@ export function MeetingToolbar({ meeting }: { meeting: Meeting }): ReactElement 
         label="Meeting options"
         items={[
           canEdit && { label: 'Edit meeting', icon: Pencil, href: editHref },
+          meeting.status === 'scheduled' && {
+            label: 'Poll for a new date',
+            icon: Vote,
+            href: `/meetings/polls/new?meetingId=${meeting.id}`,
+          },
           canEdit && { label: 'Cancel meeting', icon: CalendarX, destructive: true, onPress: confirmCancellation },
         ]}
       />

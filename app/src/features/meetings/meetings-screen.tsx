@@ -9,9 +9,9 @@ import { MeetingListScreen } from './meeting-list-screen';
 import { MissingMeetingScreen } from './missing-meeting-screen';
 import { useCurrentInstant } from './use-current-instant';
 
-/** Serves `/meetings` and `/meetings/[id]`. Without an `id`, a laptop shows the next meeting, else the latest. */
+/** Serves `/meetings` and `/meetings/[id]`. Without an `id`, a laptop shows `selectedId`, or a default meeting. */
 export function MeetingsScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id?: string }>();
+  const { id, selectedId } = useLocalSearchParams<{ id?: string; selectedId?: string }>();
   const allMeetings = useRows(meetings);
   const now = useCurrentInstant();
   const defaultMeeting = findNextMeeting(allMeetings, now) ?? sortByStart(allMeetings).at(-1);
@@ -20,7 +20,7 @@ export function MeetingsScreen(): ReactElement {
   const [defaultId, setDefaultId] = useState(defaultMeeting?.id);
   if (!defaultId && defaultMeeting) setDefaultId(defaultMeeting.id);
 
-  const meeting = allMeetings.find((candidate) => candidate.id === (id ?? defaultId));
+  const meeting = allMeetings.find((candidate) => candidate.id === (id ?? selectedId ?? defaultId));
   if (!meeting) return id ? <MissingMeetingScreen /> : <MeetingListScreen />;
   return (
     <SplitView

@@ -33,7 +33,7 @@ function NextMeetingCard({ meeting, now }: { meeting: Meeting; now: string }): R
             {meeting.title}
           </Text>
           <Text variant="small" tone="muted" numberOfLines={1}>
-            {[start, meeting.location].filter(Boolean).join(' · ')}
+            {[meeting.status === 'in_progress' ? 'In progress' : start, meeting.location].filter(Boolean).join(' · ')}
           </Text>
         </Stack>
         <Icon icon={ChevronRight} tone="muted" />

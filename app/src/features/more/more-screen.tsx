@@ -10,6 +10,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Settings from 'lucide-react-native/icons/settings';
 import Ticket from 'lucide-react-native/icons/ticket';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useIsModerator } from '@/data/use-forum';
@@ -39,6 +40,7 @@ export function MoreScreen(): ReactElement {
         <Group>
           <ListRow icon={Users} title="Members" href="/members" />
           {isModerator && <ListRow icon={Ticket} title="Invite codes" href="/invites" />}
+          <ListRow icon={UserCheck} title="Attendance" href="/attendance" />
           <ListRow icon={Repeat} title="Role rotation" href="/rotation" />
           <ListRow icon={BookOpen} title="Exercise templates" href="/templates" />
           {isModerator && <ListRow icon={ScrollText} title="Audit trail" href="/audit" />}

@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { dateSchema, timeZoneSchema } from '../../sync/column-types';
 import { formatDate } from '../../time/format';
-import { toLocalTimes, toMeetingTimes } from './local-times';
+import { toLocalTimes, toMeetingTimes, type LocalTimes } from './local-times';
 import { findDurationError } from './schedule';
 import { meetings } from './tables';
 
-const meetingDateSchema = dateSchema.regex(/^2[01]/, 'Check the year.');
+export const meetingDateSchema = dateSchema.regex(/^2[01]/, 'Check the year.');
 const meetingTimeSchema = z.iso.time({ precision: -1, error: 'Choose a time.' });
 
-const localTimesSchema = z.object({
+export const localTimesSchema = z.object({
   startDate: meetingDateSchema,
   startTime: meetingTimeSchema,
   endDate: meetingDateSchema.nullable(),
@@ -16,22 +16,32 @@ const localTimesSchema = z.object({
   timeZone: timeZoneSchema,
 });
 
+export const calendarFields = { isInCalendar: z.boolean(), isTitleInCalendar: z.boolean() };
+
+export interface TimeIssue {
+  field: keyof LocalTimes;
+  message: string;
+}
+
+/** Checks the fields of `times` against each other. Returns no issue while one of them is invalid by itself. */
+export function listTimeIssues(times: LocalTimes): TimeIssue[] {
+  if (!localTimesSchema.safeParse(times).success) return [];
+  const meetingTimes = toMeetingTimes(times);
+  const datesByField = { startTime: times.startDate, endTime: times.endDate ?? times.startDate };
+  const issues: TimeIssue[] = (['startTime', 'endTime'] as const)
+    .filter((field) => toLocalTimes(meetingTimes)[field] !== times[field])
+    .map((field) => ({ field, message: `The clocks skip this time on ${formatDate(datesByField[field], 'short')}.` }));
+  const durationError = findDurationError(meetingTimes);
+  if (durationError) issues.push({ field: times.endDate ? 'endDate' : 'endTime', message: durationError });
+  return issues;
+}
+
 export const meetingFormSchema = localTimesSchema
-  .extend({
-    title: meetings.columns.title.schema,
-    location: meetings.columns.location.schema,
-    isInCalendar: z.boolean(),
-    isTitleInCalendar: z.boolean(),
-  })
+  .extend({ title: meetings.columns.title.schema, location: meetings.columns.location.schema, ...calendarFields })
   .superRefine((values, context) => {
-    if (!localTimesSchema.safeParse(values).success) return;
-    const meetingTimes = toMeetingTimes(values);
-    for (const field of ['startTime', 'endTime'] as const) {
-      if (toLocalTimes(meetingTimes)[field] === values[field]) continue;
-      context.addIssue({ code: 'custom', path: [field], message: 'The clocks skip this time on that day.' });
+    for (const { field, message } of listTimeIssues(values)) {
+      context.addIssue({ code: 'custom', path: [field], message });
     }
-    const message = findDurationError(meetingTimes);
-    if (message) context.addIssue({ code: 'custom', path: [values.endDate ? 'endDate' : 'endTime'], message });
   });
 
 export type MeetingForm = z.input<typeof meetingFormSchema>;

@@ -3,7 +3,7 @@ import { addDays, getPlainDate, getPlainTime } from '../../time/plain-date';
 import { sortByStart, type ScheduleEntry } from './schedule';
 import type { ReadableMeeting } from './tables';
 
-type MeetingTimes = Pick<ReadableMeeting, 'startsAt' | 'endsAt' | 'timeZone'>;
+export type MeetingTimes = Pick<ReadableMeeting, 'startsAt' | 'endsAt' | 'timeZone'>;
 
 /** A meeting's times as members enter them: plain dates and times in `timeZone`. */
 export interface LocalTimes {
@@ -15,7 +15,7 @@ export interface LocalTimes {
   timeZone: string;
 }
 
-const DAYS_PER_WEEK = 7;
+export const DAYS_PER_WEEK = 7;
 
 /** A `time` that a clock change skips moves forward by the change; one that it repeats is the earlier instant. */
 export function toInstant(date: string, time: string, timeZone: string): string {

@@ -7,6 +7,7 @@ import * as minutesCommands from './minutes/commands';
 import * as minutesTables from './minutes/tables';
 import * as roleCommands from './roles/commands';
 import * as roleTables from './roles/tables';
+import * as seriesCommands from './series/commands';
 import * as meetingTables from './tables';
 import * as templateCommands from './templates/commands';
 import * as templateTables from './templates/tables';
@@ -15,6 +16,7 @@ import * as templateTables from './templates/tables';
 export const meetingModules: readonly object[] = [
   meetingTables,
   meetingCommands,
+  seriesCommands,
   roleTables,
   roleCommands,
   templateTables,

@@ -1,9 +1,13 @@
+import type { z } from 'zod';
 import type { CommandContext } from '../../sync/command';
 import { isModerator } from '../../sync/guards';
-import { MINUTE_MS } from '../../time/plain-date';
+import { getPlainDate, MINUTE_MS } from '../../time/plain-date';
 import type { ReadableMeeting } from './tables';
 
 const MAX_DURATION_MINUTES = 14 * 24 * 60;
+
+/** How long after its scheduled end a meeting can still be started or be in progress. */
+const MAX_OVERRUN_MINUTES = 12 * 60;
 
 export type ScheduleEntry = Pick<ReadableMeeting, 'id' | 'startsAt' | 'endsAt' | 'status'>;
 
@@ -17,13 +21,23 @@ export function findDurationError(times: Pick<ScheduleEntry, 'startsAt' | 'endsA
   return durationMinutes > MAX_DURATION_MINUTES ? 'A meeting can last 14 days at most.' : undefined;
 }
 
+/** A zod refinement for arguments that hold a meeting's times. */
+export function validateDuration(times: Pick<ScheduleEntry, 'startsAt' | 'endsAt'>, context: z.RefinementCtx): void {
+  const message = findDurationError(times);
+  if (message) context.addIssue({ code: 'custom', path: ['endsAt'], message });
+}
+
+export function isOnMeetingDate({ startsAt, timeZone }: ReadableMeeting, instant: string): boolean {
+  return getPlainDate(instant, timeZone) === getPlainDate(startsAt, timeZone);
+}
+
 export function addMinutes(instant: string, minuteCount: number): string {
   return new Date(Date.parse(instant) + minuteCount * MINUTE_MS).toISOString();
 }
 
 /** Whether the meeting's details, agenda, roles and minutes can still change. */
 export function isEditable({ status }: ScheduleEntry): boolean {
-  return status === 'scheduled' || status === 'in_progress';
+  return status !== 'minutes_locked' && status !== 'cancelled';
 }
 
 export function canEditMeeting(viewer: Pick<CommandContext, 'actor' | 'forum'>, meeting: ReadableMeeting): boolean {
@@ -35,9 +49,23 @@ export function hasStarted(meeting: ScheduleEntry, now: string): boolean {
   return meeting.status !== 'scheduled' || meeting.startsAt <= now;
 }
 
+function isOverrunExceeded({ endsAt }: ScheduleEntry, now: string): boolean {
+  return addMinutes(endsAt, MAX_OVERRUN_MINUTES) <= now;
+}
+
+export function isStartable(meeting: ScheduleEntry, now: string): boolean {
+  return meeting.status === 'scheduled' && !isOverrunExceeded(meeting, now);
+}
+
+/** Returns the status to show: a meeting that nobody ended does not stay in progress. */
+export function getEffectiveStatus(meeting: ScheduleEntry, now: string): ScheduleEntry['status'] {
+  return meeting.status === 'in_progress' && isOverrunExceeded(meeting, now) ? 'ended' : meeting.status;
+}
+
 function isPast(meeting: ScheduleEntry, now: string): boolean {
-  if (meeting.status === 'in_progress') return false;
-  return meeting.status === 'minutes_locked' || meeting.endsAt <= now;
+  const status = getEffectiveStatus(meeting, now);
+  if (status === 'in_progress') return false;
+  return status === 'ended' || status === 'minutes_locked' || meeting.endsAt <= now;
 }
 
 /** Meetings that start together keep their order in `meetings`. */

@@ -13,7 +13,8 @@ export const meetings = defineTable('meetings', {
     startsAt: instantSchema,
     endsAt: instantSchema,
     timeZone: timeZoneSchema,
-    status: z.enum(['scheduled', 'in_progress', 'minutes_locked', 'cancelled']),
+    /** `'ended'` lies between meeting mode and locking the minutes. */
+    status: z.enum(['scheduled', 'in_progress', 'ended', 'minutes_locked', 'cancelled']),
     schedulerId: idSchema,
     isAgendaApproved: z.boolean(),
     /** Incremented by each change to the agenda. */

@@ -1,3 +1,4 @@
+import type { ItemStatus } from '@forum/core/features/meeting-mode/turns';
 import { removeAgendaItem } from '@forum/core/features/meetings/agenda/commands';
 import type { AgendaItem } from '@forum/core/features/meetings/agenda/tables';
 import { isEditable } from '@forum/core/features/meetings/schedule';
@@ -11,7 +12,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useExecute } from '@/data/use-action';
 import { useMemberName } from '@/data/use-members';
 import { useConfirm } from '@/ui/confirm';
-import { Row } from '@/ui/layout';
+import { Row, Stack } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { MenuSheet } from '@/ui/menu';
 import { PendingMarker } from '@/ui/pending-marker';
@@ -22,10 +23,11 @@ import { TemplateFormSheet } from '../templates/template-form-sheet';
 import { describeExercise } from '../templates/template-list';
 import { useShortName } from '../use-short-name';
 import { AgendaItemFormSheet } from './agenda-item-form-sheet';
+import { ItemDuration, ItemTitle } from './item-progress';
 
-const columnStyles = { time: { minWidth: 40 }, presenter: { width: 96 }, duration: { minWidth: 56 } };
+const columnStyles = { time: { minWidth: 40 }, presenter: { width: 96 }, duration: { minWidth: 96 } };
 
-function AgendaRowDetails({ item }: { item: AgendaItem }): ReactElement {
+function AgendaRowDetails({ item, status }: { item: AgendaItem; status: ItemStatus }): ReactElement {
   const isLaptop = useIsLaptop();
   const getShortName = useShortName();
   const speakers = item.presenterId ? getShortName(item.presenterId) : item.isRound && 'Everyone';
@@ -36,9 +38,9 @@ function AgendaRowDetails({ item }: { item: AgendaItem }): ReactElement {
           {speakers}
         </Text>
       )}
-      <Text variant="small" tone="muted" align="right" tabular style={columnStyles.duration}>
-        {item.durationMinutes} min
-      </Text>
+      <Stack style={isLaptop && columnStyles.duration}>
+        <ItemDuration item={item} status={status} />
+      </Stack>
     </Row>
   );
 }
@@ -47,11 +49,12 @@ interface AgendaRowProps {
   meeting: Meeting;
   item: AgendaItem;
   startsAt: string;
+  status: ItemStatus;
   /** Replaces the presenter and the duration. */
   controls?: ReactNode;
 }
 
-export function AgendaRow({ meeting, item, startsAt, controls }: AgendaRowProps): ReactElement {
+export function AgendaRow({ meeting, item, startsAt, status, controls }: AgendaRowProps): ReactElement {
   const execute = useExecute();
   const confirm = useConfirm();
   const getMemberName = useMemberName();
@@ -69,12 +72,12 @@ export function AgendaRow({ meeting, item, startsAt, controls }: AgendaRowProps)
     <PendingMarker pending={item.pending}>
       <ListRow
         leading={
-          <Text variant="small" tone="muted" tabular style={columnStyles.time}>
+          <Text variant="small" tone={status === 'current' ? 'accent' : 'muted'} tabular style={columnStyles.time}>
             {startTime.replace(/ [ap]m$/, '')}
           </Text>
         }
-        title={item.title}
-        trailing={!controls && <AgendaRowDetails item={item} />}
+        title={<ItemTitle item={item} status={status} />}
+        trailing={!controls && <AgendaRowDetails item={item} status={status} />}
         actions={controls}
         onPress={() => setOpenSheet('details')}
       />

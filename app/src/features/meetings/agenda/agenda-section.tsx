@@ -1,10 +1,13 @@
+import { getTimerId, meetingTimers } from '@forum/core/features/meeting-mode/tables';
+import { getItemStatus } from '@forum/core/features/meeting-mode/turns';
 import { agendaItems } from '@forum/core/features/meetings/agenda/tables';
 import { buildTimetable } from '@forum/core/features/meetings/agenda/timetable';
-import { isEditable } from '@forum/core/features/meetings/schedule';
+import { getEffectiveStatus, isEditable } from '@forum/core/features/meetings/schedule';
 import type { Meeting } from '@forum/core/features/meetings/tables';
 import { STANDARD_AGENDA } from '@forum/core/features/meetings/templates/core-exercises';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
+import { useRow } from '@/data/use-row';
 import { useRows } from '@/data/use-rows';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -12,6 +15,7 @@ import { Group } from '@/ui/group';
 import { Row } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
+import { useCurrentInstant } from '../use-current-instant';
 import { AgendaApproval } from './agenda-approval';
 import { AgendaItemFormSheet } from './agenda-item-form-sheet';
 import { AgendaRow } from './agenda-row';
@@ -22,6 +26,8 @@ import { useAddExercises } from './use-add-exercises';
 
 export function AgendaSection({ meeting }: { meeting: Meeting }): ReactElement | null {
   const timetable = buildTimetable(meeting, useRows(agendaItems, { meetingId: meeting.id }));
+  const isInProgress = getEffectiveStatus(meeting, useCurrentInstant()) === 'in_progress';
+  const timer = useRow(meetingTimers, isInProgress ? getTimerId(meeting.id) : null);
   const addExercises = useAddExercises(meeting.id);
   const [isReordering, setIsReordering] = useState(false);
   const [openSheet, setOpenSheet] = useState<'templates' | 'form' | null>(null);
@@ -56,6 +62,7 @@ export function AgendaSection({ meeting }: { meeting: Meeting }): ReactElement |
               meeting={meeting}
               item={item}
               startsAt={startsAt}
+              status={timer ? getItemStatus(timer, item.id) : 'upcoming'}
               controls={isReordering && <ReorderButtons item={item} index={index} itemCount={itemCount} />}
             />
           ))}

@@ -9,6 +9,7 @@ import { meetingMinutes } from '@forum/core/features/meetings/minutes/tables';
 import type { Meeting } from '@forum/core/features/meetings/tables';
 import type { SyncClient } from '@forum/core/sync/sync-client-types';
 import type { ReactElement } from 'react';
+import { useShowRefusalsInline } from '@/data/inline-refusals';
 import { useSync } from '@/data/sync-context';
 import { useAction } from '@/data/use-action';
 import { useCopyText } from '@/data/use-copy-text';
@@ -16,6 +17,7 @@ import { useConfirmDiscard } from '@/data/use-discard-guard';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
 import { useUnsavedText } from './use-unsaved-text';
 
 async function appendToMinutes(sync: SyncClient, { id: meetingId, status }: Meeting, text: string): Promise<void> {
@@ -35,7 +37,8 @@ export function UnsavedTextNotice({ meeting }: { meeting: Meeting }): ReactEleme
   const sync = useSync();
   const copyText = useCopyText();
   const confirmDiscard = useConfirmDiscard();
-  const { text, clearUnsavedText } = useUnsavedText(meeting.id);
+  const { text, refusedSaves, clearUnsavedText } = useUnsavedText(meeting.id);
+  useShowRefusalsInline(text === '' ? [] : refusedSaves.map(({ commandId }) => commandId));
 
   const restoration = useAction(async () => {
     await appendToMinutes(sync, meeting, text);
@@ -48,6 +51,11 @@ export function UnsavedTextNotice({ meeting }: { meeting: Meeting }): ReactEleme
   if (text === '') return null;
   return (
     <Notice tone="warning" title="This text of yours is not in the minutes" message={text}>
+      {refusedSaves[0] && (
+        <Text variant="small" tone="muted">
+          Not allowed: {refusedSaves[0].reason}
+        </Text>
+      )}
       <Row wrap gap="lg">
         {meeting.status !== 'cancelled' && (
           <Button

@@ -6,13 +6,20 @@ import { useSync, useSyncStatus } from '@/data/sync-context';
 import { useMinutes } from './use-minutes';
 import { useRejectedRevisions } from './use-rejected-revisions';
 
-export function useUnsavedText(meetingId: string): { text: string; clearUnsavedText: () => Promise<void> } {
+interface UnsavedText {
+  text: string;
+  /** The saves that the server refused and the member has not dismissed. */
+  refusedSaves: readonly { commandId: string; reason: string }[];
+  clearUnsavedText: () => Promise<void>;
+}
+
+export function useUnsavedText(meetingId: string): UnsavedText {
   const sync = useSync();
   const minutes = useMinutes(meetingId);
   const [storedRevisions, setStoredRevisions] = useRejectedRevisions(meetingId);
   const refusedSaves = useSyncStatus((status) => status.refusedCommands)
     .filter(({ name }) => name === saveMinutes.name)
-    .map(({ id, args }) => ({ commandId: id, revision: args as MinutesRevision }))
+    .map(({ id, args, reason }) => ({ commandId: id, reason, revision: args as MinutesRevision }))
     .filter(({ revision }) => revision.meetingId === meetingId);
   const refusedRevisions = refusedSaves.map(({ revision }) => revision);
   const revisions = unionBy(storedRevisions, refusedRevisions, ({ revisionId }) => revisionId);
@@ -24,6 +31,7 @@ export function useUnsavedText(meetingId: string): { text: string; clearUnsavedT
 
   return {
     text: findUnsavedText(revisions, minutes?.body ?? ''),
+    refusedSaves,
     async clearUnsavedText() {
       for (const { commandId } of refusedSaves) await sync.dismissRefusedCommand(commandId);
       setStoredRevisions([]);

@@ -2,6 +2,7 @@ import { applyChange, deleteRow, upsertRow, type Change } from '../../../sync/ch
 import type { CommandContext, Reader } from '../../../sync/command';
 import { members } from '../../../sync/system-tables';
 import type { AnyTable, RawRow, ReadableRow } from '../../../sync/table';
+import { meetingRsvps } from '../../attendance/tables';
 import { hasStarted, sortByStart } from '../schedule';
 import { meetings } from '../tables';
 import { rotateRoles, type RoleHolders, type RotationMeeting, type RotationMember } from './rotation';
@@ -54,6 +55,7 @@ export async function withRolesReassigned({ read, now }: RotationContext, change
   const assignments = await listRowsAfter(read, roleAssignments, changes);
   const listAssignments = (meetingId: string): RoleAssignment[] =>
     assignments.filter((assignment) => assignment.meetingId === meetingId);
+  const declinedRsvps = (await listRowsAfter(read, meetingRsvps, changes)).filter(({ isAttending }) => !isAttending);
 
   const rotationMeetings = sortByStart(await listRowsAfter(read, meetings, changes))
     .filter(({ status }) => status !== 'cancelled')
@@ -63,7 +65,10 @@ export async function withRolesReassigned({ read, now }: RotationContext, change
       const isFinal = hasStarted(meeting, now) && !isNew;
       const fixedAssignments = listAssignments(meeting.id).filter(({ isManual }) => isFinal || isManual);
       const fixedHolders = Object.fromEntries(fixedAssignments.map(({ role, memberId }) => [role, memberId]));
-      return { id: meeting.id, startsAt: meeting.startsAt, isFinal, fixedHolders };
+      const unavailableMemberIds = declinedRsvps
+        .filter(({ meetingId }) => meetingId === meeting.id)
+        .map(({ memberId }) => memberId);
+      return { id: meeting.id, startsAt: meeting.startsAt, isFinal, fixedHolders, unavailableMemberIds };
     });
 
   const holdersByMeetingId = rotateRoles({

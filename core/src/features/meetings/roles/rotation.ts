@@ -1,3 +1,4 @@
+import { pickBy } from 'es-toolkit/object';
 import { RoleHistory } from './role-history';
 import { ROLES, type Role, type RoleSetting } from './tables';
 
@@ -53,23 +54,39 @@ function findFairestCandidate(
   )[0];
 }
 
-function assignMeeting(input: RotationInput, meeting: RotationMeeting, history: RoleHistory): RoleHolders {
-  const availableMembers = input.members.filter(({ id }) => !meeting.unavailableMemberIds?.includes(id));
-  const candidateIds = availableMembers.filter(({ isExempt }) => !isExempt).map(({ id }) => id);
-  const settings = ROLES.map((role) => getRoleSetting(input.settings, role)).filter(({ isEnabled }) => isEnabled);
-  const holders: RoleHolders = {};
-
-  // Manual and pinned holders go first, so that the rotation does not give them a second role.
-  for (const { role, pinnedMemberId } of settings) {
-    const preferredIds = [meeting.fixedHolders[role], pinnedMemberId];
-    const holderId = preferredIds.find((memberId) => availableMembers.some(({ id }) => id === memberId));
-    if (holderId) holders[role] = holderId;
-  }
-  for (const { role } of settings) {
+/** Returns `initialHolders`, with each vacant role of `roles` given to the fairest of `members`. */
+function fillVacantRoles(
+  initialHolders: RoleHolders,
+  roles: readonly Role[],
+  members: readonly RotationMember[],
+  history: RoleHistory,
+): RoleHolders {
+  const candidateIds = members.filter(({ isExempt }) => !isExempt).map(({ id }) => id);
+  const holders = { ...initialHolders };
+  for (const role of roles) {
     const holderId = holders[role] ?? findFairestCandidate(candidateIds, role, holders, history);
     if (holderId) holders[role] = holderId;
   }
   return holders;
+}
+
+function assignMeeting(input: RotationInput, meeting: RotationMeeting, history: RoleHistory): RoleHolders {
+  const availableMembers = input.members.filter(({ id }) => !meeting.unavailableMemberIds?.includes(id));
+  const settings = ROLES.map((role) => getRoleSetting(input.settings, role)).filter(({ isEnabled }) => isEnabled);
+  const roles = settings.map(({ role }) => role);
+
+  // Manual and pinned holders go first, so that the rotation does not give them a second role.
+  const preferredHolders: RoleHolders = {};
+  for (const { role, pinnedMemberId } of settings) {
+    const manualHolder = availableMembers.find(({ id }) => id === meeting.fixedHolders[role]);
+    const holder = manualHolder ?? input.members.find(({ id }) => id === pinnedMemberId);
+    if (holder) preferredHolders[role] = holder.id;
+  }
+
+  // Unavailable members are replaced in a second pass, so that the other holders keep their roles.
+  const plannedHolders = fillVacantRoles(preferredHolders, roles, input.members, history);
+  const availableHolders = pickBy(plannedHolders, (holderId) => availableMembers.some(({ id }) => id === holderId));
+  return fillVacantRoles(availableHolders, roles, availableMembers, history);
 }
 
 /** Returns the role holders of every meeting, by meeting id. */

@@ -1,0 +1,1 @@
+export { MeetingModeScreen as default } from '@/features/meeting-mode/meeting-mode-screen';

@@ -1,0 +1,1 @@
+export { NewPollScreen as default } from '@/features/polls/new-poll-screen';

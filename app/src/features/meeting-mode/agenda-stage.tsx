@@ -1,0 +1,60 @@
+import { describeDelay, forecastDelayMinutes, isBehind } from '@forum/core/features/meeting-mode/forecast';
+import type { ReactElement } from 'react';
+import { AttendanceRow } from '@/features/attendance/attendance-row';
+import { InstructionSteps } from '@/features/meetings/templates/instruction-steps';
+import { Columns, Stack } from '@/ui/layout';
+import { Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { spacing } from '@/ui/tokens';
+import { useIsLaptop } from '@/ui/use-is-laptop';
+import type { LiveMeeting } from './live-meeting';
+import { NextItemCard } from './next-item-card';
+import { SpeakingOrder } from './speaking-order';
+import { StageScreen, type StageProps } from './stage-screen';
+import { TimerControls } from './timer-controls';
+import { TimerDial } from './timer-dial';
+import { useServerTime } from './use-server-time';
+
+function ProgressLabel({ live }: { live: LiveMeeting }): ReactElement {
+  const { items, currentItem } = live;
+  const delayMinutes = useServerTime((time) => forecastDelayMinutes(live, time));
+  return (
+    <Text variant="caption" tone="muted" align="center">
+      {currentItem && `Item ${items.indexOf(currentItem) + 1} of ${items.length} · `}
+      <Text tone={isBehind(delayMinutes) ? 'warning' : 'muted'}>{describeDelay(delayMinutes)}</Text>
+    </Text>
+  );
+}
+
+export function AgendaStage(props: StageProps): ReactElement {
+  const { live } = props;
+  const isLaptop = useIsLaptop();
+  const instructions = live.currentItem?.instructions ?? '';
+  return (
+    <StageScreen
+      {...props}
+      title={live.currentItem?.title ?? 'Removed item'}
+      subtitle={<ProgressLabel live={live} />}
+      width={isLaptop ? 'wide' : 'readable'}
+      footer={<NextItemCard live={live} />}
+    >
+      <Stack style={{ paddingTop: isLaptop ? spacing.xxxl : spacing.xxl }}>
+        <Columns stackOnPhone gap="xxxl">
+          <Stack gap="xxl">
+            <TimerDial live={live} />
+            <TimerControls live={live} />
+          </Stack>
+          <Stack gap="xxl">
+            <SpeakingOrder live={live} />
+            {instructions !== '' && (
+              <Section title="How it goes">
+                <InstructionSteps instructions={instructions} />
+              </Section>
+            )}
+            <AttendanceRow meeting={live.meeting} />
+          </Stack>
+        </Columns>
+      </Stack>
+    </StageScreen>
+  );
+}
