@@ -4,6 +4,7 @@ import { scheduleMeeting } from '@forum/core/features/meetings/commands';
 import { suggestTitle } from '@forum/core/features/meetings/forms';
 import { addAddendum, lockMinutes, saveMinutes } from '@forum/core/features/meetings/minutes/commands';
 import { findActions } from '@forum/core/features/meetings/minutes/find-actions';
+import { scheduleSeries } from '@forum/core/features/meetings/series/commands';
 import { createTemplate } from '@forum/core/features/meetings/templates/commands';
 import { DEEP_DIVE, STANDARD_AGENDA } from '@forum/core/features/meetings/templates/core-exercises';
 import { deriveId } from '@forum/core/sync/ids';
@@ -23,24 +24,35 @@ export interface DemoMeeting {
   date: CalendarDate;
 }
 
+const RETREAT_MONTH_OFFSET = 3;
+const FUTURE_MONTH_OFFSETS = [0, 1, 2, 4, 5];
+
 function getSecondThursday(dateInMonth: CalendarDate): CalendarDate {
   const lastPossibleDate = dateInMonth.set({ day: 14 });
   return lastPossibleDate.subtract({ days: getDayOfWeek(lastPossibleDate, 'en-US', 'thu') });
 }
 
-/** `monthOffset` 0 is the next meeting. Offsets from -5 to 3 always exist. */
+/** `monthOffset` 0 is the next meeting. Offsets from -5 to 5 always exist. */
 export function getDemoMeeting({ today }: DemoForum, monthOffset: number): DemoMeeting {
   const hasMetThisMonth = getSecondThursday(today).compare(today) < 0;
   const date = getSecondThursday(today.add({ months: monthOffset + (hasMetThisMonth ? 1 : 0) }));
   return { id: deriveId('demo-meeting', monthOffset), date };
 }
 
-function createScheduleStep({ members }: DemoForum, { id, date }: DemoMeeting, location: string, at: Date): DemoStep {
-  const title = suggestTitle(date.toString());
-  const startsAt = getDemoInstant(date, '14:00').toISOString();
-  const endsAt = getDemoInstant(date, '18:00').toISOString();
-  const meeting = { id, title, location, startsAt, endsAt, timeZone: DEMO_TIME_ZONE };
-  return { at, actor: members.nora, run: (sync) => sync.execute(scheduleMeeting, meeting) };
+function createScheduleStep(
+  { members }: DemoForum,
+  plans: readonly (DemoMeeting & { location: string })[],
+  at: Date,
+): DemoStep {
+  const meetings = plans.map(({ id, date, location }) => ({
+    id,
+    title: suggestTitle(date.toString()),
+    location,
+    startsAt: getDemoInstant(date, '14:00').toISOString(),
+    endsAt: getDemoInstant(date, '18:00').toISOString(),
+    timeZone: DEMO_TIME_ZONE,
+  }));
+  return { at, actor: members.nora, run: (sync) => sync.execute(scheduleSeries, { meetings }) };
 }
 
 function createAgendaStep({ members }: DemoForum, meetingId: string, plan: MeetingPlan, at: Date): DemoStep {
@@ -60,11 +72,8 @@ function createAgendaStep({ members }: DemoForum, meetingId: string, plan: Meeti
   };
 }
 
-function listMinutesSteps(
-  { members }: DemoForum,
-  { id: meetingId, date }: DemoMeeting,
-  record: MeetingRecord,
-): DemoStep[] {
+function listMinutesSteps({ members }: DemoForum, record: DemoMeeting & MeetingRecord, isLatest: boolean): DemoStep[] {
+  const { id: meetingId, date } = record;
   const namedMembers = Object.values(members).map(({ memberId, name }) => ({ id: memberId, name }));
   const actions = findActions(record.minutes, namedMembers).map((action, index) => ({
     ...action,
@@ -81,7 +90,7 @@ function listMinutesSteps(
       if (record.addendum) await sync.execute(addAddendum, { id: sync.generateId(), meetingId, text: record.addendum });
     },
   };
-  const completedActions = record === PAST_MEETINGS.at(-1) ? actions.slice(1, 3) : actions;
+  const completedActions = isLatest ? actions.slice(1, 3) : actions;
   const completionSteps = completedActions.map(({ id, ownerId }, index): DemoStep => ({
     at: getDemoInstant(date.add({ days: 6 + 4 * index }), '09:00'),
     actor: Object.values(members).find(({ memberId }) => memberId === ownerId) ?? members.nora,
@@ -91,7 +100,7 @@ function listMinutesSteps(
 }
 
 function createRetreatStep(forum: DemoForum, at: Date): DemoStep {
-  const { id, date } = getDemoMeeting(forum, LATER_MEETING_LOCATIONS.length + 1);
+  const { id, date } = getDemoMeeting(forum, RETREAT_MONTH_OFFSET);
   return {
     at,
     actor: forum.members.julian,
@@ -118,25 +127,24 @@ Back in the room, share only your own answer.`,
 }
 
 export function listMeetingSteps(forum: DemoForum): DemoStep[] {
-  const pastSteps = PAST_MEETINGS.flatMap((record, index) => {
-    const meeting = getDemoMeeting(forum, index - PAST_MEETINGS.length);
-    const planningDate = meeting.date.subtract({ days: 3 });
-    const precedesForum = forum.today.compare(planningDate) >= DEMO_HISTORY_DAYS;
-    if (precedesForum) return [];
-    const plannedAt = getDemoInstant(planningDate, '09:00');
-    return [
-      createScheduleStep(forum, meeting, record.location, plannedAt),
-      createAgendaStep(forum, meeting.id, record, plannedAt),
-      ...listMinutesSteps(forum, meeting, record),
-    ];
-  });
+  const getPlanningDate = ({ date }: DemoMeeting): CalendarDate => date.subtract({ days: 3 });
+  const pastMeetings = PAST_MEETINGS.map((record, index) => ({
+    ...record,
+    ...getDemoMeeting(forum, index - PAST_MEETINGS.length),
+  })).filter((meeting) => forum.today.compare(getPlanningDate(meeting)) < DEMO_HISTORY_DAYS);
+  const futureMeetings = FUTURE_MONTH_OFFSETS.map((monthOffset) => ({
+    ...getDemoMeeting(forum, monthOffset),
+    location: LATER_MEETING_LOCATIONS[monthOffset - 1] ?? NEXT_MEETING.location,
+  }));
+  const firstPlannedAt = getDemoInstant(forum.today.subtract({ days: DEMO_HISTORY_DAYS - 1 }), '08:00');
   const plannedAt = getDemoInstant(getDemoMeeting(forum, -1).date, '18:30');
-  const scheduleSteps = [NEXT_MEETING.location, ...LATER_MEETING_LOCATIONS].map((location, monthOffset) =>
-    createScheduleStep(forum, getDemoMeeting(forum, monthOffset), location, plannedAt),
-  );
   return [
-    ...pastSteps,
-    ...scheduleSteps,
+    createScheduleStep(forum, pastMeetings, firstPlannedAt),
+    ...pastMeetings.flatMap((meeting) => [
+      createAgendaStep(forum, meeting.id, meeting, getDemoInstant(getPlanningDate(meeting), '09:00')),
+      ...listMinutesSteps(forum, meeting, meeting === pastMeetings.at(-1)),
+    ]),
+    createScheduleStep(forum, futureMeetings, plannedAt),
     createAgendaStep(forum, getDemoMeeting(forum, 0).id, NEXT_MEETING, plannedAt),
     createRetreatStep(forum, plannedAt),
   ];

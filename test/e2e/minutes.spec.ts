@@ -90,7 +90,7 @@ test('minutes typed offline while another member took the pen are offered back @
   await page.context().setOffline(false);
 
   await expect(page.getByText('This text of yours is not in the minutes')).toBeVisible();
-  await page.getByRole('button', { name: 'Dismiss' }).click();
+  await expect(page.getByText('Not allowed')).toHaveText(['Not allowed: Another member has taken the pen.']);
   await captureScreens(page, 'minutes-conflict');
   await page.getByRole('button', { name: 'Add to the minutes' }).click();
   await expect(page.getByText('This text of yours is not in the minutes')).toBeHidden();

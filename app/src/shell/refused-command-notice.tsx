@@ -16,7 +16,8 @@ export function RefusedCommandNotice(): ReactElement | null {
   const refusedCommands = useSyncStatus((status) => status.refusedCommands);
   // The thread on screen shows its own refused messages.
   const idsInThread = useFailedMessages(useVisibleThreadId()).map(({ id }) => id);
-  const [command, ...laterCommands] = refusedCommands.filter(({ id }) => !idsInThread.includes(id));
+  const inlineIds = [...idsInThread, ...useInlineRefusalIds()];
+  const [command, ...laterCommands] = refusedCommands.filter(({ id }) => !inlineIds.includes(id));
   const copyText = useCopyText();
   const dismissal = useAction((commandId: string) => sync.dismissRefusedCommand(commandId));
   if (!command) return null;

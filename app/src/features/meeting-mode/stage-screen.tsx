@@ -20,7 +20,7 @@ export function StageScreen({ live, onParkTopic, footer, ...screen }: StageProps
       header="compact"
       documentTitle="Meeting mode"
       back={{ label: 'Meeting', href: meetingHref, icon: X }}
-      actions={<Button variant="text" label="Minutes" href={`${meetingHref}/minutes`} />}
+      actions={<Button variant="text" label="Minutes" href={`${meetingHref}/minutes?from=live`} />}
       footer={
         <Row gap="sm" align="stretch">
           <Stack grow justify="center">

@@ -15,6 +15,7 @@ function MinutesEditorScreen({ meeting }: { meeting: Meeting }): ReactElement {
   const editor = useMinutesEditor(meeting.id);
   const isLaptop = useIsLaptop();
   const meetingHref = `/meetings/${meeting.id}` as const;
+  const isFromMeetingMode = useLocalSearchParams<{ from?: string }>().from === 'live';
 
   // Locking, by this member or another, leads to the summary.
   const shouldLeave = useIsFocused() && !isEditable(meeting);
@@ -32,7 +33,11 @@ function MinutesEditorScreen({ meeting }: { meeting: Meeting }): ReactElement {
       header="compact"
       title={meeting.title}
       documentTitle="Minutes"
-      back={{ label: 'Meeting', href: meetingHref }}
+      back={
+        isFromMeetingMode
+          ? { label: 'Meeting mode', href: `${meetingHref}/live` }
+          : { label: 'Meeting', href: meetingHref }
+      }
       width="wide"
       footer={suggestionBar}
     >
