@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { saveEntry } from '@forum/core/features/finance/save-entry';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { buildExpense } from '../finance/support/entry-builders';
 import { createTestForum } from '../support/forum';
 import { renderAppAs } from './support/render-app';
@@ -14,21 +14,21 @@ async function createForumWithExpense() {
 }
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 test('check 7: $90 split among three gives balances and suggestions', async () => {
   const [a] = await createTestForum(server, ['A', 'B', 'C']);
   await renderAppAs(a, { url: '/finance' });
 
-  fireEvent.press(await screen.findByRole('link', { name: 'Add expense' }));
-  fireEvent.changeText(await screen.findByLabelText('Description'), 'Dinner');
-  fireEvent.changeText(screen.getByLabelText('Amount'), '90');
+  await fireEventAsync.press(await screen.findByRole('link', { name: 'Add expense' }));
+  await fireEventAsync.changeText(await screen.findByLabelText('Description'), 'Dinner');
+  await fireEventAsync.changeText(screen.getByLabelText('Amount'), '90');
   await pressButton('Save expense');
 
-  expect(await screen.findByRole('link', { name: /^A ?\+60\.00$/ })).toBeOnTheScreen();
-  expect(screen.getByRole('link', { name: /^B ?−30\.00$/ })).toBeOnTheScreen();
-  expect(screen.getByRole('link', { name: /^C ?−30\.00$/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('link', { name: 'A' })).toHaveTextContent('A+60.00');
+  expect(screen.getByRole('link', { name: 'B' })).toHaveTextContent('B−30.00');
+  expect(screen.getByRole('link', { name: 'C' })).toHaveTextContent('C−30.00');
   expect(screen.getByText('B pays A 30.00')).toBeOnTheScreen();
   expect(screen.getByText('C pays A 30.00')).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { importFormSchema, suggestMatches } from '@forum/core/features/finance/s
 import { buildImportArgs, planImport } from '@forum/core/features/finance/splitwise/plan-import';
 import type { SplitwiseFile } from '@forum/core/features/finance/splitwise/read-splitwise';
 import { ledgerEntries } from '@forum/core/features/finance/tables';
+import { router } from 'expo-router';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState, type ReactElement } from 'react';
 import { FormSelect } from '@/data/form-fields';
@@ -13,7 +14,6 @@ import { useRows } from '@/data/use-rows';
 import { Button } from '@/ui/button';
 import { Group } from '@/ui/group';
 import { ListRow } from '@/ui/list-row';
-import { navigateBack } from '@/ui/navigate-back';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
@@ -49,7 +49,7 @@ export function ImportReviewScreen({ file, fileName, onChangeFile }: ImportRevie
     onSubmit: ({ partyIds }) => sync.execute(importLedger, buildImportArgs(plan, partyIds, sync.generateId)),
     onSuccess() {
       showToast(`Imported ${formatEntryCount(newCount)}`);
-      navigateBack(BACK_TO_FINANCE.href);
+      router.dismissTo(BACK_TO_FINANCE.href);
     },
   });
   const options = [...people.map(toPartyOption), GUEST_OPTION];
