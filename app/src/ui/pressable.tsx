@@ -50,7 +50,7 @@ export function Pressable({
   const handlePress = onPress && ((): void => void onPress());
 
   function renderContent({ pressed }: { pressed: boolean }): ReactElement {
-    const highlightStyle = { borderRadius, backgroundColor: colors.control, opacity: pressed ? 0.24 : 0.12 };
+    const highlightStyle = { borderRadius, backgroundColor: colors.control, opacity: pressed ? 0.24 : 0.08 };
     const content = (
       <>
         {(pressed || isHovered) && !props.disabled && (
