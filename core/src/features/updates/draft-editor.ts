@@ -52,7 +52,7 @@ export class DraftEditor {
 
   constructor(
     private readonly sync: SyncClient,
-    private readonly month: string,
+    readonly month: string,
   ) {}
 
   /** Loads the draft and follows its changes. The returned function saves what is left. */

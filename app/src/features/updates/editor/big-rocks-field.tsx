@@ -1,5 +1,6 @@
 import { findFreeRockField } from '@forum/core/features/updates/big-rocks';
 import { MAX_ROCK_COUNT, type Section } from '@forum/core/features/updates/content';
+import type { DraftEditor } from '@forum/core/features/updates/draft-editor';
 import { listRockFields, type RockField } from '@forum/core/features/updates/draft-fields';
 import { FIELD_LABELS } from '@forum/core/features/updates/labels';
 import { union, without } from 'es-toolkit/array';
@@ -7,6 +8,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, type TextInputKeyPressEvent } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
 import { Group } from '@/ui/group';
@@ -15,15 +18,17 @@ import { Row, Stack } from '@/ui/layout';
 import { spacing } from '@/ui/tokens';
 import { RockNumber } from '../rock-number';
 import { DraftTextField } from './draft-text-field';
-import type { UpdateEditor } from './use-update-editor';
 
-export function BigRocksField({ editor, section }: { editor: UpdateEditor; section: Section }): ReactElement {
+export function BigRocksField({ draft, section }: { draft: DraftEditor; section: Section }): ReactElement {
   // A row that was added or focused stays in view while it is empty.
   const [openedFields, setOpenedFields] = useState<RockField[]>([]);
-  const { values } = editor;
-  const visibleFields = listRockFields(section).filter((field) => values[field] !== '' || openedFields.includes(field));
-  const freeField = findFreeRockField(values, section);
-  const rockCount = editor.content.sections[section].bigRocks.length;
+  const fields = listRockFields(section);
+  const filledFields = useStore(
+    draft.state,
+    useShallow(({ values }) => fields.filter((field) => values[field].trim() !== '')),
+  );
+  const visibleFields = fields.filter((field) => filledFields.includes(field) || openedFields.includes(field));
+  const freeField = useStore(draft.state, ({ values }) => findFreeRockField(values, section));
   const openField = (field: RockField): void => setOpenedFields(union(openedFields, [field]));
 
   function addRockOnEnter(event: TextInputKeyPressEvent): void {
@@ -33,19 +38,19 @@ export function BigRocksField({ editor, section }: { editor: UpdateEditor; secti
   }
 
   function removeRock(field: RockField): void {
-    editor.setValues({ [field]: '' });
+    draft.setValues({ [field]: '' });
     setOpenedFields(without(openedFields, field));
   }
 
   return (
-    <Field label={FIELD_LABELS.bigRocks} detail={`${rockCount} of ${MAX_ROCK_COUNT}`}>
+    <Field label={FIELD_LABELS.bigRocks} detail={`${filledFields.length} of ${MAX_ROCK_COUNT}`}>
       <Group plain>
         {visibleFields.map((field, index) => (
           <Row key={field} gap="xs" style={styles.row}>
             <RockNumber index={index} />
             <Stack grow>
               <DraftTextField
-                editor={editor}
+                draft={draft}
                 field={field}
                 label={`Big rock ${index + 1}`}
                 hideLabel
@@ -53,10 +58,10 @@ export function BigRocksField({ editor, section }: { editor: UpdateEditor; secti
                 minLines={1}
                 submitBehavior="blurAndSubmit"
                 enterKeyHint="done"
-                autoFocus={values[field] === ''}
+                autoFocus={!filledFields.includes(field)}
                 onKeyPress={addRockOnEnter}
                 onFocus={() => openField(field)}
-                onChangeText={(text) => editor.setValues({ [field]: text.replace(/\n/g, ' ') })}
+                onChangeText={(text) => draft.setValues({ [field]: text.replace(/\n/g, ' ') })}
                 style={styles.input}
               />
             </Stack>

@@ -1,7 +1,7 @@
 import { isUpdateEmpty, type Section } from '@forum/core/features/updates/content';
 import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useDescribeError } from '@/data/failure';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
@@ -44,10 +44,10 @@ export function EditorScreen({ month }: { month: string }): ReactElement {
     if (await editor.flush()) router.setParams({ month: nextMonth });
   }
 
-  function continueToSection(nextSection: Section): void {
+  const continueToSection = useCallback((nextSection: Section) => {
     setSection(nextSection);
-    setScreenKey(screenKey + 1);
-  }
+    setScreenKey((key) => key + 1);
+  }, []);
 
   const menu = <EditorMenu editor={editor} />;
   const toolbar = (
@@ -90,7 +90,7 @@ export function EditorScreen({ month }: { month: string }): ReactElement {
         <LoadingState />
       ) : (
         <UpdateForm
-          editor={editor}
+          draft={editor.draft}
           selectedSection={section}
           onSelectSection={setSection}
           onContinue={continueToSection}

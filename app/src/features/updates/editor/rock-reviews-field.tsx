@@ -1,7 +1,9 @@
 import { listRocksToReview, reviewRock, type ReviewedRock } from '@forum/core/features/updates/big-rocks';
 import { ROCK_OUTCOMES, type RockOutcome, type Section } from '@forum/core/features/updates/content';
+import type { DraftEditor } from '@forum/core/features/updates/draft-editor';
 import { FIELD_LABELS } from '@forum/core/features/updates/labels';
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { Chip } from '@/ui/chip';
 import { Field } from '@/ui/field';
 import { Group } from '@/ui/group';
@@ -9,26 +11,26 @@ import { Row, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useToast } from '@/ui/toast';
 import { useIsLaptop } from '@/ui/use-is-laptop';
-import type { UpdateEditor } from './use-update-editor';
 
 const ACTION_LABELS: Record<RockOutcome, string> = { done: 'Done', carried: 'Carry on', dropped: 'Drop' };
 
 interface RockReviewsFieldProps {
-  editor: UpdateEditor;
+  draft: DraftEditor;
   section: Section;
   previousRocks: readonly string[];
 }
 
-export function RockReviewsField({ editor, section, previousRocks }: RockReviewsFieldProps): ReactElement | null {
+export function RockReviewsField({ draft, section, previousRocks }: RockReviewsFieldProps): ReactElement | null {
   const showToast = useToast();
   const isLaptop = useIsLaptop();
-  const rocks = listRocksToReview(previousRocks, editor.values[`${section}.rockReviews`]);
+  const reviews = useStore(draft.state, ({ values }) => values[`${section}.rockReviews`]);
+  const rocks = listRocksToReview(previousRocks, reviews);
   if (rocks.length === 0) return null;
 
   function toggleOutcome(rock: ReviewedRock, outcome: RockOutcome): void {
     const review = { text: rock.text, outcome: rock.outcome === outcome ? null : outcome };
-    const edits = reviewRock(editor.values, section, previousRocks, review);
-    if (edits) editor.setValues(edits);
+    const edits = reviewRock(draft.state.getState().values, section, previousRocks, review);
+    if (edits) draft.setValues(edits);
     else showToast({ title: 'You already have three big rocks', message: 'Remove one to carry this one on.' });
   }
 

@@ -1,27 +1,28 @@
 import type { Section } from '@forum/core/features/updates/content';
+import type { DraftEditor } from '@forum/core/features/updates/draft-editor';
 import { FIELD_LABELS, SECTION_LABELS } from '@forum/core/features/updates/labels';
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { Columns, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
 import { useIsLaptop } from '@/ui/use-is-laptop';
-import { ParkButton } from '../park-button';
 import { BigRocksField } from './big-rocks-field';
 import { DraftTextField } from './draft-text-field';
 import { FeelingsField } from './feelings-field';
 import { RatingSlider } from './rating-slider';
 import { RockReviewsField } from './rock-reviews-field';
-import type { UpdateEditor } from './use-update-editor';
 
 interface SectionFormProps {
-  editor: UpdateEditor;
+  draft: DraftEditor;
   section: Section;
   previousRocks: readonly string[];
 }
 
-export function SectionForm({ editor, section, previousRocks }: SectionFormProps): ReactElement {
+export function SectionForm({ draft, section, previousRocks }: SectionFormProps): ReactElement {
   const isLaptop = useIsLaptop();
-  const { values, setValues } = editor;
+  const rating = useStore(draft.state, ({ values }) => values[`${section}.rating`]);
+  const feelings = useStore(draft.state, ({ values }) => values[`${section}.feelings`]);
   const title = SECTION_LABELS[section];
   const minLines = isLaptop ? 4 : 2;
   return (
@@ -34,36 +35,33 @@ export function SectionForm({ editor, section, previousRocks }: SectionFormProps
         )}
         <RatingSlider
           label={`${title} rating`}
-          rating={values[`${section}.rating`]}
-          onChange={(rating) => setValues({ [`${section}.rating`]: rating })}
+          rating={rating}
+          onChange={(value) => draft.setValues({ [`${section}.rating`]: value })}
         />
       </Columns>
       <Columns gap="xl" stackOnPhone>
         <DraftTextField
-          editor={editor}
+          draft={draft}
           field={`${section}.peak`}
           label={FIELD_LABELS.peak}
           placeholder="The best moment of the month"
           minLines={minLines}
         />
         <DraftTextField
-          editor={editor}
+          draft={draft}
           field={`${section}.valley`}
           label={FIELD_LABELS.valley}
           placeholder="The hardest one"
           minLines={minLines}
-          detail={<ParkButton subject={`${title} valley`} text={values[`${section}.valley`]} />}
+          parkingSubject={`${title} valley`}
         />
       </Columns>
-      <RockReviewsField editor={editor} section={section} previousRocks={previousRocks} />
-      <BigRocksField editor={editor} section={section} />
+      <RockReviewsField draft={draft} section={section} previousRocks={previousRocks} />
+      <BigRocksField draft={draft} section={section} />
       <Columns gap="xl" stackOnPhone>
-        <FeelingsField
-          words={values[`${section}.feelings`]}
-          onChange={(words) => setValues({ [`${section}.feelings`]: words })}
-        />
+        <FeelingsField words={feelings} onChange={(words) => draft.setValues({ [`${section}.feelings`]: words })} />
         <DraftTextField
-          editor={editor}
+          draft={draft}
           field={`${section}.significance`}
           label={FIELD_LABELS.significance}
           detail="Optional"

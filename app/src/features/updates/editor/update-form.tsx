@@ -1,31 +1,38 @@
 import { SECTIONS, type Section } from '@forum/core/features/updates/content';
+import type { DraftEditor } from '@forum/core/features/updates/draft-editor';
 import { FIELD_LABELS, SECTION_LABELS } from '@forum/core/features/updates/labels';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement } from 'react';
 import { Button } from '@/ui/button';
 import { Divider } from '@/ui/divider';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { useIsLaptop } from '@/ui/use-is-laptop';
-import { ParkButton } from '../park-button';
 import { DraftTextField } from './draft-text-field';
 import { SectionForm } from './section-form';
 import { usePreviousContent } from './use-previous-content';
-import type { UpdateEditor } from './use-update-editor';
 
 const SECTION_OPTIONS = SECTIONS.map((section) => ({ value: section, label: SECTION_LABELS[section] }));
 
 interface UpdateFormProps {
-  editor: UpdateEditor;
+  draft: DraftEditor;
   selectedSection: Section;
   onSelectSection: (section: Section) => void;
   /** Called from the end of a section, with the one that follows it. */
   onContinue: (section: Section) => void;
 }
 
-/** A phone shows one section at a time. A laptop shows all three, so that Tab runs through the whole update. */
-export function UpdateForm({ editor, selectedSection, onSelectSection, onContinue }: UpdateFormProps): ReactElement {
+/**
+ * A phone shows one section at a time. A laptop shows all three, so that Tab runs through the whole update.
+ * It is memoized and each field subscribes to its own value, so a keystroke renders no other field.
+ */
+export const UpdateForm = memo(function UpdateForm({
+  draft,
+  selectedSection,
+  onSelectSection,
+  onContinue,
+}: UpdateFormProps): ReactElement {
   const isLaptop = useIsLaptop();
-  const previousContent = usePreviousContent(editor.month);
+  const previousContent = usePreviousContent(draft.month);
   const nextSection = isLaptop ? undefined : SECTIONS[SECTIONS.indexOf(selectedSection) + 1];
   return (
     <>
@@ -42,7 +49,7 @@ export function UpdateForm({ editor, selectedSection, onSelectSection, onContinu
       {(isLaptop ? SECTIONS : [selectedSection]).map((section) => (
         <Fragment key={section}>
           <SectionForm
-            editor={editor}
+            draft={draft}
             section={section}
             previousRocks={previousContent?.sections[section].bigRocks ?? []}
           />
@@ -58,13 +65,13 @@ export function UpdateForm({ editor, selectedSection, onSelectSection, onContinu
         />
       ) : (
         <DraftTextField
-          editor={editor}
+          draft={draft}
           field="topic"
           label={FIELD_LABELS.topic}
           placeholder="Anything you would like to explore together?"
-          detail={<ParkButton subject="topic" text={editor.values.topic} />}
+          parkingSubject="topic"
         />
       )}
     </>
   );
-}
+});

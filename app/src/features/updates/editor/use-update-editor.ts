@@ -12,6 +12,8 @@ type DraftActions = Pick<DraftEditor, 'setValues' | 'resolveConflict' | 'flush' 
 
 /** Read a field from `values`, and change any fields with `setValues`, which autosaves. */
 export interface UpdateEditor extends DraftEditorState, DraftActions {
+  /** Keeps its identity, for components that subscribe to single fields. */
+  draft: DraftEditor;
   month: string;
   /** `values` as the forum would read them. */
   content: UpdateContent;
@@ -23,15 +25,26 @@ export interface UpdateEditor extends DraftEditorState, DraftActions {
 export function useUpdateEditor(month: string): UpdateEditor {
   const sync = useSync();
   const { lifecycle } = useDevice();
-  const [editor] = useState(() => new DraftEditor(sync, month));
-  useEffect(() => editor.start(), [editor]);
-  useEffect(() => lifecycle.subscribeToActivity(() => void editor.flush()), [lifecycle, editor]);
+  const [draft] = useState(() => new DraftEditor(sync, month));
+  useEffect(() => draft.start(), [draft]);
+  useEffect(() => lifecycle.subscribeToActivity(() => void draft.flush()), [lifecycle, draft]);
 
-  const state = useStore(editor.state);
+  const state = useStore(draft.state);
   useUnloadWarning(state.isDirty);
 
   const content = toUpdateContent(state.values);
   const hasUnsharedEdits = state.shared !== undefined && !isEqual(content, state.shared.content);
-  const { setValues, resolveConflict, flush, unshareUpdate, deleteUpdate } = editor;
-  return { ...state, month, content, hasUnsharedEdits, setValues, resolveConflict, flush, unshareUpdate, deleteUpdate };
+  const { setValues, resolveConflict, flush, unshareUpdate, deleteUpdate } = draft;
+  return {
+    ...state,
+    draft,
+    month,
+    content,
+    hasUnsharedEdits,
+    setValues,
+    resolveConflict,
+    flush,
+    unshareUpdate,
+    deleteUpdate,
+  };
 }
