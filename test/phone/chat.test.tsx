@@ -1,14 +1,14 @@
 import { messages } from '@forum/core/features/chat/tables';
 import { mediaItems } from '@forum/core/features/media/tables';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { listBodies, listSyncedRows, sendText } from '../chat/support';
 import { createTestForum } from '../support/forum';
 import { renderAppAs } from './support/render-app';
 import { server } from './support/server';
 
 async function submitMessage(text) {
-  fireEvent.changeText(await screen.findByLabelText('Message'), text);
-  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+  await fireEventAsync.changeText(await screen.findByLabelText('Message'), text);
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Send' }));
 }
 
 test('check 10: a message written in airplane mode goes from pending to sent, and arrives once', async () => {
@@ -30,12 +30,12 @@ test('Home leads to an unread direct message, and a long press replies to it', a
   const [nora, idris] = await createTestForum(server, ['Nora', 'Idris']);
   const questionId = await sendText(idris, 'Coffee?', { recipientId: nora.memberId });
   await renderAppAs(nora);
-  fireEvent.press(await screen.findByRole('link', { name: '1 unread message' }));
-  fireEvent.press(await screen.findByRole('link', { name: 'Idris, 1 unread message, Coffee?' }));
+  await fireEventAsync.press(await screen.findByRole('link', { name: '1 unread message' }));
+  await fireEventAsync.press(await screen.findByRole('link', { name: 'Idris, 1 unread message, Coffee?' }));
   await screen.findByText('New messages');
 
-  fireEvent(screen.getByText('Coffee?'), 'longPress');
-  fireEvent.press(await screen.findByRole('menuitem', { name: 'Reply' }));
+  await fireEventAsync(screen.getByText('Coffee?'), 'longPress');
+  await fireEventAsync.press(await screen.findByRole('menuitem', { name: 'Reply' }));
   await screen.findByRole('button', { name: 'Cancel reply' });
   await submitMessage('Gladly');
 
@@ -50,9 +50,9 @@ test('a photo from the library is sent without a caption', async () => {
   const [nora, idris] = await createTestForum(server, ['Nora', 'Idris']);
   await renderAppAs(nora, { url: `/chat/${idris.memberId}` });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Add a photo' }));
+  await fireEventAsync.press(await screen.findByRole('button', { name: 'Add a photo' }));
   await screen.findByRole('img', { name: 'Photo to send' });
-  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Send' }));
 
   await screen.findByText(/· Sent$/);
   expect(await act(() => listSyncedRows(idris, mediaItems))).toMatchObject([

@@ -8,17 +8,17 @@ import { SplitView } from '@/ui/split-view';
 import { ThreadListScreen } from './thread-list-screen';
 import { ThreadScreen } from './thread/thread-screen';
 
-/** Serves `/chat` and `/chat/[thread]?message=ID`. Without a `thread`, a laptop shows the forum channel. */
+/** Serves `/chat/[thread]`, with an optional `message` id to open at. */
 export function ChatScreen(): ReactElement {
-  const { thread, message } = useLocalSearchParams<{ thread?: string; message?: string }>();
+  const { thread, message } = useLocalSearchParams<{ thread: string; message?: string }>();
   const { memberId } = useSync();
-  const peerId = thread === undefined ? null : parseThreadSegment(thread);
+  const peerId = parseThreadSegment(thread);
   const peer = useRow(members, peerId);
   if (peerId !== null && (!peer || peerId === memberId)) return <Redirect href="/chat" />;
 
   return (
     <SplitView
-      primary={thread === undefined ? 'list' : 'detail'}
+      primary="detail"
       list={<ThreadListScreen selectedPeerId={peerId} />}
       detail={<ThreadScreen key={[peerId, message].join()} peer={peer} initialMessageId={message} />}
     />

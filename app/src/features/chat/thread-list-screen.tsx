@@ -12,7 +12,7 @@ import { useIsLaptop } from '@/ui/use-is-laptop';
 import { ThreadRow } from './thread-row';
 import { useExpiryCutoff } from './use-expiry-cutoff';
 
-export function ThreadListScreen({ selectedPeerId }: { selectedPeerId: string | null }): ReactElement {
+export function ThreadListScreen({ selectedPeerId }: { selectedPeerId?: string | null }): ReactElement {
   const sync = useSync();
   const isLaptop = useIsLaptop();
   const expiryCutoff = useExpiryCutoff();

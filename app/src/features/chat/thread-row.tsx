@@ -3,7 +3,7 @@ import type { ThreadSummary } from '@forum/core/features/chat/unread';
 import { formatRelativeDate, formatTime } from '@forum/core/time/format';
 import { getPlainDate } from '@forum/core/time/plain-date';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { Suspense, type ReactElement, type ReactNode } from 'react';
 import { useForum } from '@/data/use-forum';
 import { useMemberName } from '@/data/use-members';
 import { useTimeZone, useToday } from '@/data/use-now';
@@ -17,15 +17,24 @@ import { PendingLabel } from '@/ui/pending-marker';
 import { usePane } from '@/ui/split-view';
 import { Text } from '@/ui/text';
 import { formatUnreadCount, summarizeMessage } from './chat-labels';
-import { useDraftText } from './composer/use-draft';
+import { useDraft } from './composer/use-draft';
 
-function usePreview({ peerId, threadId, lastMessage }: ThreadSummary, showsDraft: boolean): string {
+function usePreview({ peerId, lastMessage }: ThreadSummary): string {
   const getShortName = useShortName();
-  const [draftText] = useDraftText(threadId);
-  if (showsDraft && draftText.trim() !== '') return `Draft: ${draftText.trim()}`;
   if (!lastMessage) return 'No messages yet';
   const summary = summarizeMessage(lastMessage);
   return lastMessage.senderId === peerId ? summary : `${getShortName(lastMessage.senderId)}: ${summary}`;
+}
+
+/** Reading the draft here also lets the thread open without suspending. */
+function DraftOrPreview({ summary, preview }: { summary: ThreadSummary; preview: string }): ReactNode {
+  const [{ text }] = useDraft(summary.threadId);
+  if (text.trim() === '' || summary.unreadCount > 0) return preview;
+  return (
+    <>
+      <Text tone="accent">Draft:</Text> {text.trim()}
+    </>
+  );
 }
 
 function ActivityTime({ sentAt, isUnread }: { sentAt: string; isUnread: boolean }): ReactElement {
@@ -45,7 +54,7 @@ export function ThreadRow({ summary, isSelected }: { summary: ThreadSummary; isS
   const forum = useForum();
   const getMemberName = useMemberName();
   const title = peerId === null ? forum.name : getMemberName(peerId);
-  const preview = usePreview(summary, !isSelected && !isUnread);
+  const preview = usePreview(summary);
   // Beside an open thread, changing the route's parameters keeps the list mounted.
   const target = usePane().isPrimary
     ? { href: getThreadPath(peerId) }
@@ -72,7 +81,9 @@ export function ThreadRow({ summary, isSelected }: { summary: ThreadSummary; isS
       subtitle={
         <Row gap="sm">
           <Text variant="small" tone={isUnread ? 'text' : 'muted'} numberOfLines={1} grow>
-            {preview}
+            <Suspense fallback={preview}>
+              {isSelected ? preview : <DraftOrPreview summary={summary} preview={preview} />}
+            </Suspense>
           </Text>
           <Badge count={unreadCount} />
         </Row>

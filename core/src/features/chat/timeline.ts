@@ -59,12 +59,12 @@ export function buildTimeline(
   for (const entry of entries) {
     const { message } = entry;
     const date = getPlainDate(message.sentAt, timeZone);
-    items.push(...listRetentionItems(settings, lastMessage, message));
     // An unsent message keeps the time at which it was written, which may precede the message above it.
     if (date > lastDate) {
       items.push({ type: 'day', key: `day/${date}`, date });
       lastDate = date;
     }
+    items.push(...listRetentionItems(settings, lastMessage, message));
     if (message.id === firstUnreadId) items.push({ type: 'unread', key: `unread/${message.id}` });
 
     const itemAbove = items.at(-1);

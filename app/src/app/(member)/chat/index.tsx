@@ -1,1 +1,1 @@
-export { ChatScreen as default } from '@/features/chat/chat-screen';
+export { ChatIndexScreen as default } from '@/features/chat/chat-index-screen';

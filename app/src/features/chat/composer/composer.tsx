@@ -2,7 +2,7 @@ import { MAX_MESSAGE_LENGTH } from '@forum/core/features/chat/tables';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, RefObject } from 'react';
+import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { SealedImage } from '@/features/media/sealed-image';
 import { UploadRow } from '@/features/media/upload-row';
@@ -17,10 +17,14 @@ import { Quote } from '../message/quote';
 import type { Thread } from '../thread/thread';
 import { useComposer } from './use-composer';
 
+export interface ComposerHandle {
+  startReply: (messageId: string) => void;
+}
+
 interface ComposerProps {
   thread: Thread;
-  inputRef: RefObject<TextInput | null>;
   onQueued: () => void;
+  ref: Ref<ComposerHandle>;
 }
 
 function describeExcess(excessLength: number): string {
@@ -28,11 +32,20 @@ function describeExcess(excessLength: number): string {
   return `A message holds up to ${limit} characters. Shorten this one by ${excessLength.toLocaleString('en-US')}.`;
 }
 
-export function Composer({ thread, inputRef, onQueued }: ComposerProps): ReactElement {
+export function Composer({ thread, onQueued, ref }: ComposerProps): ReactElement {
+  const inputRef = useRef<TextInput>(null);
   const isLaptop = useIsLaptop();
   const getShortName = useShortName();
   const composer = useComposer(thread, onQueued);
   const { replyTarget, photo, upload, excessLength } = composer;
+
+  useImperativeHandle(ref, () => ({
+    startReply(messageId) {
+      composer.setReplyTarget(messageId);
+      // The message's menu holds the focus until it has closed.
+      requestAnimationFrame(() => inputRef.current?.focus());
+    },
+  }));
 
   function sendAndKeepFocus(): void {
     void composer.sendDraft();
@@ -46,7 +59,7 @@ export function Composer({ thread, inputRef, onQueued }: ComposerProps): ReactEl
           <Stack grow>
             <Quote message={replyTarget} />
           </Stack>
-          <IconButton label="Cancel reply" icon={X} tone="muted" onPress={composer.cancelReply} />
+          <IconButton label="Cancel reply" icon={X} tone="muted" onPress={() => composer.setReplyTarget(undefined)} />
         </Row>
       )}
       {upload && (

@@ -10,7 +10,7 @@ import type { Upload } from '@/features/media/upload-queue';
 import { usePhotoUpload } from '@/features/media/use-photo-upload';
 import type { Thread } from '../thread/thread';
 import { useExpiryCutoff } from '../use-expiry-cutoff';
-import { useDraftReplyId, useDraftText } from './use-draft';
+import { EMPTY_DRAFT, useDraft } from './use-draft';
 
 interface ComposerState {
   text: string;
@@ -18,7 +18,7 @@ interface ComposerState {
   /** The number of characters past the limit, or zero. */
   excessLength: number;
   replyTarget: Message | undefined;
-  cancelReply: () => void;
+  setReplyTarget: (messageId: string | undefined) => void;
   photo: UploadedMedia | undefined;
   upload: Upload | undefined;
   pickPhoto: () => unknown;
@@ -31,11 +31,10 @@ export function useComposer({ threadId, peerId: recipientId }: Thread, onQueued:
   const sync = useSync();
   const execute = useExecute();
   const expiryCutoff = useExpiryCutoff();
-  const [text, setText] = useDraftText(threadId);
-  const [replyId, setReplyId] = useDraftReplyId(threadId);
+  const [{ text, replyToId }, setDraft] = useDraft(threadId);
   const [photo, setPhoto] = useState<UploadedMedia>();
   const { pickPhoto, upload } = usePhotoUpload(setPhoto);
-  const original = useRow(messages, replyId);
+  const original = useRow(messages, replyToId);
   const replyTarget = original && !isMessageExpired(original, expiryCutoff) ? original : undefined;
 
   const latestText = useRef(text);
@@ -59,21 +58,19 @@ export function useComposer({ threadId, peerId: recipientId }: Thread, onQueued:
       media,
     });
     latestText.current = '';
-    setText('');
-    setReplyId(null);
+    setDraft(EMPTY_DRAFT);
     setPhoto(undefined);
     if (await queuing) return onQueued();
-    setText([body, latestText.current].filter(Boolean).join('\n'));
-    setReplyId(replyId);
+    setDraft({ text: [body, latestText.current].filter(Boolean).join('\n'), replyToId });
     setPhoto(photo);
   }
 
   return {
     text,
-    setText,
+    setText: (nextText) => setDraft({ text: nextText, replyToId }),
     excessLength,
     replyTarget,
-    cancelReply: () => setReplyId(null),
+    setReplyTarget: (messageId) => setDraft({ text, replyToId: messageId }),
     photo,
     upload,
     pickPhoto,

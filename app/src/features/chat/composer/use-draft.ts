@@ -1,10 +1,12 @@
 import { useDeviceValue } from '@/data/use-device-value';
 
-export function useDraftText(threadId: string): [string, (text: string) => void] {
-  return useDeviceValue(`chat/draft/${threadId}`, '');
+interface Draft {
+  text: string;
+  replyToId?: string;
 }
 
-/** The message that the draft replies to. It is stored apart from the text, so typing does not render the thread. */
-export function useDraftReplyId(threadId: string): [string | null, (messageId: string | null) => void] {
-  return useDeviceValue<string | null>(`chat/reply/${threadId}`, null);
+export const EMPTY_DRAFT: Draft = { text: '' };
+
+export function useDraft(threadId: string): [Draft, (draft: Draft) => void] {
+  return useDeviceValue(`chat/draft/${threadId}`, EMPTY_DRAFT);
 }

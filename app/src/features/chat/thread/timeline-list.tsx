@@ -1,9 +1,10 @@
 import type { TimelineItem } from '@forum/core/features/chat/timeline';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useState, type ReactElement, type Ref } from 'react';
+import { useCallback, useState, type ReactElement, type RefObject } from 'react';
 import { Platform, StyleSheet, type NativeScrollEvent } from 'react-native';
 import { spacing } from '@/ui/tokens';
 import { TimelineRow } from './timeline-row';
+import { useScrollCorrection } from './use-scroll-correction';
 
 /** The list follows new messages while it is within this fraction of its height from the end. */
 const END_THRESHOLD = 0.15;
@@ -20,7 +21,7 @@ interface TimelineListProps {
   onEndReached: () => void;
   onScrolledToEndChange: (isScrolledToEnd: boolean) => void;
   onVisibleKeysChange: (visibleKeys: readonly string[]) => void;
-  ref: Ref<FlashListRef<TimelineItem>>;
+  listRef: RefObject<FlashListRef<TimelineItem> | null>;
 }
 
 function isScrolledToEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
@@ -42,9 +43,11 @@ export function TimelineList({
   hasNewer,
   onScrolledToEndChange,
   onVisibleKeysChange,
+  listRef,
   ...props
 }: TimelineListProps): ReactElement {
   const [initialIndex] = useState(() => findInitialIndex(items, initialKey));
+  const scrollCorrectionProps = useScrollCorrection(listRef);
   const renderItem = useCallback(
     ({ item }: ListRenderItemInfo<TimelineItem>) => (
       <TimelineRow item={item} isHighlighted={item.key === highlightedKey} />
@@ -55,6 +58,8 @@ export function TimelineList({
   return (
     <FlashList
       {...props}
+      {...scrollCorrectionProps}
+      ref={listRef}
       role="region"
       aria-label="Messages"
       data={items}

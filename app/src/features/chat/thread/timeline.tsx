@@ -85,7 +85,7 @@ export function Timeline({ thread, initialMessageId, onReply, ref }: TimelinePro
       <Stack grow>
         <TimelineList
           key={anchor.key}
-          ref={listRef}
+          listRef={listRef}
           items={items}
           initialKey={anchor.messageId}
           highlightedKey={highlightedId}
