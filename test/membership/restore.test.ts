@@ -1,5 +1,6 @@
 import { removeMember } from '@forum/core/features/membership/operations';
 import { afterAll, describe, expect, it } from 'vitest';
+import { getSyncClient } from '../../dev/headless-forum';
 import { addTestMember, createTestForum, restartTestMember } from '../support/forum';
 import { startTestServer } from '../support/server';
 import { backUpForum } from './support/backup';
@@ -66,6 +67,16 @@ describe('a restore that undoes a removal', () => {
   it('seals nothing for the forum', async () => {
     const { ann } = await createRestoredForum(removeAndCopyIdentities);
 
+    await expect(sealText(ann, 'forum', 'Secret')).rejects.toThrow('must be rotated');
+  });
+
+  it('still seals nothing after the server ends and reinstates the device’s membership', async () => {
+    const { ann } = await createRestoredForum(removeAndCopyIdentities);
+
+    await ann.client.session.updateRecord((record) => ({ ...record, membership: null }));
+    await ann.client.renewSession();
+
+    await getSyncClient(ann.client).waitUntilSynced();
     await expect(sealText(ann, 'forum', 'Secret')).rejects.toThrow('must be rotated');
   });
 

@@ -83,6 +83,18 @@ function assertRosterKeepsPinnedKeys(trust: ForumTrust, roster: Roster, senderKe
   if (!keepsPinnedKeys) throw new Error('The roster names a public key that is neither pinned nor its sender’s');
 }
 
+/** Returns the copy from the holder's latest join, vouch or rotation. */
+export async function findNewestOwnCopy(
+  holder: KeyHolder,
+  copies: KeyRows['copies'],
+): Promise<KeyRows['copies'][number] | undefined> {
+  const { name } = await deriveAccountSealingKey(holder.crypto, holder.keyring.current.accountKey);
+  const ownCopies = copies.filter(
+    ({ memberId, sealedKey }) => memberId === holder.memberId && getKeyName(sealedKey) === name,
+  );
+  return maxBy(ownCopies, ({ epoch }) => epoch);
+}
+
 /**
  * Authenticates the key of a later epoch. Trust starts from a copy under the holder's own account key, which only they
  * can have made. From there, each epoch must be handed over by someone who was a member in the one before.
@@ -92,10 +104,8 @@ async function openNextForumKey(holder: KeyHolder, rows: KeyRows, trust: ForumTr
   const laterCopies = rows.copies.filter(({ epoch, memberId }) => epoch > trust.epoch && memberId === holder.memberId);
   if (laterCopies.length === 0) return undefined;
 
-  const accountKey = await deriveAccountSealingKey(crypto, keyring.current.accountKey);
-  const ownCopies = laterCopies.filter(({ sealedKey }) => getKeyName(sealedKey) === accountKey.name);
-  const newestOwnCopy = maxBy(ownCopies, ({ epoch }) => epoch);
-  if (newestOwnCopy) return openKeyCopy(accountKey, forumId, newestOwnCopy);
+  const ownCopy = await findNewestOwnCopy(holder, laterCopies);
+  if (ownCopy) return openKeyCopy(await deriveAccountSealingKey(crypto, keyring.current.accountKey), forumId, ownCopy);
 
   const copy = laterCopies.find(({ epoch }) => epoch === trust.epoch + 1);
   // A copy under another account key was made by the keyring that is about to replace this one.

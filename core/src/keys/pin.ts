@@ -1,6 +1,13 @@
 import { isSubset, union } from 'es-toolkit/array';
 import type { Platform } from '../platform';
-import { EMPTY_TRUST, extendTrust, type ForumTrust, type KeyHolder, type KeyRows } from './forum-trust';
+import {
+  EMPTY_TRUST,
+  extendTrust,
+  findNewestOwnCopy,
+  type ForumTrust,
+  type KeyHolder,
+  type KeyRows,
+} from './forum-trust';
 
 /** What a device stores about a forum's keys. */
 export interface Pin {
@@ -9,19 +16,39 @@ export interface Pin {
   restoredAt: string | null;
   /** The forum keys pinned before a rollback. Someone who was removed since may hold them. */
   abandonedKeys: string[];
+  /** The newest epoch pinned before this device erased the forum. Keys up to it count as abandoned too. */
+  erasedEpoch: number;
   /** Set from a rollback until there is a new forum key that only these public keys can read. */
   approvedKeys: string[] | null;
 }
 
-export const EMPTY_PIN: Pin = { trust: EMPTY_TRUST, restoredAt: null, abandonedKeys: [], approvedKeys: null };
+export const EMPTY_PIN: Pin = {
+  trust: EMPTY_TRUST,
+  restoredAt: null,
+  abandonedKeys: [],
+  erasedEpoch: 0,
+  approvedKeys: null,
+};
+
+/**
+ * Returns the part of `pin` that outlasts a membership. It holds no secret. Without it, a server could void the pin by
+ * reporting the membership as ended and then as active again.
+ */
+export function redactPin({ trust, erasedEpoch, approvedKeys }: Pin): Pin {
+  return {
+    ...EMPTY_PIN,
+    erasedEpoch: Math.max(erasedEpoch, trust.epoch),
+    approvedKeys: approvedKeys ?? Object.values(trust.activeKeys),
+  };
+}
 
 function isContinuation(trust: ForumTrust, pinned: ForumTrust): boolean {
   const hasPinnedKey = trust.keysByEpoch[pinned.epoch] === pinned.keysByEpoch[pinned.epoch];
   return hasPinnedKey && isSubset(Object.keys(trust.keyOwners), Object.keys(pinned.keyOwners));
 }
 
-function hasAbandonedKey({ trust, abandonedKeys }: Pin): boolean {
-  return abandonedKeys.some((key) => key === trust.keysByEpoch[trust.epoch]);
+function hasAbandonedKey({ trust, abandonedKeys, erasedEpoch }: Pin): boolean {
+  return trust.epoch <= erasedEpoch || abandonedKeys.some((key) => key === trust.keysByEpoch[trust.epoch]);
 }
 
 function rollBackPin(pin: Pin, restoredTrust: ForumTrust): Pin {
@@ -47,7 +74,10 @@ export async function advancePin(
   const { restoredAt } = forum;
   if (pin.trust.epoch === 0) {
     const trust = await extendTrust(holder, EMPTY_TRUST, rows, logError);
-    return { ...pin, restoredAt, trust: { ...trust, vouches: [] } };
+    // Every departure rotates the key, so a member who has really rejoined did so in a later epoch.
+    const ownEpoch = (await findNewestOwnCopy(holder, rows.copies))?.epoch ?? 0;
+    const approvedKeys = trust.epoch > 0 && ownEpoch > pin.erasedEpoch ? null : pin.approvedKeys;
+    return { ...pin, restoredAt, approvedKeys, trust: { ...trust, vouches: [] } };
   }
 
   let nextPin = { ...pin, restoredAt };

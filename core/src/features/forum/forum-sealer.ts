@@ -6,7 +6,7 @@ import { createNextEpoch } from '../../keys/epochs';
 import type { ForumKey } from '../../keys/forum-key';
 import { getForumKey, type KeyHolder, type Vouch } from '../../keys/forum-trust';
 import type { Keyring } from '../../keys/keyring';
-import { advancePin, EMPTY_PIN, isKeyExclusive, listUnapprovedMemberIds, type Pin } from '../../keys/pin';
+import { advancePin, EMPTY_PIN, isKeyExclusive, listUnapprovedMemberIds, redactPin, type Pin } from '../../keys/pin';
 import { createValueCipher } from '../../keys/value-cipher';
 import type { KeyValueStorage, Platform } from '../../platform';
 import type { KeyScope } from '../../sync/sealed';
@@ -47,7 +47,14 @@ export async function createForumSealer(
   storage: KeyValueStorage<unknown>,
   logError: Platform['logError'],
 ): Promise<ForumSealer> {
-  const readStoredPin = async (): Promise<Pin> => ((await storage.getMany([PIN_STORAGE_KEY]))[0] ?? EMPTY_PIN) as Pin;
+  // Values under `account/` are kept when the forum is erased from the device.
+  const redactedPinKey = `account/pin/${holder.forumId}`;
+
+  async function readStoredPin(): Promise<Pin> {
+    const [storedPin, redactedPin] = (await storage.getMany([PIN_STORAGE_KEY, redactedPinKey])) as [Pin?, Pin?];
+    return storedPin ?? redactedPin ?? EMPTY_PIN;
+  }
+
   let pin = await readStoredPin();
   let cipher = await createValueCipher(holder, pin.trust);
   let serverState = { epoch: 0, keyRotationRequired: false, cardCount: 0, activeMemberIds: [] as string[] };
@@ -58,7 +65,10 @@ export async function createForumSealer(
     if (!isEqual(nextPin, pin)) {
       // On a full device the keys still work, and are verified again at the next start.
       await storage
-        .writeBatch([[PIN_STORAGE_KEY, nextPin]])
+        .writeBatch([
+          [PIN_STORAGE_KEY, nextPin],
+          [redactedPinKey, redactPin(nextPin)],
+        ])
         .catch((error: unknown) => logError('Failed to store the key pin', error));
       cipher = await createValueCipher(holder, nextPin.trust);
     }

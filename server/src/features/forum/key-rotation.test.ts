@@ -79,7 +79,11 @@ describe('after a membership ends', () => {
 
     await endMembership(ben);
 
-    expect(await ben.client.storage.listKeys('')).toEqual(['account/session', 'device/theme']);
+    expect(await ben.client.storage.listKeys('')).toEqual([
+      `account/pin/${ben.sync.forumId}`,
+      'account/session',
+      'device/theme',
+    ]);
   });
 
   it('the next invite wraps a new key', async () => {
