@@ -65,6 +65,9 @@ export interface Page<T extends AnyTable> {
   hasMore: boolean;
 }
 
+/** Receives the next rows of a scan, and returns whether the scan continues. */
+export type RowVisitor<VisitedRow> = (rows: readonly VisitedRow[]) => Promise<boolean> | boolean;
+
 /** One member's forum on one device: confirmed rows with the pending commands applied on top. */
 export interface SyncClient {
   forumId: string;
@@ -91,6 +94,11 @@ export interface SyncClient {
   /** Like `getRow`, but also returns a row that is hidden because its sealed columns do not open. */
   getReadableRow: <T extends AnyTable>(table: T, id: string) => Promise<ReadableRow<T> | undefined>;
   readPage: <T extends AnyTable>(table: T, query: PageQuery<T>) => Promise<Page<T>>;
+  /**
+   * Passes the device's rows of a paged table to `visitRows` in small batches, newest first, until it returns false.
+   * Unlike the other reads it caches nothing, so its memory does not grow with the table.
+   */
+  scanRows: <T extends AnyTable>(table: T, visitRows: RowVisitor<Row<T>>) => Promise<void>;
   /** Calls `listener` after the visible rows of `table` change. */
   subscribeToTable: (table: AnyTable, listener: () => void) => Unsubscribe;
 

@@ -1,10 +1,14 @@
+import { chunk } from 'es-toolkit/array';
 import type { ListKeyRows } from '../sealer';
-import type { PageOrder, SyncClientOptions } from '../sync-client-types';
+import type { PageOrder, RowVisitor, SyncClientOptions } from '../sync-client-types';
 import type { AnyTable, RawRow } from '../table';
 import { getSegmentNumber, listWholeTableSegmentKeys, parseSegmentKey } from './segment-keys';
 import type { ChangedSegments, SegmentStore } from './segment-store';
 
 const MAX_SEGMENTS_PER_READ = 16;
+
+/** Small enough that decrypting one batch for the first time does not block the main thread noticeably. */
+const SEGMENT_NUMBERS_PER_VISIT = 2;
 
 /** Selects rows of a paged table. `before` and `after` are exclusive bounds on `sequence`. */
 export interface RowScan {
@@ -64,16 +68,7 @@ export class ConfirmedRows {
 
   /** Reads segments in `scan.order` and returns the included rows, unsorted but without a gap in that order. */
   async scanPagedRows(table: AnyTable, scan: RowScan): Promise<RawRow[]> {
-    const keysByNumber = new Map<number, string[]>();
-    for (const key of (await this.store.listPagedSegmentKeys(table)).sort().reverse()) {
-      const { segmentNumber, partition } = parseSegmentKey(key);
-      if (scan.partition !== undefined && scan.partition !== partition) continue;
-      if (segmentNumber < getSegmentNumber(scan.after)) break;
-      if (segmentNumber > getSegmentNumber(scan.before)) continue;
-      keysByNumber.set(segmentNumber, [...(keysByNumber.get(segmentNumber) ?? []), key]);
-    }
-
-    const unreadKeys = [...keysByNumber.values()];
+    const unreadKeys = await this.listSegmentKeyGroups(table, scan);
     if (scan.order === 'oldest-first') unreadKeys.reverse();
     const rows: RawRow[] = [];
     let batchSize = 1;
@@ -83,6 +78,31 @@ export class ConfirmedRows {
       batchSize = Math.min(batchSize * 2, MAX_SEGMENTS_PER_READ);
     }
     return rows;
+  }
+
+  /** Visits all rows of a paged table, newest first, without caching their segments. */
+  async visitPagedRows(table: AnyTable, visitRows: RowVisitor<RawRow>): Promise<void> {
+    const keyGroups = await this.listSegmentKeyGroups(table, { partition: undefined, before: Infinity, after: -1 });
+    for (const batch of chunk(keyGroups, SEGMENT_NUMBERS_PER_VISIT)) {
+      const rows = await this.store.readRowsUncached(batch.flat());
+      if (!(await visitRows(rows.sort((first, second) => second.sequence - first.sequence)))) return;
+    }
+  }
+
+  /** Returns the keys of the segments in the range of `scan`, grouped by segment number, newest first. */
+  private async listSegmentKeyGroups(
+    table: AnyTable,
+    scan: Pick<RowScan, 'partition' | 'before' | 'after'>,
+  ): Promise<string[][]> {
+    const keysByNumber = new Map<number, string[]>();
+    for (const key of (await this.store.listPagedSegmentKeys(table)).sort().reverse()) {
+      const { segmentNumber, partition } = parseSegmentKey(key);
+      if (scan.partition !== undefined && scan.partition !== partition) continue;
+      if (segmentNumber < getSegmentNumber(scan.after)) break;
+      if (segmentNumber > getSegmentNumber(scan.before)) continue;
+      keysByNumber.set(segmentNumber, [...(keysByNumber.get(segmentNumber) ?? []), key]);
+    }
+    return [...keysByNumber.values()];
   }
 
   private async readWholeTables(tables: readonly AnyTable[]): Promise<void> {

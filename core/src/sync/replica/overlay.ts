@@ -1,6 +1,7 @@
 import { applyChange } from '../changes';
 import type { Command, Reader } from '../command';
 import { ConnectionRequiredError } from '../errors';
+import type { RowVisitor } from '../sync-client-types';
 import { forums, members } from '../system-tables';
 import { getPartition, matchesWhere, type AnyTable, type RawRow, type ReadableRow } from '../table';
 import type { ConfirmedRows, RowScan } from './confirmed-rows';
@@ -71,6 +72,19 @@ export class Overlay implements Reader {
     const pendingRows = this.pendingRows.get(table);
     if (!pendingRows) return [...confirmedRows.values()];
     return [...new Map([...confirmedRows, ...pendingRows]).values()].filter((row) => row !== null);
+  }
+
+  /** Visits all rows of a paged table, newest first: the pending insertions, then the confirmed rows as edited. */
+  async visitPagedRows(table: AnyTable, visitRows: RowVisitor<RawRow>): Promise<void> {
+    const pendingRows = this.pendingRows.get(table) ?? new Map<string, RawRow | null>();
+    const isInsertion = (row: RawRow): boolean => row.sequence >= FIRST_PENDING_SEQUENCE;
+    const insertions = [...pendingRows.values()].filter((row) => row !== null).filter(isInsertion);
+    if (!(await visitRows(insertions.reverse()))) return;
+    await this.confirmed.visitPagedRows(table, (rows) => {
+      const editedRows = rows.flatMap((row) => (pendingRows.has(row.id) ? (pendingRows.get(row.id) ?? []) : row));
+      // An insertion that the server confirms during the scan has been visited already.
+      return visitRows(editedRows.filter((row) => !isInsertion(row)));
+    });
   }
 
   /** Returns the rows of a paged table that `scan` selects, in `scan.order`. */

@@ -1,9 +1,12 @@
-import type { Page, PageQuery, SyncClient } from '../sync-client-types';
+import type { Page, PageQuery, RowVisitor, SyncClient } from '../sync-client-types';
 import type { AnyTable, RawRow, ReadableRow, Row } from '../table';
 import type { Replica } from './replica';
 import { isRowVisible } from './segment';
 
-type Queries = Pick<SyncClient, 'getLoadedRows' | 'loadTable' | 'listRows' | 'getRow' | 'getReadableRow' | 'readPage'>;
+type Queries = Pick<
+  SyncClient,
+  'getLoadedRows' | 'loadTable' | 'listRows' | 'getRow' | 'getReadableRow' | 'readPage' | 'scanRows'
+>;
 
 /** The read methods of `SyncClient`. */
 export function createQueries(replica: Replica): Queries {
@@ -37,6 +40,12 @@ export function createQueries(replica: Replica): Queries {
       await loadTable(table);
       const rows: readonly RawRow[] = await replica.overlay.listRows(table, where);
       return rows.filter((row) => isRowVisible(table, row)) as Row<T>[];
+    },
+
+    scanRows<T extends AnyTable>(table: T, visitRows: RowVisitor<Row<T>>) {
+      return replica.overlay.visitPagedRows(table, (rows) =>
+        visitRows(rows.filter((row) => isRowVisible(table, row)) as Row<T>[]),
+      );
     },
 
     async readPage<T extends AnyTable>(table: T, query: PageQuery<T>): Promise<Page<T>> {

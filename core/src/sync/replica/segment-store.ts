@@ -42,6 +42,14 @@ export class SegmentStore {
     });
   }
 
+  /** Returns the rows of all `keys`, unordered, and leaves no further segment in the cache. */
+  readRowsUncached(keys: readonly string[]): Promise<RawRow[]> {
+    return this.runExclusive(async () => {
+      const segments = await this.openSegments(keys);
+      return segments.flatMap(([key, segment]) => listSegmentRows(this.getTable(key), segment));
+    });
+  }
+
   async listPagedSegmentKeys(table: AnyTable): Promise<string[]> {
     const keys =
       this.pagedKeys.get(table) ??
@@ -146,6 +154,13 @@ export class SegmentStore {
   }
 
   private async loadSegments(keys: readonly string[]): Promise<void> {
+    for (const [key, segment] of await this.openSegments(keys)) {
+      this.cache.set(key, segment);
+      this.unopenedKeys.delete(key);
+    }
+  }
+
+  private async openSegments(keys: readonly string[]): Promise<(readonly [key: string, segment: Segment])[]> {
     const { sealer, storage, platform } = this.options;
     const newlyOpened: StorageEntry[] = [];
     const loads = [...(await this.getSegments(keys))].map(async ([key, segment]) => {
@@ -154,13 +169,14 @@ export class SegmentStore {
       if (!this.cache.has(key) && openedSegment.sealed.length < segment.sealed.length) {
         newlyOpened.push([key, openedSegment]);
       }
-      this.cache.set(key, openedSegment);
-      this.unopenedKeys.delete(key);
+      return [key, openedSegment] as const;
     });
-    await Promise.all(loads);
-    if (newlyOpened.length === 0) return;
-    await storage
-      .writeBatch(newlyOpened)
-      .catch((error: unknown) => platform.logError('Storing opened segments failed', error));
+    const segments = await Promise.all(loads);
+    if (newlyOpened.length > 0) {
+      await storage
+        .writeBatch(newlyOpened)
+        .catch((error: unknown) => platform.logError('Storing opened segments failed', error));
+    }
+    return segments;
   }
 }
