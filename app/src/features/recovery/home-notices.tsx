@@ -12,11 +12,8 @@ import { useMemberName } from '@/data/use-members';
 import { useNow } from '@/data/use-now';
 import type { RouteQuery } from '@/data/use-route-query';
 import { useRows } from '@/data/use-rows';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { Row, Stack } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
-import { Text } from '@/ui/text';
+import { PromptCard } from '@/ui/prompt-card';
 import { StartOverNotice } from './start-over-notice';
 
 const REMINDER_INTERVAL_MS = 90 * DAY_MS;
@@ -36,18 +33,12 @@ export function RecoveryCodePrompt({ query: { data } }: RecoveryStatusProps): Re
   const [hiddenUntil, setHiddenUntil] = useDeviceValue('recovery/prompt-hidden-until', 0);
   if (!data || data.hasRecoveryCode || now < hiddenUntil) return null;
   return (
-    <Card gap="md">
-      <Stack gap="xs">
-        <Text variant="heading">If you lose your phone</Text>
-        <Text variant="small" tone="muted">
-          A recovery code brings everything back, even if you forget your password.
-        </Text>
-      </Stack>
-      <Row gap="lg" wrap>
-        <Button variant="secondary" compact label="Set up recovery" href="/recovery" />
-        <Button variant="text" compact label="Later" onPress={() => setHiddenUntil(now + REMINDER_INTERVAL_MS)} />
-      </Row>
-    </Card>
+    <PromptCard
+      title="If you lose your phone"
+      message="A recovery code brings everything back, even if you forget your password."
+      action={{ label: 'Set up recovery', href: '/recovery' }}
+      dismissal={{ label: 'Later', onPress: () => setHiddenUntil(now + REMINDER_INTERVAL_MS) }}
+    />
   );
 }
 
