@@ -5,6 +5,7 @@ import House from 'lucide-react-native/icons/house';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Search from 'lucide-react-native/icons/search';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import Users from 'lucide-react-native/icons/users';
@@ -37,6 +38,7 @@ const DESTINATIONS: readonly Destination[] = [
   { label: 'Parking lot', href: '/parking-lot', icon: SquareParking, group: 'shortcuts' },
   { label: 'Finance', href: '/finance', icon: Wallet, group: 'shortcuts' },
   { label: 'Assistant', href: '/assistant', icon: Sparkles, group: 'shortcuts' },
+  { label: 'Search', href: '/search', icon: Search, group: 'forum' },
   { label: 'Members', href: '/members', icon: Users, group: 'forum' },
   MORE,
 ];
