@@ -2,6 +2,9 @@ import * as attendanceCommands from './features/attendance/commands';
 import * as attendanceTables from './features/attendance/tables';
 import * as chatCommands from './features/chat/commands';
 import * as chatTables from './features/chat/tables';
+import * as constitutionCommands from './features/constitution/commands';
+import * as constitutionTables from './features/constitution/tables';
+import { deepDiveModules } from './features/deep-dives/modules';
 import { financeModules } from './features/finance/modules';
 import * as forumCommands from './features/forum/commands';
 import * as forumTables from './features/forum/tables';
@@ -42,6 +45,9 @@ export const registry = createRegistry([
   chatCommands,
   parkingTables,
   parkingCommands,
+  ...deepDiveModules,
+  constitutionTables,
+  constitutionCommands,
   updateTables,
   updateCommands,
   vaultTables,

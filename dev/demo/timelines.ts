@@ -1,4 +1,6 @@
 import { listChatSteps } from './chat';
+import { listConstitutionSteps } from './constitution';
+import { listDeepDiveSteps } from './deep-dives';
 import { listFinanceSteps } from './finance';
 import { listMeetingYearSteps } from './meeting-year';
 import { listMeetingSteps } from './meetings';
@@ -13,6 +15,8 @@ export const demoTimelines: DemoTimeline[] = [
   listMeetingSteps,
   listFinanceSteps,
   listParkingSteps,
+  listDeepDiveSteps,
+  listConstitutionSteps,
   listUpdateSteps,
   listMeetingYearSteps,
   listVaultSteps,

@@ -1,12 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addReaction, setThreadRetention } from '@forum/core/features/chat/commands';
-import { deriveAccountSealingKey } from '@forum/core/keys/keyring';
-import { deriveForumSealingKey } from '@forum/core/keys/forum-key';
-import { derivePairKey } from '@forum/core/keys/pair-key';
 import { afterAll, describe, expect, test } from 'vitest';
-import { nodeCrypto } from '../../dev/node-platform';
-import { copyIdentities } from '../membership/support/database-reader';
-import { getSealer } from '../membership/support/members';
+import { openWithAllKeys } from '../membership/support/database-reader';
 import { createTestForum } from '../support/forum';
 import { uploadTestMedia } from '../support/media';
 import { openRawSocket } from '../support/raw-socket';
@@ -40,37 +35,22 @@ await executeAndSync(recipient, addReaction, { messageId, recipientId: sender.me
 
 const selectOnlyRow = (tableName) => server.db.kysely.selectFrom(tableName).selectAll().executeTakeFirstOrThrow();
 
-/** The member's account key, the forum key, and a pair key with every member. */
-async function deriveAllKeys(member) {
-  const [identity] = await copyIdentities(member);
-  const allIdentities = (await Promise.all(members.map(copyIdentities))).flat();
-  return Promise.all([
-    deriveAccountSealingKey(nodeCrypto, identity.accountKey),
-    deriveForumSealingKey(nodeCrypto, getSealer(member).getCurrentForumKey()),
-    ...allIdentities.map(({ publicKey }) => derivePairKey(nodeCrypto, identity, publicKey)),
-  ]);
-}
-
 describe.each([
   { tableName: 'messages', columnName: 'body', plaintext: 'Between us' },
   { tableName: 'message_reactions', columnName: 'emoji', plaintext: '👍' },
   { tableName: 'media_items', columnName: 'fileKey', plaintext: media.fileKey },
 ])('$tableName of a direct thread, read from the database', ({ tableName, columnName, plaintext }) => {
-  async function openWithAllKeys(member) {
+  async function openStoredValue(member) {
     const row = await selectOnlyRow(tableName);
-    const binding = ['value', forumId, tableName, row.id, columnName];
-    const results = await Promise.allSettled(
-      (await deriveAllKeys(member)).map((key) => key.open(binding, row[columnName])),
-    );
-    return results.filter(({ status }) => status === 'fulfilled').map(({ value }) => value);
+    return openWithAllKeys(member, members, { tableName, row, columnName });
   }
 
   test('open with the recipient’s keys', async () => {
-    expect(await openWithAllKeys(recipient)).toEqual([plaintext]);
+    expect(await openStoredValue(recipient)).toEqual([plaintext]);
   });
 
   test('open with none of a third member’s keys', async () => {
-    expect(await openWithAllKeys(thirdMember)).toEqual([]);
+    expect(await openStoredValue(thirdMember)).toEqual([]);
   });
 });
 

@@ -1,6 +1,7 @@
 import type { Change } from '../sync/changes';
 import type { CommandContext } from '../sync/command';
 import { eraseChatContent } from './chat/deletion';
+import { erasePreparationSheets } from './deep-dives/release';
 import { eraseUpdates } from './updates/erasure';
 import { eraseUploads } from './vault/erasure';
 
@@ -8,7 +9,12 @@ import { eraseUploads } from './vault/erasure';
 export type ErasureHandler = (context: CommandContext) => Promise<Change[]>;
 
 /** One line per feature. */
-const erasureHandlers: readonly ErasureHandler[] = [eraseChatContent, eraseUpdates, eraseUploads];
+const erasureHandlers: readonly ErasureHandler[] = [
+  eraseChatContent,
+  eraseUpdates,
+  eraseUploads,
+  erasePreparationSheets,
+];
 
 export async function collectErasureChanges(context: CommandContext): Promise<Change[]> {
   return (await Promise.all(erasureHandlers.map((handler) => handler(context)))).flat();

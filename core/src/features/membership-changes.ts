@@ -2,6 +2,7 @@ import type { Change } from '../sync/changes';
 import type { CommandContext, Reader } from '../sync/command';
 import { members, type Member } from '../sync/system-tables';
 import { matchesWhere, type AnyTable, type ReadableRow, type Where } from '../sync/table';
+import { releaseLeaverDeepDives } from './deep-dives/release';
 import { updateMeetingsForMembership } from './meetings/membership';
 import { unassignParkingItems } from './parking-lot/release';
 
@@ -14,7 +15,11 @@ export type MembershipHandler = (
 ) => Promise<Change[]> | Change[];
 
 /** One line per feature. */
-const membershipHandlers: readonly MembershipHandler[] = [updateMeetingsForMembership, unassignParkingItems];
+const membershipHandlers: readonly MembershipHandler[] = [
+  updateMeetingsForMembership,
+  unassignParkingItems,
+  releaseLeaverDeepDives,
+];
 
 function overlayMember(read: Reader, member: Member): Reader {
   return {

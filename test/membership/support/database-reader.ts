@@ -4,6 +4,7 @@ import { deriveAccountSealingKey, listIdentities, type Identity } from '@forum/c
 import { derivePairKey } from '@forum/core/keys/pair-key';
 import { nodeCrypto } from '../../../dev/node-platform';
 import type { TestServer } from '../../support/server';
+import { getSealer } from './members';
 
 export async function copyIdentities({ client }): Promise<Identity[]> {
   return listIdentities((await requireKeyring(client.session)).keyring);
@@ -11,6 +12,19 @@ export async function copyIdentities({ client }): Promise<Identity[]> {
 
 async function keepFulfilled<Value>(promises: Promise<Value>[]): Promise<Value[]> {
   return (await Promise.allSettled(promises)).flatMap((result) => (result.status === 'fulfilled' ? result.value : []));
+}
+
+/** Tries a database value with the account key of `reader`, the forum key, and a pair key with each of `members`. */
+export async function openWithAllKeys(reader, members, { tableName, row, columnName }) {
+  const [identity] = await copyIdentities(reader);
+  const allIdentities = (await Promise.all(members.map(copyIdentities))).flat();
+  const keys = await Promise.all([
+    deriveAccountSealingKey(nodeCrypto, identity.accountKey),
+    deriveForumSealingKey(nodeCrypto, getSealer(reader).getCurrentForumKey()),
+    ...allIdentities.map(({ publicKey }) => derivePairKey(nodeCrypto, identity, publicKey)),
+  ]);
+  const binding = ['value', row.forumId, tableName, row.id, columnName];
+  return keepFulfilled(keys.map((key) => key.open(binding, row[columnName])));
 }
 
 /**

@@ -5,6 +5,7 @@ import { useForum } from '@/data/use-forum';
 import { useToday } from '@/data/use-now';
 import { useRouteQuery } from '@/data/use-route-query';
 import { ChatButton } from '@/features/chat/unread-badge';
+import { SigningInvitation } from '@/features/constitution/signing-invitation';
 import { ForumAnnouncements } from '@/features/forum/forum-announcements';
 import { InvitePrompt } from '@/features/forum/invite-prompt';
 import { MyActionsSection } from '@/features/meetings/actions/my-actions-section';
@@ -46,6 +47,7 @@ export function HomeScreen(): ReactElement {
           <ParkingHomeSection />
           <Suspense>
             <ForumAnnouncements />
+            <SigningInvitation />
             <RecoveryCodePrompt query={recoveryQuery} />
           </Suspense>
         </Stack>

@@ -1,5 +1,6 @@
 import type { Meeting } from '@forum/core/features/meetings/tables';
 import type { ComponentType } from 'react';
+import { MeetingDeepDivesSection } from '@/features/deep-dives/deep-dive-sections';
 import { LinkedItemsSection } from '@/features/parking-lot/linked-items-section';
 import { AttendanceSection } from '@/features/attendance/attendance-section';
 import { PollCards } from '@/features/polls/poll-cards';
@@ -21,6 +22,7 @@ const EDITABLE_SECTIONS: readonly MeetingSection[] = [
   RolesSection,
   AttendanceSection,
   AgendaSection,
+  MeetingDeepDivesSection,
   LinkedItemsSection,
   CarriedActionsSection,
   DraftMinutesSection,
@@ -39,6 +41,7 @@ export const SECTIONS_BY_STATUS: Record<Meeting['status'], readonly MeetingSecti
     AddendaSection,
     AttendanceSection,
     AgendaSection,
+    MeetingDeepDivesSection,
     LinkedItemsSection,
   ],
   cancelled: [OutdatedCalendarNotice, AgendaSection, FinalMinutesSection],

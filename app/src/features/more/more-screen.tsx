@@ -8,7 +8,10 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import Repeat from 'lucide-react-native/icons/repeat';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
+import Signature from 'lucide-react-native/icons/signature';
+import Telescope from 'lucide-react-native/icons/telescope';
 import Ticket from 'lucide-react-native/icons/ticket';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import Users from 'lucide-react-native/icons/users';
@@ -38,9 +41,12 @@ export function MoreScreen(): ReactElement {
       </Group>
       <Section title="Forum">
         <Group>
+          <ListRow icon={Search} title="Search" href="/search" />
           <ListRow icon={Users} title="Members" href="/members" />
           {isModerator && <ListRow icon={Ticket} title="Invite codes" href="/invites" />}
           <ListRow icon={UserCheck} title="Attendance" href="/attendance" />
+          <ListRow icon={Signature} title="Constitution" href="/constitution" />
+          <ListRow icon={Telescope} title="Deep dives" href="/deep-dives" />
           <ListRow icon={Repeat} title="Role rotation" href="/rotation" />
           <ListRow icon={BookOpen} title="Exercise templates" href="/templates" />
           {isModerator && <ListRow icon={ScrollText} title="Audit trail" href="/audit" />}

@@ -9,6 +9,7 @@ import { Suspense, type ReactElement } from 'react';
 import { useMemberName } from '@/data/use-members';
 import { useTimeZone, useToday } from '@/data/use-now';
 import { useRow } from '@/data/use-row';
+import { ParkingItemDeepDiveSection } from '@/features/deep-dives/deep-dive-sections';
 import { useViewer } from '@/features/meetings/use-viewer';
 import { EmptyState } from '@/ui/empty-state';
 import { Row, Stack } from '@/ui/layout';
@@ -71,6 +72,7 @@ export function ItemScreen(): ReactElement {
         </Row>
       </Stack>
       <ItemFields item={item} />
+      <ParkingItemDeepDiveSection item={item} />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { deepDives } from '@forum/core/features/deep-dives/tables';
 import { agendaItems } from '@forum/core/features/meetings/agenda/tables';
 import { findNextMeeting } from '@forum/core/features/meetings/schedule';
 import { meetings } from '@forum/core/features/meetings/tables';
@@ -15,11 +16,13 @@ import { useCurrentInstant } from '@/features/meetings/use-current-instant';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 
-export function NextAgendaButton({ item }: { item: ParkingItem }): ReactElement {
+export function NextAgendaButton({ item }: { item: ParkingItem }): ReactElement | null {
   const execute = useExecute();
   const meeting = findNextMeeting(useRows(meetings), useCurrentInstant());
   const agendaItem = useRow(agendaItems, meeting && getAgendaItemId(item.id, meeting.id));
+  const hasDeepDive = useRows(deepDives, { parkingItemId: item.id }).length > 0;
 
+  if (hasDeepDive) return null;
   if (!meeting) return <Button variant="secondary" label="Schedule a meeting to discuss it" href="/meetings/new" />;
   if (agendaItem) return <Notice icon={CalendarCheck} title={`On the agenda of ${meeting.title}`} />;
   return (

@@ -4,6 +4,7 @@ import { idSchema } from '../../../sync/column-types';
 import { defineCommand, type CommandContext } from '../../../sync/command';
 import { refuseUnless } from '../../../sync/errors';
 import { requireActiveMember, requireModerator, requireRow } from '../../../sync/guards';
+import { requireDeepDivePresenter, unlinkAgendaItemDeepDive } from '../../deep-dives/release';
 import { requireEditableMeeting } from '../guards';
 import { meetings, type ReadableMeeting } from '../tables';
 import { agendaItems } from './tables';
@@ -55,6 +56,7 @@ export const editAgendaItem = defineCommand('agenda_item.edited', {
     const item = await requireRow(context, agendaItems, id);
     const meeting = await requireEditableMeeting(context, item.meetingId);
     if (values.presenterId) await requireActiveMember(context, values.presenterId);
+    await requireDeepDivePresenter(context, id, values.presenterId);
     return [updateRow(agendaItems, id, values), reviseAgenda(meeting)];
   },
 });
@@ -83,7 +85,7 @@ export const removeAgendaItem = defineCommand('agenda_item.removed', {
   async run(context, { id }) {
     const item = await requireRow(context, agendaItems, id);
     const meeting = await requireEditableMeeting(context, item.meetingId);
-    return [deleteRow(agendaItems, id), reviseAgenda(meeting)];
+    return [deleteRow(agendaItems, id), reviseAgenda(meeting), ...(await unlinkAgendaItemDeepDive(context, id))];
   },
 });
 

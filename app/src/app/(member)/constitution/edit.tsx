@@ -1,0 +1,1 @@
+export { EditConstitutionScreen as default } from '@/features/constitution/edit-screen';

@@ -1,0 +1,1 @@
+export { ConstitutionScreen as default } from '@/features/constitution/constitution-screen';

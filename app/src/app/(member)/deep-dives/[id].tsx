@@ -1,0 +1,1 @@
+export { DeepDiveScreen as default } from '@/features/deep-dives/deep-dive-screen';

@@ -1,0 +1,1 @@
+export { DeepDivesScreen as default } from '@/features/deep-dives/deep-dives-screen';
