@@ -1,6 +1,7 @@
 import { describeDelay, forecastDelayMinutes, isBehind } from '@forum/core/features/meeting-mode/forecast';
 import type { ReactElement } from 'react';
 import { AttendanceRow } from '@/features/attendance/attendance-row';
+import { ConfidentialityNotice } from '@/features/deep-dives/confidentiality-notice';
 import { InstructionSteps } from '@/features/meetings/templates/instruction-steps';
 import { Columns, Stack } from '@/ui/layout';
 import { Section } from '@/ui/section';
@@ -45,6 +46,7 @@ export function AgendaStage(props: StageProps): ReactElement {
             <TimerControls live={live} />
           </Stack>
           <Stack gap="xxl">
+            {live.currentItem && <ConfidentialityNotice agendaItemId={live.currentItem.id} />}
             <SpeakingOrder live={live} />
             {instructions !== '' && (
               <Section title="How it goes">
