@@ -20,6 +20,7 @@ export function usePane(): Pane {
 }
 
 interface SplitViewProps {
+  /** `null` gives the detail the whole width. */
   list: ReactNode;
   detail: ReactNode;
   /** The pane that the URL names. A phone shows only this one. */
@@ -52,8 +53,8 @@ export function SplitView({ list, detail, primary }: SplitViewProps): ReactEleme
 
   return (
     <Row grow align="stretch">
-      {renderPane('list', list)}
-      {isLaptop && <Divider vertical />}
+      {list !== null && renderPane('list', list)}
+      {list !== null && isLaptop && <Divider vertical />}
       <ColorsContext value={detailColors}>{renderPane('detail', detail)}</ColorsContext>
     </Row>
   );

@@ -17,8 +17,8 @@ export function mapSections<Value>(getValue: (section: Section) => Value): Recor
   return { business: getValue('business'), family: getValue('family'), personal: getValue('personal') };
 }
 
-export const textSchema = z.string().max(MAX_TEXT_LENGTH, 'Use at most 5,000 characters.');
-export const rockSchema = z.string().max(MAX_ROCK_LENGTH, `Use at most ${MAX_ROCK_LENGTH} characters.`);
+const textSchema = z.string().max(MAX_TEXT_LENGTH, 'Use at most 5,000 characters.');
+const rockSchema = z.string().max(MAX_ROCK_LENGTH, `Use at most ${MAX_ROCK_LENGTH} characters.`);
 
 /** `null` until the member sets it, so that no default is shared as their rating. */
 export const ratingSchema = z.int().min(MIN_RATING).max(MAX_RATING).nullable();

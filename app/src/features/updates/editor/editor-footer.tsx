@@ -15,7 +15,7 @@ import type { UpdateEditor } from './use-update-editor';
 function AudienceNote({ editor: { shared, hasUnsharedEdits } }: { editor: UpdateEditor }): ReactElement {
   const describeSharing = useDescribeSharing();
   if (!shared) return <IconText icon={LockKeyhole}>Private until you share it with your forum</IconText>;
-  if (hasUnsharedEdits) return <IconText icon={LockKeyhole}>Your changes are private until you save them</IconText>;
+  if (hasUnsharedEdits) return <IconText icon={LockKeyhole}>Changes are private until you save</IconText>;
   return <IconText icon={Check}>{shared.pending ? 'On its way to your forum' : describeSharing(shared)}</IconText>;
 }
 

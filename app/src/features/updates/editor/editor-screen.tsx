@@ -31,7 +31,7 @@ function ForumLink({ month }: { month: string }): ReactElement {
   return <Button variant="text" compact icon={Users} label={label} href={`/updates/${month}`} />;
 }
 
-export function EditorScreen({ month }: { month: string }): ReactElement {
+export function EditorScreen({ month, hasForumLink }: { month: string; hasForumLink: boolean }): ReactElement {
   const isLaptop = useIsLaptop();
   const describeError = useDescribeError();
   const editor = useUpdateEditor(month);
@@ -53,10 +53,10 @@ export function EditorScreen({ month }: { month: string }): ReactElement {
   const toolbar = (
     <Row justify="between" wrap style={{ marginVertical: -spacing.sm }}>
       <MonthSelect month={month} onChange={switchMonth} />
-      {!isLaptop && (
-        <Row gap="sm" style={{ marginRight: -spacing.sm }}>
+      {hasForumLink && (
+        <Row gap="sm" style={!isLaptop && { marginRight: -spacing.sm }}>
           <ForumLink month={month} />
-          {menu}
+          {!isLaptop && menu}
         </Row>
       )}
     </Row>
