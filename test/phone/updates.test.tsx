@@ -1,6 +1,6 @@
 import { readAllOwnUpdates } from '@forum/core/features/updates/draft';
 import { parseDateTime } from '@internationalized/date';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createTestForum } from '../support/forum';
 import { MONTH, writeAndShare } from '../updates/support';
 import { createTestLocalization } from './support/device/localization';
@@ -12,11 +12,11 @@ test('an update is written section by section and shared', async () => {
   const [nora] = await createTestForum(server, ['Nora']);
   await renderAppAs(nora, { url: '/updates' });
 
-  fireEvent.changeText(await screen.findByLabelText('Peak'), 'Signed the contract');
-  fireEvent.press(screen.getByRole('radio', { name: 'Family' }));
-  fireEvent(screen.getByLabelText('Family rating'), 'valueChange', 8);
-  fireEvent.press(screen.getByRole('button', { name: 'Share' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Share with the forum' }));
+  await fireEventAsync.changeText(await screen.findByLabelText('Peak'), 'Signed the contract');
+  await fireEventAsync.press(screen.getByRole('radio', { name: 'Family' }));
+  await fireEventAsync(screen.getByLabelText('Family rating'), 'valueChange', 8);
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Share' }));
+  await fireEventAsync.press(await screen.findByRole('button', { name: 'Share with the forum' }));
 
   const sections = { business: { peak: 'Signed the contract', rating: null }, family: { rating: 8 } };
   await waitFor(async () =>
@@ -48,7 +48,7 @@ describe('printing', () => {
   test('passes the update to the print dialog', async () => {
     const { printing } = await openOwnUpdate();
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Print' }));
+    await fireEventAsync.press(await screen.findByRole('button', { name: 'Print' }));
 
     await waitFor(() => expect(printing.printHtml).toHaveBeenCalledWith(expect.stringContaining('Succession')));
   });
@@ -57,7 +57,7 @@ describe('printing', () => {
     const { printing } = await openOwnUpdate();
     printing.printHtml.mockRejectedValue(new Error('No print service'));
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Print' }));
+    await fireEventAsync.press(await screen.findByRole('button', { name: 'Print' }));
 
     expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
   });
