@@ -17,7 +17,7 @@ export default defineConfig(
   },
   {
     name: 'source',
-    files: ['{core,server,app,dev,scripts,integrations}/**/*.{ts,tsx}'],
+    files: ['{core,server,app,bench,dev,scripts,integrations}/**/*.{ts,tsx}'],
     ignores: ['**/*.test.*'],
     languageOptions: { parserOptions: { projectService: true } },
     rules: {

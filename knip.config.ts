@@ -10,7 +10,11 @@ export default {
   },
   workspaces: {
     '.': {
-      entry: ['test/phone/**/*.test.tsx', 'test/phone/support/{environment,server-process,setup,transformer}.{js,ts}'],
+      entry: [
+        'bench/**/{suite,*-process}.ts',
+        'test/phone/**/*.test.tsx',
+        'test/phone/support/{environment,server-process,setup,transformer}.{js,ts}',
+      ],
       paths: { '@/*': ['app/src/*'] },
       // Named in the options of the Jest transformer.
       ignoreDependencies: ['@babel/plugin-transform-dynamic-import'],
