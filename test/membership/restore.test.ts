@@ -1,4 +1,6 @@
 import { removeMember } from '@forum/core/features/membership/operations';
+import { forums } from '@forum/core/sync/system-tables';
+import { DAY_MS } from '@forum/core/time/plain-date';
 import { afterAll, describe, expect, it } from 'vitest';
 import { getSyncClient } from '../../dev/headless-forum';
 import { addTestMember, createTestForum, restartTestMember } from '../support/forum';
@@ -99,4 +101,38 @@ describe('a restore that undoes a removal', () => {
     await ann.sync.waitUntilSynced();
     expect(await listSharedTexts(await restartTestMember(server, ben))).toEqual(['Held']);
   });
+});
+
+it('a second restore on the same day leaves the device able to write', async () => {
+  const { ann } = await createRestoredForum((moderator) => writeSharedText(moderator, 'Lost'));
+  const restoreBackup = await backUpForum(server.db, ann.sync.forumId);
+  await removeAndCopyIdentities(ann, await addTestMember(server, ann, 'Cleo Cruz'));
+  await ann.sync.waitUntilSynced();
+  await ann.client.close();
+  await restoreBackup();
+
+  const restartedAnn = await restartTestMember(server, ann);
+  await writeSharedText(restartedAnn, 'After');
+
+  expect(await listSharedTexts(restartedAnn)).toEqual(['After']);
+});
+
+it('a device that returns days after a restore does not report it again', async () => {
+  const [ann, ben] = await createTestForum(server, ['Ann Archer', 'Ben Baker']);
+  const restoreBackup = await backUpForum(server.db, ann.sync.forumId);
+  await writeSharedText(ann, 'Lost');
+  await ben.sync.waitUntilSynced();
+  await Promise.all([ann.client.close(), ben.client.close()]);
+  await restoreBackup();
+  async function readRestoredAt(member) {
+    const { sync } = await restartTestMember(server, member);
+    await sync.waitUntilSynced();
+    return sync.getLoadedRows(forums)[0].restoredAt;
+  }
+
+  const expectedRestoredAt = await readRestoredAt(ann);
+  server.clock.advanceTime(3 * DAY_MS);
+
+  expect(expectedRestoredAt).not.toBeNull();
+  expect(await readRestoredAt(ben)).toBe(expectedRestoredAt);
 });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from './column-types';
+import { idSchema, instantSchema } from './column-types';
 import type { RawRow } from './table';
 
 export const SYNC_PATH = '/api/sync';
@@ -19,8 +19,11 @@ export const clientFrameSchema = z.discriminatedUnion('type', [
     protocolVersion: z.int(),
     token: z.string().max(2048),
     forumId: idSchema,
+    /** `null` requests a rebuild. */
     generation: z.string().max(64).nullable(),
     cursor: cursorSchema.nullable(),
+    /** The forum's `restoredAt` in the device's replica, if it has one. */
+    restoredAt: instantSchema.nullish(),
     /** The head of the outbox, whose receipt may have been lost. */
     pendingCommandId: idSchema.nullable(),
   }),

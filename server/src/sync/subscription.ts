@@ -9,8 +9,6 @@ import type { ForumHistory } from './history';
 
 /** A device further behind than this rebuilds, newest rows first, instead of catching up in one piece. */
 const MAX_CATCH_UP_VERSIONS = 25_000;
-/** Devices that were ahead of one restore return over days. They raise one notice, not one each. */
-const RESTORE_NOTICE_INTERVAL_MS = 24 * 60 * 60 * 1000;
 
 export interface Viewer {
   actor: Member;
@@ -32,13 +30,19 @@ export function advanceViewer(viewer: Viewer, delta: Delta): Viewer {
   return { actor, forum };
 }
 
-async function recordRestore(channel: ForumChannel, { id, restoredAt }: Forum): Promise<void> {
+/**
+ * Makes the forum's `restoredAt` differ from `knownRestoredAt`, because a device verifies its keys afresh when that
+ * value changes. Devices that were ahead of one restore return over days, and only the first of them records it.
+ */
+async function recordRestore(channel: ForumChannel, knownRestoredAt: HelloFrame['restoredAt']): Promise<void> {
+  const { forumId } = channel;
   await channel.commit({
     commitId: randomUUID(),
     actorId: null,
-    createPlan: ({ now }) => {
-      const isKnown = restoredAt !== null && Date.parse(now) - Date.parse(restoredAt) < RESTORE_NOTICE_INTERVAL_MS;
-      return Promise.resolve(isKnown ? undefined : { changes: [updateRow(forums, id, { restoredAt: now })] });
+    async createPlan({ read, now }) {
+      const forum = await read.getRow(forums, forumId);
+      const isRecorded = (forum?.restoredAt ?? '') > (knownRestoredAt ?? '');
+      return isRecorded ? undefined : { changes: [updateRow(forums, forumId, { restoredAt: now })] };
     },
   });
 }
@@ -48,7 +52,7 @@ export async function readCatchUp(
   history: ForumHistory,
   channel: ForumChannel,
   userId: string,
-  { cursor, generation }: Pick<HelloFrame, 'cursor' | 'generation'>,
+  { cursor, generation, restoredAt }: Pick<HelloFrame, 'cursor' | 'generation' | 'restoredAt'>,
 ): Promise<{ viewer: Viewer; delta: Delta; isRebuild: boolean } | undefined> {
   const { forumId } = channel;
   await channel.refresh();
@@ -57,8 +61,8 @@ export async function readCatchUp(
   if (!channel.head || !actor || !forum) return undefined;
 
   if (cursor && !(await history.containsCursor(forumId, cursor))) {
-    await recordRestore(channel, forum);
-  } else if (cursor && channel.head.version - cursor.version <= MAX_CATCH_UP_VERSIONS) {
+    await recordRestore(channel, restoredAt);
+  } else if (cursor && generation && channel.head.version - cursor.version <= MAX_CATCH_UP_VERSIONS) {
     const delta = await history.readChanges(forumId, cursor.version);
     const viewer = advanceViewer({ actor, forum }, delta);
     if (viewer.actor.active && getGeneration(viewer) === generation) return { viewer, delta, isRebuild: false };

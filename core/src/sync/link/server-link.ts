@@ -2,6 +2,7 @@ import { PROTOCOL_VERSION, type AccessEndReason, type ChangesFrame, type Receipt
 import { getSchemaHash } from '../replica/checkpoint';
 import type { Replica } from '../replica/replica';
 import type { SyncClientOptions, SyncStatus } from '../sync-client-types';
+import { forums, type Forum } from '../system-tables';
 import { CommandSender } from './command-sender';
 import { ReconnectingSocket } from './reconnecting-socket';
 
@@ -80,15 +81,18 @@ export class ServerLink {
   }
 
   private sendHello(): void {
-    const { checkpoint, outbox } = this.replica;
-    const resumable = checkpoint?.schemaHash === getSchemaHash(this.options.registry) ? checkpoint : undefined;
+    const { checkpoint, outbox, views } = this.replica;
+    const isResumable = checkpoint?.schemaHash === getSchemaHash(this.options.registry);
+    const forum = views.get(forums)?.[0] as Forum | undefined;
     this.socket.sendFrame({
       type: 'hello',
       protocolVersion: PROTOCOL_VERSION,
       token: this.options.getToken(),
       forumId: this.options.forumId,
-      generation: resumable?.generation ?? null,
-      cursor: resumable?.cursor ?? null,
+      generation: isResumable ? checkpoint.generation : null,
+      // Sent before a rebuild too: it reveals a restore, which often accompanies a change of version.
+      cursor: checkpoint?.cursor ?? null,
+      restoredAt: forum?.restoredAt,
       pendingCommandId: outbox.entries[0]?.stored.id ?? null,
     });
   }
