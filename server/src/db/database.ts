@@ -12,7 +12,12 @@ export interface Database {
   close: () => Promise<void>;
 }
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+/** By default, a connection attempt never times out, and TCP probes a silent peer only after two hours. */
+export const CONNECTION_OPTIONS = {
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
 
 /** Dates stay `YYYY-MM-DD`, instants become ISO strings and `bigint` becomes `number`, as in `core`. */
 function createTypeParsers(): pg.CustomTypesConfig {
@@ -25,13 +30,31 @@ function createTypeParsers(): pg.CustomTypesConfig {
   return types;
 }
 
-export function openDatabase(url: string): Database {
+/**
+ * Closes a connection that stays checked out for `timeoutMs`, which rejects its query. pg's `query_timeout` is unsafe:
+ * it can return a connection to the pool inside a transaction, where later writes would succeed and never commit.
+ */
+function limitCheckoutTime(pool: pg.Pool, timeoutMs: number): void {
+  const timers = new WeakMap<pg.PoolClient, NodeJS.Timeout>();
+  pool.on('acquire', (client) =>
+    timers.set(
+      client,
+      setTimeout(() => void client.end(), timeoutMs),
+    ),
+  );
+  pool.on('release', (_error, client) => clearTimeout(timers.get(client)));
+}
+
+/** `timeoutMs` bounds each query or transaction. Without it, one may take any time. */
+export function openDatabase(url: string, timeoutMs?: number): Database {
   const pool = new pg.Pool({
+    ...CONNECTION_OPTIONS,
     connectionString: url,
     types: createTypeParsers(),
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
+    // Otherwise a process that is cut off in a transaction keeps its locks, and blocks the other processes.
+    idle_in_transaction_session_timeout: timeoutMs,
   });
+  if (timeoutMs !== undefined) limitCheckoutTime(pool, timeoutMs);
   // A broken connection rejects its query and leaves the pool. Without listeners it would also end the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));

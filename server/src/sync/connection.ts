@@ -9,7 +9,7 @@ import {
 } from '@forum/core/sync/protocol';
 import type { WebSocket } from 'ws';
 import { encodeFrames, type Delta } from './delta';
-import type { DeviceDisconnection } from './engine-types';
+import type { CommandOutcome, DeviceDisconnection } from './engine-types';
 import { executeCommand } from './execute-command';
 import type { ChannelDependencies, ForumChannel, Subscriber } from './forum-channel';
 import type { ForumChannels } from './forum-channels';
@@ -20,7 +20,7 @@ import { advanceViewer, getGeneration, readCatchUp, type Viewer } from './subscr
 
 const HELLO_TIMEOUT_MS = 10_000;
 
-type SubscriptionRequest = Pick<HelloFrame, 'forumId' | 'cursor' | 'generation' | 'pendingCommandId'>;
+type SubscriptionRequest = Pick<HelloFrame, 'forumId' | 'cursor' | 'generation' | 'restoredAt' | 'pendingCommandId'>;
 
 /** The server's side of one device's socket. */
 export class Connection implements Subscriber {
@@ -113,6 +113,7 @@ export class Connection implements Subscriber {
     const authentication = await this.dependencies.authenticate(hello.token);
     if ('failure' in authentication) return this.endAccess(authentication.failure);
     this.identity = authentication;
+    this.socket.allowLargeFrames();
     await this.subscribe(hello);
   }
 
@@ -138,13 +139,17 @@ export class Connection implements Subscriber {
   }
 
   private async handleCommand(channel: ForumChannel, { actor }: Viewer, frame: CommandFrame): Promise<void> {
+    const startTime = performance.now();
+    let outcome: CommandOutcome = 'receipt';
     try {
       const receipt = await executeCommand(this.dependencies, channel, { sender: this, actorId: actor.id }, frame);
       if (receipt && this.viewer) this.sendReceipt(receipt);
     } catch (error) {
       if (!(error instanceof RetryError)) this.dependencies.logger.error({ err: error }, 'Command failed');
-      this.socket.sendFrame({ type: 'retry', reason: error instanceof RetryError ? error.reason : 'unavailable' });
+      outcome = error instanceof RetryError ? error.reason : 'unavailable';
+      this.socket.sendFrame({ type: 'retry', reason: outcome });
     }
+    this.dependencies.observeCommand?.(outcome, performance.now() - startTime);
   }
 
   /** Runs in the forum's queue, so a page is never older than a change sent before it. */

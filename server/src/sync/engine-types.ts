@@ -1,7 +1,7 @@
 import type { Clock } from '@forum/core/platform';
 import type { Change } from '@forum/core/sync/changes';
 import type { Command, CommandContext, Reader, ServerAction } from '@forum/core/sync/command';
-import type { AccessEndReason } from '@forum/core/sync/protocol';
+import type { AccessEndReason, RetryReason } from '@forum/core/sync/protocol';
 import type { Registry } from '@forum/core/sync/registry';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Transaction } from 'kysely';
@@ -23,7 +23,10 @@ export interface ServerCommitPlan extends CommitPlan {
 /** Reads a forum and decides what to write. It runs again if another process commits first, so it has no side effects. */
 export type Planner<Plan extends ServerCommitPlan> = (context: { read: Reader; now: string }) => Promise<Plan> | Plan;
 
-/** Server-only work that commits together with a command, such as writing a row under the server's secret. */
+/**
+ * Server-only work that commits together with a command, such as writing a row under the server's secret. `run` reaches
+ * the database only through `context.read` and `inTransaction`: any other error from it refuses the command.
+ */
 export interface CommandEffect<Schema extends z.ZodType = z.ZodType> {
   command: Command<Schema>;
   run(context: CommandContext, args: z.output<Schema>): Promise<CommitPlan> | CommitPlan;
@@ -45,6 +48,9 @@ export interface DeviceDisconnection {
   reason: AuthenticationFailure;
 }
 
+/** A command that was applied or refused has a receipt. */
+export type CommandOutcome = 'receipt' | RetryReason;
+
 export interface SyncEngineOptions {
   db: Database;
   registry: Registry;
@@ -52,6 +58,7 @@ export interface SyncEngineOptions {
   clock: Clock;
   logger: FastifyBaseLogger;
   authenticate: (token: string) => Promise<SocketAuthentication>;
+  observeCommand?: (outcome: CommandOutcome, durationMs: number) => void;
 }
 
 export interface SyncEngine {

@@ -1,13 +1,13 @@
 import type { Reader } from '@forum/core/sync/command';
 import { RefusalError, refuseUnless } from '@forum/core/sync/errors';
 import { MAX_CHANGES_PER_COMMIT, type AccessEndReason, type Cursor, type Receipt } from '@forum/core/sync/protocol';
-import pg from 'pg';
+import { isInvalidDataError } from '../db/errors';
 import { buildCommit } from './build-commit';
 import type { CommitWriter } from './commit-writer';
 import type { Delta } from './delta';
 import type { CommitPlan, SyncEngineOptions } from './engine-types';
 import { ForumReader } from './forum-reader';
-import type { ForumHistory } from './history';
+import { CONFLICT_REFUSAL, type ForumHistory } from './history';
 
 export interface Subscriber {
   deliverDelta: (delta: Delta, receipt?: Receipt) => void;
@@ -33,11 +33,6 @@ interface CommitRequest<Plan> {
 }
 
 const MAX_COMMIT_ATTEMPTS = 20;
-
-/** SQLSTATE classes 22 (data exception) and 23 (integrity constraint violation): a retry would fail again. */
-function isInvalidDataError(error: unknown): boolean {
-  return error instanceof pg.DatabaseError && /^2[23]/.test(error.code ?? '');
-}
 
 /**
  * One forum in one process. `ForumChannels` runs its operations one at a time, which keeps the invariant that every
@@ -80,7 +75,7 @@ export class ForumChannel {
       }
     } catch (error) {
       if (!isInvalidDataError(error)) throw error;
-      throw new RefusalError('It does not fit with what the forum already holds.', { cause: error });
+      throw new RefusalError(CONFLICT_REFUSAL, { cause: error });
     }
     throw new Error(`Commit to forum ${this.forumId} conflicted ${MAX_COMMIT_ATTEMPTS} times`);
   }

@@ -2,10 +2,14 @@ import type { Reader } from '@forum/core/sync/command';
 import { SealedColumn } from '@forum/core/sync/sealed';
 import type { AnyTable, RawRow, ReadableRow } from '@forum/core/sync/table';
 import type { Pool } from 'pg';
+import { isInvalidDataError } from '../db/errors';
 import { buildSelectSql, toSnakeCase } from './table-sql';
 
 const MAX_CACHED_QUERIES_PER_TABLE = 64;
 const MAX_CACHED_ROWS_PER_QUERY = 32;
+
+/** The database did not answer a read. The same read may succeed later. */
+export class ReadFailureError extends Error {}
 
 /**
  * Reads one forum and caches small results. A stale result is harmless: a commit is conditional on the forum's
@@ -49,6 +53,10 @@ export class ForumReader implements Reader {
       return `and "${toSnakeCase(name)}" ${value === null ? 'is null' : `= $${values.push(value)}`}`;
     });
     const text = `${buildSelectSql(table, readableNames)} ${clauses.join(' ')} order by sequence`;
-    return (await this.pool.query<RawRow>(text, values)).rows;
+    try {
+      return (await this.pool.query<RawRow>(text, values)).rows;
+    } catch (cause) {
+      throw isInvalidDataError(cause) ? cause : new ReadFailureError(`Reading table ${table.name} failed`, { cause });
+    }
   }
 }

@@ -1,7 +1,9 @@
-import { clientFrameSchema, type ClientFrame, type ServerFrame } from '@forum/core/sync/protocol';
+import { clientFrameSchema, MAX_FRAME_BYTES, type ClientFrame, type ServerFrame } from '@forum/core/sync/protocol';
 import type { WebSocket } from 'ws';
 
 const MAX_FRAMES_PER_SECOND = 5000;
+const MAX_BYTES_PER_SECOND = 2 * MAX_FRAME_BYTES;
+const MAX_UNAUTHENTICATED_FRAME_BYTES = 4096;
 const MAX_UNANSWERED_FRAMES = 32;
 const MAX_UNREAD_BYTES = 16 * 1024 * 1024;
 const POLICY_VIOLATION = 1008;
@@ -18,6 +20,8 @@ function parseFrame(data: Buffer): ClientFrame | undefined {
 export class FrameSocket {
   private windowStart = 0;
   private windowFrameCount = 0;
+  private windowByteCount = 0;
+  private maxFrameBytes = MAX_UNAUTHENTICATED_FRAME_BYTES;
   private unansweredCount = 0;
   private largestBatchBytes = 0;
   private isAwaitingPong = false;
@@ -29,9 +33,14 @@ export class FrameSocket {
     handleFrame: (frame: ClientFrame) => Promise<void>,
   ) {
     socket.on('pong', () => (this.isAwaitingPong = false));
+    // `ws` answers each ping itself, whether or not the peer reads.
+    socket.on('ping', (data) => {
+      if (this.exceedsRateLimit(data.length) || this.isStalled) socket.terminate();
+    });
     socket.on('message', (data: Buffer) => {
       if (!this.isOpen) return;
-      if (this.exceedsRateLimit()) return this.reject('Too many frames');
+      if (data.length > this.maxFrameBytes) return this.reject('Frame too large');
+      if (this.exceedsRateLimit(data.length)) return this.reject('Too many frames');
       const frame = parseFrame(data);
       if (!frame) return this.reject('Malformed frame');
       this.unansweredCount += 1;
@@ -43,15 +52,24 @@ export class FrameSocket {
     return this.socket.readyState === this.socket.OPEN;
   }
 
+  /** One batch, such as a catch-up, may be of any size. The limit applies to what accumulates behind it. */
+  private get isStalled(): boolean {
+    return this.socket.bufferedAmount > MAX_UNREAD_BYTES + this.largestBatchBytes;
+  }
+
+  /** Call once the peer is authenticated. Parsing a large frame blocks the process. */
+  allowLargeFrames(): void {
+    this.maxFrameBytes = MAX_FRAME_BYTES;
+  }
+
   sendFrame(frame: ServerFrame): void {
     this.sendEncodedFrames([JSON.stringify(frame)]);
   }
 
-  /** One batch, such as a catch-up, may be of any size. The limit applies to what accumulates behind it. */
   sendEncodedFrames(frames: readonly string[]): void {
     if (!this.isOpen) return;
+    if (this.isStalled) return this.socket.terminate();
     const unreadBytes = this.socket.bufferedAmount;
-    if (unreadBytes > MAX_UNREAD_BYTES + this.largestBatchBytes) return this.socket.terminate();
     for (const frame of frames) this.socket.send(frame);
     this.largestBatchBytes = Math.max(this.largestBatchBytes, this.socket.bufferedAmount - unreadBytes);
   }
@@ -77,13 +95,19 @@ export class FrameSocket {
     this.socket.terminate();
   }
 
-  private exceedsRateLimit(): boolean {
+  private exceedsRateLimit(byteCount: number): boolean {
     const now = performance.now();
     if (now - this.windowStart >= 1000) {
       this.windowStart = now;
       this.windowFrameCount = 0;
+      this.windowByteCount = 0;
     }
     this.windowFrameCount += 1;
-    return this.windowFrameCount > MAX_FRAMES_PER_SECOND || this.unansweredCount >= MAX_UNANSWERED_FRAMES;
+    this.windowByteCount += byteCount;
+    return (
+      this.windowFrameCount > MAX_FRAMES_PER_SECOND ||
+      this.windowByteCount > MAX_BYTES_PER_SECOND ||
+      this.unansweredCount >= MAX_UNANSWERED_FRAMES
+    );
   }
 }

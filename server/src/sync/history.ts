@@ -7,6 +7,7 @@ import { buildSelectSql } from './table-sql';
 
 const TOMBSTONES = 'tombstones';
 export const BACKFILL_PAGE_SIZE = 500;
+export const CONFLICT_REFUSAL = 'It does not fit with what the forum already holds.';
 
 /** Reads what forums have committed. */
 export class ForumHistory {
@@ -38,16 +39,20 @@ export class ForumHistory {
     return (await this.pool.query(text, [forumId, cursor.commitId, cursor.version])).rowCount === 1;
   }
 
-  /** `maxVersion` keeps a receipt from reaching a device ahead of the rows of its command. */
+  /**
+   * `maxVersion` keeps a receipt from reaching a device ahead of the rows of its command. An id that belongs to another
+   * actor's commit can never be stored again, so it counts as refused.
+   */
   async findReceipt(
     forumId: string,
     actorId: string,
     commandId: string,
     maxVersion = Number.MAX_SAFE_INTEGER,
   ): Promise<Receipt | undefined> {
-    const text = `select id as "commandId", refusal from receipts
-      where forum_id = $1 and actor_id = $2 and id = $3 and version <= $4`;
-    return (await this.pool.query<Receipt>(text, [forumId, actorId, commandId, maxVersion])).rows[0];
+    const text = `select id as "commandId", case when actor_id = $2 then refusal else $5 end as refusal
+      from receipts where forum_id = $1 and id = $3 and version <= $4`;
+    const values = [forumId, actorId, commandId, maxVersion, CONFLICT_REFUSAL];
+    return (await this.pool.query<Receipt>(text, values)).rows[0];
   }
 
   async readPage(forumId: string, table: AnyTable, audienceIds: readonly string[], before: number): Promise<RawRow[]> {

@@ -5,8 +5,10 @@ import type { CommandFrame, RetryReason } from '@forum/core/sync/protocol';
 import { getCiphertextEpoch } from '@forum/core/sync/sealed';
 import { forums, members } from '@forum/core/sync/system-tables';
 import { ZodError } from 'zod';
+import { isWithinInputLimits } from '../input-limits';
 import { auditCommand } from './audit';
-import type { CommitPlan, SyncEngineOptions } from './engine-types';
+import type { CommandEffect, CommitPlan, SyncEngineOptions } from './engine-types';
+import { ReadFailureError } from './forum-reader';
 
 /** The command gets no receipt, and the device sends it again. */
 export class RetryError extends Error {
@@ -16,6 +18,7 @@ export class RetryError extends Error {
 }
 
 function parseOrRefuse(command: Command, input: unknown, actorId: string): ParsedArgs {
+  refuseUnless(isWithinInputLimits(input), 'It is too large to send.');
   try {
     return parseArgs(command, input, actorId);
   } catch (error) {
@@ -35,9 +38,27 @@ function requireCurrentKeys({ sealedArgs }: ParsedArgs, { actor, forum }: Comman
   }
 }
 
-/** Runs a received command. Throws `RefusalError` or `RetryError`. */
+async function runCommand(
+  command: Command,
+  effects: readonly CommandEffect[],
+  context: CommandContext,
+  input: unknown,
+): Promise<CommitPlan> {
+  const parsed = parseOrRefuse(command, input, context.actor.id);
+  requireCurrentKeys(parsed, context);
+  const changes = await command.run(context, parsed.args);
+
+  const plans: CommitPlan[] = [{ changes }];
+  for (const effect of effects) {
+    if (effect.command === command) plans.push(await effect.run(context, parsed.args));
+  }
+  plans.push({ changes: await auditCommand(context, command, parsed.args, changes) });
+  return mergePlans(plans);
+}
+
+/** Runs a received command. Throws `RefusalError`, `RetryError` or `ReadFailureError`. */
 export async function planCommand(
-  { registry, effects }: SyncEngineOptions,
+  { registry, effects, logger }: SyncEngineOptions,
   { read, now, forumId, actorId }: { read: Reader; now: string; forumId: string; actorId: string },
   frame: CommandFrame,
 ): Promise<CommitPlan> {
@@ -49,16 +70,14 @@ export async function planCommand(
   if (!forum || !actor?.active) throw new RetryError('unavailable');
 
   const context = { read, actor, forum, now };
-  const parsed = parseOrRefuse(command, frame.args, actorId);
-  requireCurrentKeys(parsed, context);
-  const changes = await command.run(context, parsed.args);
-
-  const plans: CommitPlan[] = [{ changes }];
-  for (const effect of effects) {
-    if (effect.command === command) plans.push(await effect.run(context, parsed.args));
+  try {
+    return await runCommand(command, effects, context, frame.args);
+  } catch (error) {
+    if (error instanceof RefusalError || error instanceof RetryError || error instanceof ReadFailureError) throw error;
+    // Planning is deterministic, so a retry would block the device's outbox for ever. A refusal keeps the text.
+    logger.error({ err: error, command: command.name }, 'Command threw an unexpected error');
+    throw new RefusalError('Something went wrong with it. Check it and try again.');
   }
-  plans.push({ changes: await auditCommand(context, command, parsed.args, changes) });
-  return mergePlans(plans);
 }
 
 export function mergePlans(plans: readonly CommitPlan[]): CommitPlan {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { chunk } from 'es-toolkit/array';
 import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
-import type { Database } from '../db/database';
+import { CONNECTION_OPTIONS, type Database } from '../db/database';
 import type { DeviceDisconnection } from './engine-types';
 
 const CHANNEL = 'forum_sync';
@@ -38,7 +38,7 @@ export class ProcessBus {
   ) {}
 
   async listen(): Promise<void> {
-    const listener = new pg.Client({ connectionString: this.db.url, keepAlive: true });
+    const listener = new pg.Client({ ...CONNECTION_OPTIONS, connectionString: this.db.url });
     this.listener = listener;
     listener.on('error', (error) => this.logger.warn({ err: error }, 'LISTEN connection failed'));
     listener.once('end', () => this.scheduleReconnect());
