@@ -14,15 +14,17 @@ declare module '../db/database' {
   }
 }
 
-/** Returns a new code, which replaces any earlier one for the same address and purpose. */
-export async function createEmailCode(
-  services: ServerServices,
+export function generateEmailCode(): string {
+  return String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
+}
+
+/** Replaces any earlier code for the same address and purpose. */
+export async function storeEmailCode(
+  { db, secret, clock }: ServerServices,
   purpose: EmailCodePurpose,
-  email: string,
-): Promise<string> {
-  const { db, secret, clock } = services;
+  { email, code }: { email: string; code: string },
+): Promise<void> {
   const id = secret.computeHash('email-code-id', purpose, email);
-  const code = String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
   const values = {
     codeHash: secret.computeHash('email-code', id, code),
     attemptCount: 0,
@@ -33,7 +35,6 @@ export async function createEmailCode(
     .values({ id, ...values })
     .onConflict((conflict) => conflict.column('id').doUpdateSet(values))
     .execute();
-  return code;
 }
 
 /** Spends one attempt, and the code itself if it matches. Each step is one statement, so concurrent calls are safe. */

@@ -6,13 +6,14 @@ import {
   signUpRoute,
 } from '@forum/core/features/accounts/routes';
 import { FieldError } from '@forum/core/http/errors';
+import { getClientAddress } from '../http/client-address';
 import type { RateLimit } from '../http/rate-limiter';
 import { defineRouteHandler } from '../http/route-handler';
 import { getInstant, type ServerServices } from '../server-context';
 import { sendAccountNotice } from './account-notices';
 import { composeCodeMail } from './code-mail';
 import { createDevice } from './devices';
-import { createEmailCode, redeemEmailCode } from './email-codes';
+import { generateEmailCode, redeemEmailCode, storeEmailCode } from './email-codes';
 import { issueGrant, issueLockedGrant } from './grants';
 import { findUserByEmail, hashCredentials, verifyLoginSecret, type User } from './users';
 
@@ -26,15 +27,17 @@ const INVALID_CODE_MESSAGE = 'Code not valid';
 
 const requestEmailCode = defineRouteHandler(requestEmailCodeRoute, async (context, { body, request }) => {
   const { email, purpose } = body;
-  await context.rateLimiter.consume(CODES_PER_IP, request.ip);
-  await context.rateLimiter.consume(CODES_PER_EMAIL, email);
+  await context.rateLimiter.consume(CODES_PER_IP, getClientAddress(request));
   const hasAccount = (await findUserByEmail(context.db, email)) !== undefined;
-  const code = await createEmailCode(context, purpose, email);
-  await context.mailer.sendMail({ to: email, ...composeCodeMail(purpose, hasAccount, code) });
+  const code = generateEmailCode();
+  const mail = { to: email, ...composeCodeMail(purpose, hasAccount, code) };
+  // A mail that fails neither counts towards the limit nor voids the code that the member already has.
+  await context.rateLimiter.limitSuccesses(CODES_PER_EMAIL, email, () => context.mailer.sendMail(mail));
+  await storeEmailCode(context, purpose, { email, code });
 });
 
 const signUp = defineRouteHandler(signUpRoute, async (context, { body, request }) => {
-  await context.rateLimiter.consume(SIGN_INS_PER_IP, request.ip);
+  await context.rateLimiter.consume(SIGN_INS_PER_IP, getClientAddress(request));
   if (!(await redeemEmailCode(context, 'sign-up', body))) throw new FieldError('code', INVALID_CODE_MESSAGE);
   const user = await context.db.kysely
     .insertInto('users')
@@ -61,7 +64,7 @@ async function recordSignIn(services: ServerServices, user: User, deviceName: st
 }
 
 const signInWithPassword = defineRouteHandler(passwordSignInRoute, async (context, { body, request }) => {
-  await context.rateLimiter.consume(SIGN_INS_PER_IP, request.ip);
+  await context.rateLimiter.consume(SIGN_INS_PER_IP, getClientAddress(request));
   return context.rateLimiter.limitFailures(PASSWORD_FAILURES_PER_EMAIL, body.email, async () => {
     const user = await findUserByEmail(context.db, body.email);
     const isValid = await verifyLoginSecret(user, body.loginSecret);
@@ -71,7 +74,7 @@ const signInWithPassword = defineRouteHandler(passwordSignInRoute, async (contex
 });
 
 const signInWithCode = defineRouteHandler(codeSignInRoute, async (context, { body, request }) => {
-  await context.rateLimiter.consume(SIGN_INS_PER_IP, request.ip);
+  await context.rateLimiter.consume(SIGN_INS_PER_IP, getClientAddress(request));
   const user = (await redeemEmailCode(context, 'sign-in', body)) && (await findUserByEmail(context.db, body.email));
   if (!user) throw new FieldError('code', INVALID_CODE_MESSAGE);
   return issueLockedGrant(context, user, await recordSignIn(context, user, body.deviceName));

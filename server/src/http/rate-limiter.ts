@@ -22,6 +22,8 @@ export interface RateLimiter {
   consume: (limit: RateLimit, subject: string) => Promise<void>;
   /** Like `consume` followed by `attempt`, except that an attempt that resolves is not counted. */
   limitFailures: <Result>(limit: RateLimit, subject: string, attempt: () => Promise<Result>) => Promise<Result>;
+  /** Like `consume` followed by `attempt`, except that an attempt that rejects is not counted. */
+  limitSuccesses: <Result>(limit: RateLimit, subject: string, attempt: () => Promise<Result>) => Promise<Result>;
   deleteExpiredCounters: () => Promise<void>;
 }
 
@@ -53,14 +55,27 @@ export function createRateLimiter(db: Database, secret: ServerSecret, multiplier
     }
   }
 
+  async function refundAttempt(limit: RateLimit, subject: string): Promise<void> {
+    await createCounterStore(limit).reward(secret.computeHash('rate-limit', subject));
+  }
+
   return {
     consume,
     async limitFailures(limit, subject, attempt) {
       // Counting first keeps concurrent attempts within the limit.
       await consume(limit, subject);
       const result = await attempt();
-      await createCounterStore(limit).reward(secret.computeHash('rate-limit', subject));
+      await refundAttempt(limit, subject);
       return result;
+    },
+    async limitSuccesses(limit, subject, attempt) {
+      await consume(limit, subject);
+      try {
+        return await attempt();
+      } catch (error) {
+        await refundAttempt(limit, subject);
+        throw error;
+      }
     },
     async deleteExpiredCounters() {
       await db.kysely.deleteFrom('rateLimits').where('expire', '<', Date.now()).execute();

@@ -7,6 +7,7 @@ import type { CommandContext } from '@forum/core/sync/command';
 import { deriveId } from '@forum/core/sync/ids';
 import { members, type Forum, type Member } from '@forum/core/sync/system-tables';
 import { getUser } from '../../accounts/users';
+import { getClientAddress } from '../../http/client-address';
 import { defineRouteHandler } from '../../http/route-handler';
 import type { ServerCommitPlan } from '../../sync/engine-types';
 import { refuseCodeUnless, requireInviteSecret, requireOpenInvite } from './invite-guards';
@@ -33,7 +34,7 @@ async function requireAdmission(
 }
 
 export const lookUpInvite = defineRouteHandler(lookUpInviteRoute, async (context, { body, caller, request }) => {
-  const inviteSecret = await requireInviteSecret(context, body.lookupToken, caller.userId, request.ip);
+  const inviteSecret = await requireInviteSecret(context, body.lookupToken, caller.userId, getClientAddress(request));
   const { forumId, wrappedKey } = inviteSecret;
   const { forum, memberId } = await context.engine.commit(forumId, async (forumContext) => ({
     changes: [],
@@ -45,7 +46,7 @@ export const lookUpInvite = defineRouteHandler(lookUpInviteRoute, async (context
 export const joinForum = defineRouteHandler(joinForumRoute, async (context, { body, caller: { userId }, request }) => {
   const { lookupToken, memberId, epoch, sealedCard, sealedKey } = body;
   await requireNoMembership(context.db, userId);
-  const inviteSecret = await requireInviteSecret(context, lookupToken, userId, request.ip);
+  const inviteSecret = await requireInviteSecret(context, lookupToken, userId, getClientAddress(request));
   const { forumId, inviteId } = inviteSecret;
   const { displayName } = await getUser(context.db, userId);
 

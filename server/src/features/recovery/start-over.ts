@@ -37,9 +37,10 @@ const requestStartOver = defineRouteHandler(requestStartOverRoute, async (contex
   refuseUnless(await findActiveMembership(db, userId), 'You have no forum, so you can start over at once.');
   const user = await getUser(db, userId);
   if (user.startOverAt !== null) return;
-  await rateLimiter.consume(START_OVERS_PER_USER, userId);
   // Awaited, unlike other notices: the notice period must not start unless the mail was accepted.
-  await mailer.sendMail({ to: user.email, ...NOTICE_MAIL });
+  await rateLimiter.limitSuccesses(START_OVERS_PER_USER, userId, () =>
+    mailer.sendMail({ to: user.email, ...NOTICE_MAIL }),
+  );
   await setStartOverTime(db, userId, getInstant(clock, START_OVER_NOTICE_DAYS * DAY_MS));
 });
 

@@ -7,6 +7,7 @@ import { deriveId } from '@forum/core/sync/ids';
 import { forums, members, type Member } from '@forum/core/sync/system-tables';
 import { sendAccountNotice } from '../../accounts/account-notices';
 import { getUser } from '../../accounts/users';
+import { getClientAddress } from '../../http/client-address';
 import { defineRouteHandler } from '../../http/route-handler';
 import type { ServerCommitPlan } from '../../sync/engine-types';
 import { refuseCodeUnless, requireInviteSecret, requireOpenInvite } from '../forum/invite-guards';
@@ -25,7 +26,7 @@ async function requireVouch(
 }
 
 const lookUpVouch = defineRouteHandler(lookUpVouchRoute, async (context, { body, caller, request }) => {
-  const inviteSecret = await requireInviteSecret(context, body.lookupToken, caller.userId, request.ip);
+  const inviteSecret = await requireInviteSecret(context, body.lookupToken, caller.userId, getClientAddress(request));
   const { forumId, wrappedKey } = inviteSecret;
   const { member, epoch, vouchedBy } = await context.engine.commit(forumId, async (forumContext) => ({
     changes: [],
@@ -36,7 +37,7 @@ const lookUpVouch = defineRouteHandler(lookUpVouchRoute, async (context, { body,
 
 const redeemVouch = defineRouteHandler(redeemVouchRoute, async (context, { body, caller, request }) => {
   const { lookupToken, keys, sealedCard, sealedKey } = body;
-  const inviteSecret = await requireInviteSecret(context, lookupToken, caller.userId, request.ip);
+  const inviteSecret = await requireInviteSecret(context, lookupToken, caller.userId, getClientAddress(request));
   const { forumId, inviteId } = inviteSecret;
   const user = await getUser(context.db, caller.userId);
   const replacement = await prepareLostKeyReplacement(context, user, caller.deviceId, keys);
