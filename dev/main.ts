@@ -31,7 +31,7 @@ async function startApi(databaseUrl: string): Promise<string> {
   const server = await createDevServer({ db, clock: Date, mailer: createPrintingMailer(mailbox) });
   registerMailboxPage(server, mailbox);
   registerServiceWorkerRoute(server);
-  await startJobWorker(server);
+  startJobWorker(server);
   return server.app.listen({ host: '127.0.0.1', port: 0 });
 }
 

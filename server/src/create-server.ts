@@ -5,9 +5,11 @@ import type { Registry } from '@forum/core/sync/registry';
 import type { FastifyInstance } from 'fastify';
 import { authenticateSocket } from './accounts/authentication';
 import { createHttpApp } from './http/create-http-app';
+import { registerHealthRoutes } from './http/health-routes';
 import { createRateLimiter } from './http/rate-limiter';
 import type { PeriodicJob } from './jobs/periodic-job';
 import { createLogger } from './logger';
+import { createMetrics, instrumentServer, type Metrics } from './metrics';
 import type { ServerContext, ServerParts, ServerServices } from './server-context';
 import { serverFeatures } from './server-features';
 import { createServerSecret } from './server-secret';
@@ -21,6 +23,8 @@ export interface Server {
   routes: readonly Route[];
   /** They run only once an entry point calls `startJobWorker`. */
   jobs: readonly PeriodicJob[];
+  /** Not served by `app`: see `createMetricsApp`. */
+  metrics: Metrics;
   /** Closes the sockets, and waits for the requests in progress. */
   close: () => Promise<void>;
 }
@@ -32,6 +36,7 @@ export async function createServer(parts: ServerParts, registry: Registry = prod
   const secret = await createServerSecret(settings.SERVER_SECRET);
   const rateLimiter = createRateLimiter(db, secret, settings.RATE_LIMIT_MULTIPLIER);
   const services: ServerServices = { ...parts, logger, secret, rateLimiter };
+  const metrics = createMetrics();
   const engine = await createSyncEngine({
     db,
     registry,
@@ -39,10 +44,13 @@ export async function createServer(parts: ServerParts, registry: Registry = prod
     logger,
     effects: serverFeatures.flatMap((feature) => feature.createEffects?.(services) ?? []),
     authenticate: (token) => authenticateSocket(services, token),
+    observeCommand: metrics.observeCommand,
   });
   const context: ServerContext = { ...services, engine };
 
   const app = await createHttpApp(services);
+  instrumentServer(metrics, app, context);
+  registerHealthRoutes(app, db);
   const handlers = serverFeatures.flatMap((feature) => feature.routes ?? []);
   for (const handler of handlers) handler.register(app, context);
   app.get(SYNC_PATH, { websocket: true, schema: { hide: true } }, (socket) => engine.acceptSocket(socket));
@@ -50,6 +58,7 @@ export async function createServer(parts: ServerParts, registry: Registry = prod
   return {
     app,
     context,
+    metrics,
     routes: handlers.map(({ route }) => route),
     jobs: serverFeatures.flatMap((feature) => feature.jobs ?? []),
     async close() {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { StorageFullError, type BlobStore } from './blob-store';
 
@@ -14,6 +14,13 @@ function ignoreMissingFile(error: unknown): null {
   throw error;
 }
 
+/** A rename survives a power failure only once its directory is flushed. Windows cannot flush a directory. */
+async function flushDirectory(directory: string): Promise<void> {
+  if (process.platform === 'win32') return;
+  const handle = await open(directory);
+  await handle.sync().finally(() => handle.close());
+}
+
 /** Stores each part as the file `<rootDirectory>/<blobKey>/<partName>`. */
 export function createDiskBlobStore(rootDirectory: string): BlobStore {
   return {
@@ -24,6 +31,7 @@ export function createDiskBlobStore(rootDirectory: string): BlobStore {
         await mkdir(directory, { recursive: true, mode: 0o700 });
         await writeFile(temporaryPath, content, { flush: true });
         await rename(temporaryPath, path.join(directory, partName));
+        await flushDirectory(directory);
       } catch (error) {
         await rm(temporaryPath, { force: true });
         if (hasErrorCode(error, 'ENOSPC', 'EDQUOT')) throw new StorageFullError('Disk is full', { cause: error });

@@ -2,8 +2,9 @@ import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import { MAX_FRAME_BYTES } from '@forum/core/sync/protocol';
-import { fastify, type FastifyInstance } from 'fastify';
+import { errorCodes, fastify, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { isWithinInputLimits } from '../input-limits';
 import type { ServerServices } from '../server-context';
 import { sendErrorResponse } from './http-error';
 
@@ -27,6 +28,14 @@ const CONTENT_SECURITY_POLICY = {
   frameAncestors: ["'none'"],
 };
 
+/** Without this, a connection whose request was in progress stays open until its keep-alive timeout. */
+function closeConnectionsOnShutdown(app: FastifyInstance): void {
+  app.addHook('onResponse', (_request, _reply, done) => {
+    if (!app.server.listening) setImmediate(() => app.server.closeIdleConnections());
+    done();
+  });
+}
+
 /** Returns Fastify with validation, error responses, security headers, OpenAPI and WebSocket support. */
 export async function createHttpApp({ logger, settings }: ServerServices): Promise<FastifyInstance> {
   const app = fastify({
@@ -40,6 +49,10 @@ export async function createHttpApp({ logger, settings }: ServerServices): Promi
   app.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_request, body, done) =>
     done(null, body),
   );
+  app.addHook('preValidation', (request, _reply, done) =>
+    done(isWithinInputLimits(request.body) ? undefined : new errorCodes.FST_ERR_CTP_BODY_TOO_LARGE()),
+  );
+  closeConnectionsOnShutdown(app);
   app.setErrorHandler(sendErrorResponse);
   // Fastify's default handler logs the URL.
   app.setNotFoundHandler((_request, reply) => reply.code(404).send({ message: 'It is no longer there.' }));

@@ -1,5 +1,6 @@
 import { afterAll, expect, it } from 'vitest';
 import { openTestClient } from '../../../test/support/forum';
+import { addJob } from '../../../test/support/jobs';
 import { startTestServer } from '../../../test/support/server';
 import { startJobWorker } from './job-worker';
 
@@ -11,9 +12,9 @@ it("runs a queued job with the server's clock", async () => {
   await (await openTestClient(server)).requestSignInCode({ email: 'ann@example.com' });
   expect(await listCodes()).toHaveLength(1);
   server.clock.advanceTime(11 * 60_000);
-  server.addCleanup((await startJobWorker(server)).stop);
+  server.addCleanup(startJobWorker(server).stop);
 
-  await server.db.pool.query("select graphile_worker.add_job('delete-expired-email-codes')");
+  await addJob(server.db, 'delete-expired-email-codes');
 
   await expect.poll(listCodes).toEqual([]);
 });
