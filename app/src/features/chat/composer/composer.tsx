@@ -6,7 +6,6 @@ import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react'
 import { StyleSheet, type TextInput } from 'react-native';
 import { SealedImage } from '@/features/media/sealed-image';
 import { UploadRow } from '@/features/media/upload-row';
-import { useShortName } from '@/features/meetings/use-short-name';
 import { IconButton } from '@/ui/icon-button';
 import { Row, Stack } from '@/ui/layout';
 import { getSendKeyProps } from '@/ui/send-key';
@@ -35,7 +34,6 @@ function describeExcess(excessLength: number): string {
 export function Composer({ thread, onQueued, ref }: ComposerProps): ReactElement {
   const inputRef = useRef<TextInput>(null);
   const isLaptop = useIsLaptop();
-  const getShortName = useShortName();
   const composer = useComposer(thread, onQueued);
   const { replyTarget, photo, upload, excessLength } = composer;
 
@@ -82,7 +80,7 @@ export function Composer({ thread, onQueued, ref }: ComposerProps): ReactElement
             ref={inputRef}
             label="Message"
             hideLabel
-            placeholder={`Message ${thread.peerId === null ? 'the forum' : getShortName(thread.peerId)}`}
+            placeholder={thread.peerId === null ? 'Message the forum' : 'Direct message'}
             multiline
             minLines={1}
             maxLines={isLaptop ? 10 : 5}

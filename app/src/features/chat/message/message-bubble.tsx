@@ -1,7 +1,7 @@
 import type { MessageEntry } from '@forum/core/features/chat/thread-window';
 import { isMessageSent } from '@forum/core/features/chat/threads';
-import type { ReactElement } from 'react';
-import { Pressable as NativePressable, StyleSheet } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { Pressable as NativePressable, StyleSheet, type GestureResponderEvent } from 'react-native';
 import { useSyncStatus } from '@/data/sync-context';
 import { SealedImage } from '@/features/media/sealed-image';
 import { Stack } from '@/ui/layout';
@@ -19,11 +19,28 @@ export function MessageBubble({ entry, isOwn }: { entry: MessageEntry; isOwn: bo
   const isWaitingForConnection = useSyncStatus(({ connection }) => !isMessageSent(message) && connection !== 'online');
   const ownVariant = isWaitingForConnection ? 'unsent' : 'sent';
   const bubbleStyle = useBubbleStyle(isOwn ? ownVariant : 'received', message.mediaId !== null);
-  const openMenu = (): void => actions.openMenu(message.id);
+  const wasLongPressed = useRef(false);
+
+  function openMenu(): void {
+    wasLongPressed.current = true;
+    actions.openMenu(message.id);
+  }
+
+  /** A browser would turn the end of a long press into a click on the menu that has opened under the finger. */
+  function preventClickAfterLongPress(event: GestureResponderEvent): void {
+    if (wasLongPressed.current && event.cancelable) event.preventDefault();
+    wasLongPressed.current = false;
+  }
 
   return (
     // Keyboards and screen readers reach the menu through the button beside the bubble.
-    <NativePressable accessible={false} tabIndex={-1} onLongPress={openMenu} style={[bubbleStyle, styles.bubble]}>
+    <NativePressable
+      accessible={false}
+      tabIndex={-1}
+      onLongPress={openMenu}
+      onTouchEnd={preventClickAfterLongPress}
+      style={[bubbleStyle, styles.bubble]}
+    >
       {quote && (
         <Pressable onPress={() => actions.showMessage(quote.id)} onLongPress={openMenu} style={styles.quote}>
           <Quote message={quote} />

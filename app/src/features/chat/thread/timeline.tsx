@@ -57,9 +57,13 @@ export function Timeline({ thread, initialMessageId, onReply, ref }: TimelinePro
   }
 
   function showLatest(): void {
-    if (isAtEnd) return;
-    openWindowAt(undefined);
-    setIsScrolledToEnd(true);
+    if (threadWindow?.hasNewer) openWindowAt(undefined);
+    else void listRef.current?.scrollToEnd({ animated: false });
+  }
+
+  /** The keyboard and a growing composer shrink the list. */
+  function keepEndInView(): void {
+    if (isAtEnd && highlightedId === undefined) showLatest();
   }
 
   function trackUnreadLine(visibleKeys: readonly string[]): void {
@@ -82,7 +86,7 @@ export function Timeline({ thread, initialMessageId, onReply, ref }: TimelinePro
       onReply={onReply}
       onShowMessage={showMessage}
     >
-      <Stack grow>
+      <Stack grow onLayout={keepEndInView}>
         <TimelineList
           key={anchor.key}
           listRef={listRef}
