@@ -9,7 +9,8 @@ import {
 import { parkingItems } from '@forum/core/features/parking-lot/tables';
 import { MINUTE_MS } from '@forum/core/time/plain-date';
 import type { Page } from '@playwright/test';
-import { createCurrentMeeting, getTimer } from '../meeting-mode/support/timer-builders';
+import { createCurrentMeeting, getTimer, startMeetingNow, startTurnNow } from '../meeting-mode/support/timer-builders';
+import { addAgendaItem } from '../meetings/support/meeting-builders';
 import type { TestMember } from '../support/forum';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
@@ -75,6 +76,7 @@ test('two devices with clocks five minutes apart go through a whole meeting @yea
   });
 
   await test.step('both devices show the same running clock', async () => {
+    expect(await timekeeperPage.evaluate(() => Date.now())).toBeGreaterThan(Date.now() + 4 * MINUTE_MS);
     for (const page of pages) await expect(page.getByText('left of 10:00')).toBeVisible();
     const readDistinctClocks = async () =>
       new Set(await Promise.all(pages.map((page) => page.getByRole('timer').textContent())));
@@ -164,4 +166,44 @@ test('one device runs a meeting with no signal, and syncs it afterwards @year', 
 
   await page.context().setOffline(false);
   await expect.poll(() => idris.sync.listRows(meetings)).toMatchObject([{ status: 'ended' }]);
+});
+
+test('a browser asks for a wake lock, and chimes twice at zero @year', async ({ createForum, page }) => {
+  const [nora, idris] = await createForum(['Nora Ashdown', 'Idris Okonta']);
+  const { id: meetingId } = await createCurrentMeeting(nora);
+  const { id: agendaItemId } = await addAgendaItem(nora, meetingId, 'Budget');
+  const turn = { agendaItemId, speakerIds: [nora.memberId, idris.memberId] };
+  await startMeetingNow(nora, meetingId);
+  await startTurnNow(nora, meetingId, turn);
+  // The app keeps a reference to `Date`, so the adjustable clock is installed before it loads.
+  await page.clock.setSystemTime(Date.now());
+  await signIn(page, idris);
+  const calls = await page.evaluateHandle(() => {
+    const methodNames = [];
+    for (const [prototype, name] of [
+      [WakeLock.prototype, 'request'],
+      [OscillatorNode.prototype, 'start'],
+    ]) {
+      const method = prototype[name];
+      prototype[name] = function (...args) {
+        methodNames.push(name);
+        return method.apply(this, args);
+      };
+    }
+    return methodNames;
+  });
+  await page.getByRole('link', { name: 'Monthly forum' }).click();
+  await page.getByRole('link', { name: 'Open meeting mode' }).click();
+  await expect(page.getByText('You speak next')).toBeVisible();
+
+  // Online, the next heartbeat would correct the advanced clock.
+  await page.context().setOffline(true);
+  await expect(page.getByText(/^Offline/)).toBeVisible();
+  await page.clock.setSystemTime(Date.now() + 3.3 * MINUTE_MS);
+  await captureScreens(page, 'meeting-mode-running');
+  await page.clock.setSystemTime(Date.now() + 20 * MINUTE_MS);
+
+  await expect(page.getByRole('status', { name: 'Current turn' })).toContainText('Time is up');
+  await expect.poll(() => calls.jsonValue()).toEqual(['request', 'start', 'start']);
+  await captureScreens(page, 'meeting-mode-overtime');
 });

@@ -1,11 +1,12 @@
 import { startMeeting } from '@forum/core/features/meeting-mode/commands';
 import { getRemainingSeconds } from '@forum/core/features/meeting-mode/countdown';
 import { pauseTimer, startTurn } from '@forum/core/features/meeting-mode/timer-commands';
+import { editMeeting } from '@forum/core/features/meetings/commands';
 import { meetings } from '@forum/core/features/meetings/tables';
 import { HOUR_MS, MINUTE_MS } from '@forum/core/time/plain-date';
 import { expect, test } from 'vitest';
 import { createForum, setNetworkMode } from '../meetings/support/forum-fixture';
-import { createMeeting, lockWithAction, syncMembers } from '../meetings/support/meeting-builders';
+import { buildMeeting, createMeeting, lockWithAction, syncMembers } from '../meetings/support/meeting-builders';
 import {
   buildTimerArgs,
   createCurrentMeeting,
@@ -124,4 +125,11 @@ test('ending a meeting before its scheduled start makes it scheduled again', asy
   await startMeetingNow(a, id);
   await endMeetingNow(a, id);
   expect(await getStatus(a, id)).toBe('scheduled');
+});
+
+test('moving an ended meeting into the future makes it scheduled again', async () => {
+  const { a, meetingId } = await createRunningMeeting();
+  await endMeetingNow(a, meetingId);
+  await a.sync.execute(editMeeting, { ...buildMeeting(a), id: meetingId });
+  expect(await getStatus(a, meetingId)).toBe('scheduled');
 });

@@ -16,14 +16,18 @@ const STATUS_LABELS: Record<ItemStatus, string> = { completed: 'has spoken', cur
 interface SpeakerProps {
   memberId: string;
   status: ItemStatus;
+  /** How many speakers share a row. */
+  columnCount: number;
   onPress: (() => unknown) | undefined;
 }
 
-export function Speaker({ memberId, status, onPress }: SpeakerProps): ReactElement {
+export function Speaker({ memberId, status, columnCount, onPress }: SpeakerProps): ReactElement {
   const name = useMemberName()(memberId);
   const shortName = useShortName()(memberId);
   const isCurrent = status === 'current';
   const label = `${name}, ${STATUS_LABELS[status]}`;
+  // Rounded down, so that a rounding error never wraps the last column.
+  const widthPercent = Math.floor(1000 / columnCount) / 10;
   const content = (
     <Stack align="center" gap="sm" paddingY="xs">
       {status === 'completed' ? (
@@ -37,7 +41,12 @@ export function Speaker({ memberId, status, onPress }: SpeakerProps): ReactEleme
     </Stack>
   );
   return (
-    <Stack role="listitem" aria-label={label} accessible={!onPress} style={styles.cell}>
+    <Stack
+      role="listitem"
+      aria-label={label}
+      accessible={!onPress}
+      style={[styles.cell, { width: `${widthPercent}%` }]}
+    >
       {onPress ? (
         <Pressable aria-label={label} onPress={onPress}>
           {content}
@@ -50,6 +59,6 @@ export function Speaker({ memberId, status, onPress }: SpeakerProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  cell: { width: '12.5%', minWidth: sizes.touchTarget },
+  cell: { minWidth: sizes.touchTarget },
   name: { maxWidth: '100%' },
 });

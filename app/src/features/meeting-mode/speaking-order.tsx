@@ -1,6 +1,7 @@
 import { forecastSpeakerStart } from '@forum/core/features/meeting-mode/forecast';
 import type { ItemStatus } from '@forum/core/features/meeting-mode/turns';
 import { formatTime } from '@forum/core/time/format';
+import { clamp } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
 import { useSync } from '@/data/sync-context';
 import { useMemberName } from '@/data/use-members';
@@ -16,6 +17,9 @@ import type { LiveMeeting } from './live-meeting';
 import { Speaker } from './speaker';
 import { useServerTime } from './use-server-time';
 import { useTimerActions } from './use-timer-actions';
+
+const MIN_COLUMN_COUNT = 5;
+const MAX_COLUMN_COUNT = 8;
 
 function OwnTurnForecast({ live }: { live: LiveMeeting }): ReactElement | null {
   const { speakerIds, speakerIndex } = live.timer;
@@ -65,6 +69,7 @@ export function SpeakingOrder({ live }: { live: LiveMeeting }): ReactElement | n
             key={speakerId}
             memberId={speakerId}
             status={getSpeakerStatus(index, speakerIndex)}
+            columnCount={clamp(speakerIds.length, MIN_COLUMN_COUNT, MAX_COLUMN_COUNT)}
             onPress={canControl && index !== speakerIndex ? () => confirmSpeaker(speakerId) : undefined}
           />
         ))}

@@ -5,16 +5,27 @@ import {
   type CountdownPhase,
 } from '@forum/core/features/meeting-mode/countdown';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { useMemberName } from '@/data/use-members';
 import { Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { spacing } from '@/ui/tokens';
+import { spacing, typography } from '@/ui/tokens';
 import { useIsLaptop } from '@/ui/use-is-laptop';
 import type { LiveMeeting } from './live-meeting';
 import { TimerRing } from './timer-ring';
 import { useServerTime } from './use-server-time';
 import { useTimerSignal } from './use-timer-signal';
+
+const PHONE_DIAMETER = 276;
+const LAPTOP_DIAMETER = 380;
+
+/** How many characters of the timer's type fit inside the phone's ring. Longer text is scaled down. */
+const FITTING_CHARACTER_COUNT = 4.5;
+
+function getDigitsStyle(text: string, diameter: number): TextStyle {
+  const lineHeight = (typography.timer.fontSize * diameter) / PHONE_DIAMETER;
+  return { lineHeight, fontSize: lineHeight * Math.min(1, FITTING_CHARACTER_COUNT / text.length) };
+}
 
 function describeTurn({ timer, currentItem }: LiveMeeting, phase: CountdownPhase): string {
   if (timer.pausedAt) return 'Paused';
@@ -33,8 +44,10 @@ export function TimerDial({ live }: { live: LiveMeeting }): ReactElement {
 
   const phase = getCountdownPhase(remainingSeconds);
   const speakerId = timer.speakerIds[timer.speakerIndex] ?? currentItem?.presenterId;
+  const diameter = isLaptop ? LAPTOP_DIAMETER : PHONE_DIAMETER;
+  const digits = formatCountdown(remainingSeconds);
   return (
-    <Stack align="center" justify="center" gap="sm" style={[styles.dial, isLaptop && styles.largeDial]}>
+    <Stack align="center" justify="center" gap="sm" style={[styles.dial, { width: diameter, height: diameter }]}>
       <TimerRing
         remainingFraction={phase === 'expired' ? 0 : remainingSeconds / timer.durationSeconds}
         isPaused={timer.pausedAt !== null}
@@ -47,8 +60,14 @@ export function TimerDial({ live }: { live: LiveMeeting }): ReactElement {
           {speakerId ? getMemberName(speakerId) : currentItem?.title}
         </Text>
       </Stack>
-      <Text role="timer" variant="timer" tabular allowFontScaling={false} style={styles.digits}>
-        {formatCountdown(remainingSeconds)}
+      <Text
+        role="timer"
+        variant="timer"
+        tabular
+        allowFontScaling={false}
+        style={[styles.digits, getDigitsStyle(digits, diameter)]}
+      >
+        {digits}
       </Text>
       <Text variant="small" tone="muted">
         {remainingSeconds < 0 ? 'over' : 'left of'} {formatCountdown(timer.durationSeconds)}
@@ -58,8 +77,7 @@ export function TimerDial({ live }: { live: LiveMeeting }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  dial: { alignSelf: 'center', width: 276, height: 276 },
-  largeDial: { width: 360, height: 360 },
+  dial: { alignSelf: 'center' },
   status: { alignSelf: 'stretch' },
   // Newsreader sits high in its line box.
   digits: { paddingTop: spacing.md, marginBottom: -spacing.md },

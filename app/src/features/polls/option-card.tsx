@@ -56,7 +56,6 @@ export function OptionCard({ poll, option, optionIndex, isOpen, canDecide }: Opt
         {isBest && <Pill label="Best" tone="accent" />}
         {poll.chosenIndex === optionIndex && <Pill label="Chosen" />}
       </Row>
-      <VoteSummary votes={votes} />
       {isOpen && (
         <SegmentedControl
           label={`Your answer for ${label}`}
@@ -65,8 +64,11 @@ export function OptionCard({ poll, option, optionIndex, isOpen, canDecide }: Opt
           onChange={selectAnswer}
         />
       )}
+      <VoteSummary votes={votes} />
       {isOpen && canDecide && (
-        <ChooseOptionButton poll={poll} optionIndex={optionIndex} optionLabel={label} isBest={isBest} />
+        <Row justify="end">
+          <ChooseOptionButton poll={poll} optionIndex={optionIndex} optionLabel={label} isBest={isBest} />
+        </Row>
       )}
     </Card>
   );

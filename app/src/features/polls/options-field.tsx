@@ -8,6 +8,7 @@ import { DateTimeFields } from '@/features/meetings/date-time-fields';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Row, Stack } from '@/ui/layout';
+import { spacing } from '@/ui/tokens';
 
 export function OptionsField({ form }: { form: Form<PollForm> }): ReactElement {
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'options' });
@@ -27,7 +28,7 @@ export function OptionsField({ form }: { form: Form<PollForm> }): ReactElement {
             dateLabel={`Date ${index + 1}`}
           />
           {fields.length > MIN_OPTION_COUNT && (
-            <Row justify="end">
+            <Row justify="end" style={{ marginBottom: -spacing.md }}>
               <Button
                 variant="text"
                 compact

@@ -7,7 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import Vote from 'lucide-react-native/icons/vote';
 import type { ReactElement } from 'react';
 import { useExecute } from '@/data/use-action';
-import { useMembers } from '@/data/use-members';
+import { useMemberName, useMembers } from '@/data/use-members';
 import { useRow } from '@/data/use-row';
 import { useCurrentInstant } from '@/features/meetings/use-current-instant';
 import { useShortName } from '@/features/meetings/use-short-name';
@@ -49,7 +49,7 @@ function PollDetailScreen({ poll }: { poll: DatePoll }): ReactElement {
   const confirm = useConfirm();
   const viewer = useViewer();
   const now = useCurrentInstant();
-  const authorName = useShortName()(poll.authorId);
+  const authorName = useMemberName()(poll.authorId);
   const meeting = useRow(meetings, poll.meetingId);
   const isActive = isPollActive(poll, meeting, now);
   const canWithdraw = isActive && canWithdrawPoll(viewer, poll);
@@ -68,7 +68,7 @@ function PollDetailScreen({ poll }: { poll: DatePoll }): ReactElement {
       title={poll.title}
       overline="Date poll"
       documentTitle="Date poll"
-      subtitle={[`${authorName} proposed ${poll.options.length} times`, poll.location].filter(Boolean).join(' · ')}
+      subtitle={[`Proposed by ${authorName}`, poll.location].filter(Boolean).join(' · ')}
       back={BACK}
       gap="md"
       actions={

@@ -22,13 +22,17 @@ export function insertMeeting({ actor }: CommandContext, details: TimeValues & T
   });
 }
 
-/** A move to another date deletes the RSVPs, which were given for the previous one. */
+/**
+ * A move to another date deletes the RSVPs, which were given for the previous one. An ended meeting that moves into
+ * the future becomes scheduled again.
+ */
 export async function reviseMeeting(
-  { read }: CommandContext,
+  { read, now }: CommandContext,
   meeting: ReadableMeeting,
   details: TimeValues & Partial<TextValues>,
 ): Promise<Change[]> {
-  const update = updateRow(meetings, meeting.id, { ...details, revision: meeting.revision + 1 });
+  const status = meeting.status === 'ended' && details.startsAt > now ? 'scheduled' : meeting.status;
+  const update = updateRow(meetings, meeting.id, { ...details, status, revision: meeting.revision + 1 });
   if (isOnMeetingDate(meeting, details.startsAt)) return [update];
   const rsvps = await read.listRows(meetingRsvps, { meetingId: meeting.id });
   return [update, ...rsvps.map(({ id }) => deleteRow(meetingRsvps, id))];

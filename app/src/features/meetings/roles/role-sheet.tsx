@@ -5,8 +5,9 @@ import type { Meeting } from '@forum/core/features/meetings/tables';
 import { isModerator } from '@forum/core/sync/guards';
 import type { ReactElement } from 'react';
 import { useExecute } from '@/data/use-action';
-import { useMemberName, useMembers } from '@/data/use-members';
+import { useMemberName } from '@/data/use-members';
 import { useRows } from '@/data/use-rows';
+import { useAttendees } from '@/features/attendance/use-attendees';
 import { Button } from '@/ui/button';
 import { OptionList } from '@/ui/option-list';
 import { Sheet } from '@/ui/sheet';
@@ -31,9 +32,12 @@ export function RoleSheet({ meeting, assignment, onClose }: RoleSheetProps): Rea
   const canSwap = isEditable(meeting) && canSwapRole(viewer, holderId);
   const canReset = isModerator(viewer) && !hasStarted(meeting, now) && assignments.some(({ isManual }) => isManual);
 
-  const options = useMembers().map(({ id, displayName }) => {
+  const candidates = useAttendees(meeting).filter(
+    ({ isAttending }) => isAttending !== false || hasStarted(meeting, now),
+  );
+  const options = candidates.map(({ memberId: id, name }) => {
     const otherRole = id === holderId ? undefined : assignments.find(({ memberId }) => memberId === id)?.role;
-    return { value: id, label: displayName, description: otherRole && `Swap for ${ROLE_LABELS[otherRole]}` };
+    return { value: id, label: name, description: otherRole && `Swap for ${ROLE_LABELS[otherRole]}` };
   });
 
   async function selectHolder(memberId: string): Promise<void> {
