@@ -1,8 +1,9 @@
 import type { Client } from '@forum/core/client/client';
 import { DeviceStorageError } from '@forum/core/sync/errors';
-import { use, useCallback, useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { useClient, useClientState } from './client-context';
+import { suspendUntilSettled } from './suspend-until-settled';
 import { useRunWithErrorToast } from './use-action';
 
 const CHANGE_CHANNEL = 'device-value';
@@ -46,7 +47,7 @@ export function useDeviceValue<Value>(key: string, defaultValue: Value): [Value,
   const runWithErrorToast = useRunWithErrorToast();
   const { tabs } = client.session.platform;
   const { store, firstLoad, reload } = getCachedValue(client, state.phase === 'member' ? state.sync : state, key);
-  use(firstLoad);
+  suspendUntilSettled(firstLoad);
   const storedValue = useStore(store, ({ value }) => value as Value | undefined);
 
   useEffect(

@@ -1,13 +1,8 @@
 import { matchesWhere, type AnyTable, type Row, type Where } from '@forum/core/sync/table';
-import { use, useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { suspendUntilSettled } from './suspend-until-settled';
 import { useSync } from './sync-context';
-
-/**
- * The table loads that a render has suspended on. React resumes such a render only if it calls `use` again, while
- * calling `use` on any other resolved promise would suspend for no reason.
- */
-const suspendedLoads = new WeakSet<Promise<void>>();
 
 /** Returns the previous `value` for as long as the new one is shallowly equal to it. */
 export function useStableValue<Value>(value: Value): Value {
@@ -18,11 +13,7 @@ export function useStableValue<Value>(value: Value): Value {
 export function useLoadedRows<T extends AnyTable>(table: T): readonly Row<T>[] | undefined {
   const sync = useSync();
   const subscribe = useCallback((listener: () => void) => sync.subscribeToTable(table, listener), [sync, table]);
-  if (table.loading === 'lazy') {
-    const load = sync.loadTable(table);
-    if (!sync.getLoadedRows(table)) suspendedLoads.add(load);
-    if (suspendedLoads.has(load)) use(load);
-  }
+  if (table.loading === 'lazy' && !sync.getLoadedRows(table)) suspendUntilSettled(sync.loadTable(table));
   return useSyncExternalStore(subscribe, () => sync.getLoadedRows(table));
 }
 
