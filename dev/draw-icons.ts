@@ -23,6 +23,7 @@ const ICONS: Icon[] = [
   { filePath: 'assets/icon.png', size: 1024, ...SQUARE_TILE },
   { filePath: 'assets/favicon.png', size: 96, ...ROUNDED_TILE },
   { filePath: 'assets/adaptive-icon.png', size: 1024, radius: 18, ...ON_BRAND },
+  { filePath: 'assets/notification-icon.png', size: 96, radius: 36, memberColor: '#FFFFFF', accentColor: '#FFFFFF' },
   { filePath: 'assets/splash.png', size: 640, radius: 26, memberColor: BRAND_COLOR, accentColor: '#805F1E' },
   { filePath: 'assets/splash-dark.png', size: 640, radius: 26, memberColor: '#A9CDB9', accentColor: '#D2B06A' },
   { filePath: 'public/icon-192.png', size: 192, ...ROUNDED_TILE },

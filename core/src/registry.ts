@@ -14,6 +14,8 @@ import * as meetingModeTables from './features/meeting-mode/tables';
 import * as timerCommands from './features/meeting-mode/timer-commands';
 import { meetingModules } from './features/meetings/modules';
 import { membershipModules } from './features/membership/modules';
+import * as notificationCommands from './features/notifications/commands';
+import * as notificationTables from './features/notifications/tables';
 import * as parkingCommands from './features/parking-lot/commands';
 import * as parkingTables from './features/parking-lot/tables';
 import * as pollCommands from './features/polls/commands';
@@ -43,6 +45,8 @@ export const registry = createRegistry([
   mediaTables,
   chatTables,
   chatCommands,
+  notificationTables,
+  notificationCommands,
   parkingTables,
   parkingCommands,
   ...deepDiveModules,

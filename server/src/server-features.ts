@@ -5,6 +5,7 @@ import { forumFeature } from './features/forum/feature';
 import { mediaFeature } from './features/media/feature';
 import { membershipFeature } from './features/membership/feature';
 import { myDataFeature } from './features/my-data/feature';
+import { notificationsFeature } from './features/notifications/feature';
 import { recoveryFeature } from './features/recovery/feature';
 import { wellnessFeature } from './features/wellness/feature';
 import type { ServerFeature } from './server-feature';
@@ -19,5 +20,6 @@ export const serverFeatures: readonly ServerFeature[] = [
   myDataFeature,
   mediaFeature,
   chatFeature,
+  notificationsFeature,
   wellnessFeature,
 ];

@@ -12,6 +12,7 @@ import { screenPrivacy } from './locks/screen-privacy';
 import { unlock } from './locks/unlock';
 import { createMedia } from './media/create-media';
 import { createNetwork } from './network';
+import { createNotifications } from './notifications';
 import { printing } from './printing';
 import { createSharing } from './sharing';
 import { timerSignal } from './timer-signal';
@@ -32,6 +33,7 @@ export function createDevice(): Device {
     media: createMedia(),
     name: getDeviceName(),
     network: createNetwork(),
+    notifications: createNotifications(),
     printing,
     screenPrivacy,
     sharing: createSharing(),

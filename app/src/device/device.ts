@@ -1,5 +1,6 @@
 import type { CalendarEntry } from '@forum/core/features/meetings/calendar/calendar-entry';
 import type { LockPlatform } from '@forum/core/features/locks/lock-platform';
+import type { Notifications } from '@forum/core/features/notifications/notification-platform';
 import type { Bytes, Platform } from '@forum/core/platform';
 import type { Persistence, ScreenPrivacy, Unlock } from './locks/lock-parts';
 import type { DeviceMedia } from './media/device-media';
@@ -15,6 +16,7 @@ export interface Device extends Platform, LockPlatform, Persistence {
   haptics: Haptics;
   localization: Localization;
   media: DeviceMedia;
+  notifications: Notifications;
   printing: Printing;
   screenPrivacy: ScreenPrivacy;
   sharing: Sharing;

@@ -3,6 +3,7 @@ import { UnsentWorkWarning } from '@/features/locks/unsent-work-warning';
 import { MediaCacheTask } from '@/features/media/media-cache-task';
 import { CalendarSync } from '@/features/meetings/calendar/calendar-sync';
 import { MembershipEndToast } from '@/features/membership/membership-end-toast';
+import { NotificationTask } from '@/features/notifications/notification-task';
 import { ServiceWorkerInstaller } from './service-worker';
 import { StoragePersistenceRequest } from './storage-persistence';
 
@@ -13,6 +14,7 @@ const TASKS: readonly ComponentType[] = [
   UnsentWorkWarning,
   MediaCacheTask,
   CalendarSync,
+  NotificationTask,
   MembershipEndToast,
 ];
 

@@ -4,6 +4,7 @@ import { ClientProvider } from '@/data/client-context';
 import { DeferredLinksProvider } from '@/data/deferred-links';
 import { AppSwitcherCover } from '@/features/locks/app-switcher-cover';
 import { LocksProvider } from '@/features/locks/lock-context';
+import { NotificationsProvider } from '@/features/notifications/notifications-context';
 import { ConfirmProvider } from '@/ui/confirm';
 import { KeyboardProvider } from '@/ui/keyboard';
 import { Stack } from '@/ui/layout';
@@ -25,7 +26,9 @@ function Routes(): ReactElement {
   return (
     <NavigationThemeProvider value={navigationTheme}>
       <DeferredLinksProvider>
-        <Slot />
+        <NotificationsProvider>
+          <Slot />
+        </NotificationsProvider>
       </DeferredLinksProvider>
     </NavigationThemeProvider>
   );

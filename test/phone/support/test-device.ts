@@ -10,6 +10,7 @@ import { createTestLockParts } from './device/locks';
 import { createTestMedia } from './device/media';
 import { createTestMeetingModeParts } from './device/meeting-mode';
 import { createTestNetwork } from './device/network';
+import { createTestNotifications } from './device/notifications';
 import { createTestPrinting } from './device/printing';
 import { createTestSharing } from './device/sharing';
 import { server } from './server';
@@ -29,6 +30,7 @@ export function createTestDevice() {
     media: createTestMedia(),
     name: 'Test phone',
     network: createTestNetwork(),
+    notifications: createTestNotifications(),
     printing: createTestPrinting(),
     sharing: createTestSharing(),
   } satisfies Device;

@@ -2,6 +2,7 @@ import { listThreadSummaries, UNREAD_TABLES, type ThreadSummary } from '@forum/c
 import { useCallback, type ReactElement } from 'react';
 import { useSync } from '@/data/sync-context';
 import { useTableQuery } from '@/data/use-table-query';
+import { PermissionPrompt } from '@/features/notifications/permission-prompt';
 import { Group } from '@/ui/group';
 import { Stack } from '@/ui/layout';
 import { LoadingState } from '@/ui/loading-state';
@@ -38,6 +39,7 @@ export function ThreadListScreen({ selectedPeerId }: { selectedPeerId?: string |
               <Text tone="muted">Once others join, you can write to each of them here.</Text>
             )}
           </Section>
+          <PermissionPrompt topic="chat" />
         </>
       ) : (
         <LoadingState />

@@ -4,6 +4,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useRows } from '@/data/use-rows';
+import { PermissionPrompt } from '@/features/notifications/permission-prompt';
 import { PollCards } from '@/features/polls/poll-cards';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -72,6 +73,7 @@ export function MeetingListScreen({ selectedId }: { selectedId?: string }): Reac
           <Text tone="muted">Nothing is planned. Schedule the next meeting.</Text>
         )}
       </Section>
+      {upcoming.length > 0 && <PermissionPrompt topic="meetings" />}
       {past.length > 0 && (
         <Section title="Past">
           <Group plain>{past.slice(0, pastLimit).map(renderRow)}</Group>

@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -55,6 +56,7 @@ export function MoreScreen(): ReactElement {
       </Section>
       <Section title="You">
         <Group>
+          <ListRow icon={Bell} title="Notifications" href="/notifications" />
           <ListRow icon={LockKeyhole} title="App lock" href="/app-lock" />
           <ListRow icon={Footprints} title="My activity" href="/activity" />
           <ListRow icon={KeyRound} title="Password and recovery" href="/recovery" />

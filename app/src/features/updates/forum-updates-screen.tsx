@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useMarkUpdatesRead } from '@/features/notifications/use-mark-updates-read';
 import { SplitView } from '@/ui/split-view';
 import { MonthScreen } from './reading/month-screen';
 import { ReadingScreen } from './reading/reading-screen';
@@ -11,6 +12,7 @@ export function ForumUpdatesScreen(): ReactElement {
   const month = useRouteMonth();
   const { memberId } = useLocalSearchParams<{ memberId?: string }>();
   const updates = useSharedUpdates(month);
+  useMarkUpdatesRead(month, updates);
   const selectedId = memberId ?? updates?.[0]?.memberId;
   const update = updates?.find((candidate) => candidate.memberId === selectedId);
   return (
