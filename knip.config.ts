@@ -12,6 +12,7 @@ export default {
     '.': {
       entry: [
         'bench/**/{suite,*-process}.ts',
+        'dev/ai/encode-slides.ts',
         'test/phone/**/*.test.tsx',
         'test/phone/support/{environment,server-process,setup,transformer}.{js,ts}',
       ],

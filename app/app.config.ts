@@ -35,8 +35,6 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_IDENTIFIER,
     supportsTablet: true,
     infoPlist: {
-      NSSpeechRecognitionUsageDescription:
-        'Private Forum turns your speech into text on this device. The audio never leaves it.',
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
   },
@@ -71,6 +69,14 @@ const config: ExpoConfig = {
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
     ['expo-secure-store', { faceIDPermission: FACE_ID_PERMISSION }],
+    [
+      'expo-speech-recognition',
+      {
+        microphonePermission: MICROPHONE_PERMISSION,
+        speechRecognitionPermission:
+          'Private Forum turns your speech into text on this device. The audio never leaves it.',
+      },
+    ],
     [
       'expo-splash-screen',
       {

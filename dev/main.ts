@@ -1,6 +1,7 @@
 import { openDatabase } from '@forum/server/db/database';
 import { startJobWorker } from '@forum/server/jobs/job-worker';
 import { SettingsError } from '@forum/server/settings';
+import { localAiProvider } from './ai/local-provider';
 import { ensureDatabaseExists } from './create-database';
 import { getDevDatabaseUrl } from './database-url';
 import { prepareDatabase } from './demo/prepare-database';
@@ -28,7 +29,7 @@ async function startApi(databaseUrl: string): Promise<string> {
     return seedDemo(db);
   });
   const mailbox = createMemoryMailbox();
-  const server = await createDevServer({ db, clock: Date, mailer: createPrintingMailer(mailbox) });
+  const server = await createDevServer({ db, ai: localAiProvider, clock: Date, mailer: createPrintingMailer(mailbox) });
   registerMailboxPage(server, mailbox);
   registerServiceWorkerRoute(server);
   startJobWorker(server);

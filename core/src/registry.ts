@@ -1,3 +1,5 @@
+import * as assistantCommands from './features/assistant/commands';
+import * as assistantTables from './features/assistant/tables';
 import * as attendanceCommands from './features/attendance/commands';
 import * as attendanceTables from './features/attendance/tables';
 import * as chatCommands from './features/chat/commands';
@@ -43,6 +45,8 @@ export const registry = createRegistry([
   pollCommands,
   ...financeModules,
   mediaTables,
+  assistantTables,
+  assistantCommands,
   chatTables,
   chatCommands,
   notificationTables,

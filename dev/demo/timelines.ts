@@ -1,3 +1,4 @@
+import { listAssistantSteps } from './assistant';
 import { listChatSteps } from './chat';
 import { listConstitutionSteps } from './constitution';
 import { listDeepDiveSteps } from './deep-dives';
@@ -20,6 +21,7 @@ export const demoTimelines: DemoTimeline[] = [
   listUpdateSteps,
   listMeetingYearSteps,
   listVaultSteps,
+  listAssistantSteps,
   listChatSteps,
   listWellnessSteps,
 ];

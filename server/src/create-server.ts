@@ -4,6 +4,7 @@ import { SYNC_PATH } from '@forum/core/sync/protocol';
 import type { Registry } from '@forum/core/sync/registry';
 import type { FastifyInstance } from 'fastify';
 import { authenticateSocket } from './accounts/authentication';
+import { createJobPool } from './ai/job-pool';
 import { createHttpApp } from './http/create-http-app';
 import { registerHealthRoutes } from './http/health-routes';
 import { createRateLimiter } from './http/rate-limiter';
@@ -46,7 +47,8 @@ export async function createServer(parts: ServerParts, registry: Registry = prod
     authenticate: (token) => authenticateSocket(services, token),
     observeCommand: metrics.observeCommand,
   });
-  const context: ServerContext = { ...services, engine };
+  const videoJobs = createJobPool(settings.AI_MAX_VIDEO_JOBS, logger);
+  const context: ServerContext = { ...services, engine, videoJobs };
 
   const app = await createHttpApp(services);
   instrumentServer(metrics, app, context);
@@ -63,6 +65,7 @@ export async function createServer(parts: ServerParts, registry: Registry = prod
     jobs: serverFeatures.flatMap((feature) => feature.jobs ?? []),
     async close() {
       await app.close();
+      await videoJobs.close();
       await engine.close();
     },
   };

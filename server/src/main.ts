@@ -1,5 +1,6 @@
 import path from 'node:path';
 import type { FastifyBaseLogger } from 'fastify';
+import { loadAiProvider } from './ai/load-provider';
 import { createDiskBlobStore } from './blobs/disk-blob-store';
 import { createS3BlobStore } from './blobs/s3-blob-store';
 import { createServer } from './create-server';
@@ -33,13 +34,14 @@ async function waitForShutdownSignal(logger: FastifyBaseLogger): Promise<void> {
 async function runServer(): Promise<void> {
   const settings = parseProductionSettings(process.env);
   const s3Settings = parseS3Settings(process.env);
+  const ai = settings.AI_PROVIDER ? await loadAiProvider(settings.AI_PROVIDER, process.env) : undefined;
   const migrationDb = openDatabase(settings.DATABASE_URL);
   await migrateDatabase(migrationDb).finally(migrationDb.close);
 
   const db = openDatabase(settings.DATABASE_URL, settings.DATABASE_TIMEOUT_SECONDS * 1000);
   const mailer = createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM);
   const blobs = s3Settings ? createS3BlobStore(s3Settings) : createDiskBlobStore(settings.BLOB_DIRECTORY);
-  const server = await createServer({ db, mailer, blobs, clock: Date, settings });
+  const server = await createServer({ db, mailer, ai, blobs, clock: Date, settings });
   await registerWebApp(server.app, path.resolve(settings.WEB_APP_DIRECTORY));
   const metricsApp = settings.METRICS_PORT === undefined ? undefined : createMetricsApp(server.metrics);
   await metricsApp?.listen({ host: settings.METRICS_HOST, port: settings.METRICS_PORT });

@@ -1,6 +1,8 @@
 import type { Clock } from '@forum/core/platform';
 import type { FastifyBaseLogger } from 'fastify';
 import type { DestinationStream } from 'pino';
+import type { AiProvider } from './ai/ai-provider';
+import type { JobPool } from './ai/job-pool';
 import type { BlobStore } from './blobs/blob-store';
 import type { Database } from './db/database';
 import type { RateLimiter } from './http/rate-limiter';
@@ -13,6 +15,8 @@ import type { SyncEngine } from './sync/engine-types';
 export interface ServerParts {
   db: Database;
   mailer: Mailer;
+  /** Without it, the AI routes report that AI is not set up. */
+  ai?: AiProvider;
   blobs: BlobStore;
   clock: Clock;
   settings: ServerSettings;
@@ -30,6 +34,7 @@ export interface ServerServices extends ServerParts {
 /** What route handlers and jobs receive. */
 export interface ServerContext extends ServerServices {
   engine: SyncEngine;
+  videoJobs: JobPool;
 }
 
 /** Returns the clock's time plus `offsetMs`, in the form of a `timestamptz` column. */

@@ -1,4 +1,5 @@
 import { accountsFeature } from './accounts/feature';
+import { aiFeature } from './ai/feature';
 import { chatFeature } from './features/chat/feature';
 import { devicesFeature } from './features/devices/feature';
 import { forumFeature } from './features/forum/feature';
@@ -19,6 +20,7 @@ export const serverFeatures: readonly ServerFeature[] = [
   recoveryFeature,
   myDataFeature,
   mediaFeature,
+  aiFeature,
   chatFeature,
   notificationsFeature,
   wellnessFeature,

@@ -13,6 +13,9 @@ const serverSettingsSchema = z.object({
   FORUM_CREATORS: listSchema.pipe(z.array(z.email('must be an email address'))).optional(),
   RATE_LIMIT_MULTIPLIER: z.coerce.number().int().min(1).max(1_000_000).default(1),
   FORUM_QUOTA_MB: z.coerce.number().int().min(1).default(51_200),
+  AI_TIMEOUT_MS: z.coerce.number().int().min(1).max(30_000).default(30_000),
+  AI_VIDEO_TIMEOUT_MS: z.coerce.number().int().min(1).max(600_000).default(600_000),
+  AI_MAX_VIDEO_JOBS: z.coerce.number().int().min(1).default(2),
 });
 
 const productionSettingsSchema = serverSettingsSchema.extend({
@@ -21,6 +24,7 @@ const productionSettingsSchema = serverSettingsSchema.extend({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string('is required').includes('@', 'must contain an email address'),
   BLOB_DIRECTORY: z.string().default('.data/blobs'),
+  AI_PROVIDER: z.string().optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: portSchema.default(3000),
   METRICS_HOST: z.string().default('127.0.0.1'),
@@ -38,14 +42,14 @@ const s3SettingsSchema = z.object({
 
 export type ServerSettings = z.output<typeof serverSettingsSchema>;
 export type S3Settings = z.output<typeof s3SettingsSchema>;
-type Environment = Readonly<Record<string, string | undefined>>;
+export type Environment = Readonly<Record<string, string | undefined>>;
 
 /** `message` names each invalid setting, and never its value. */
 export class SettingsError extends Error {
   override name = 'SettingsError';
 }
 
-function parseEnvironment<Schema extends z.ZodType>(schema: Schema, environment: Environment): z.output<Schema> {
+export function parseEnvironment<Schema extends z.ZodType>(schema: Schema, environment: Environment): z.output<Schema> {
   const result = schema.safeParse(Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== '')));
   if (result.success) return result.data;
   const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);

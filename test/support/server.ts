@@ -8,6 +8,7 @@ import { registerWebApp } from '@forum/server/http/web-app';
 import type { ServerParts } from '@forum/server/server-context';
 import { parseServerSettings } from '@forum/server/settings';
 import { createAdjustableClock, type AdjustableClock } from '../../dev/adjustable-clock';
+import { localAiProvider } from '../../dev/ai/local-provider';
 import { createMemoryMailbox, type MemoryMailbox } from '../../dev/memory-mailbox';
 import { createTestDatabase } from './database';
 
@@ -49,6 +50,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     db,
     clock,
     mailer: mailbox,
+    ai: localAiProvider,
     blobs: createDiskBlobStore(blobDirectory),
     settings: parseServerSettings({ ...TEST_SETTINGS, ...options.settings }),
     logDestination: { write: (line) => void logs.push(line) },

@@ -1,3 +1,4 @@
+import { AiError } from '@forum/core/features/assistant/ai-error';
 import { SignInUnavailableError } from '@forum/core/http/errors';
 import { ConnectionRequiredError, DeviceStorageError, RefusalError } from '@forum/core/sync/errors';
 import { useCallback } from 'react';
@@ -12,6 +13,7 @@ export interface Failure {
 
 function describeKnownError(error: unknown): Failure | undefined {
   if (error instanceof SignInUnavailableError) return { title: error.message };
+  if (error instanceof AiError) return { title: error.title, message: error.message };
   if (error instanceof RefusalError) return { title: 'Not allowed', message: error.message };
   if (error instanceof ConnectionRequiredError)
     return { title: 'Needs connection', message: 'Try again when you are back online.' };

@@ -15,6 +15,7 @@ import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { printing } from './printing';
 import { createSharing } from './sharing';
+import { speech } from './speech/speech';
 import { timerSignal } from './timer-signal';
 import { wakeLock } from './wake-lock';
 
@@ -37,6 +38,7 @@ export function createDevice(): Device {
     printing,
     screenPrivacy,
     sharing: createSharing(),
+    speech,
     timerSignal,
     unlock,
     wakeLock,

@@ -4,6 +4,7 @@ import type { Notifications } from '@forum/core/features/notifications/notificat
 import type { Bytes, Platform } from '@forum/core/platform';
 import type { Persistence, ScreenPrivacy, Unlock } from './locks/lock-parts';
 import type { DeviceMedia } from './media/device-media';
+import type { Speech } from './speech/device-speech';
 
 /**
  * Everything that the app needs from a phone or a browser. Each part has a phone version (`NAME.ts`), a browser version
@@ -20,6 +21,7 @@ export interface Device extends Platform, LockPlatform, Persistence {
   printing: Printing;
   screenPrivacy: ScreenPrivacy;
   sharing: Sharing;
+  speech: Speech;
   timerSignal: TimerSignal;
   unlock: Unlock;
   wakeLock: WakeLock;

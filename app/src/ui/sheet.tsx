@@ -9,7 +9,7 @@ import { Overlay } from './overlay';
 import { SlideIn } from './slide-in';
 import { Text } from './text';
 import { useColors } from './theme';
-import { sizes, spacing } from './tokens';
+import { contentWidths, sizes, spacing } from './tokens';
 import { useIsLaptop } from './use-is-laptop';
 
 export interface SheetProps {
@@ -17,13 +17,15 @@ export interface SheetProps {
   /** Defaults to true, for a sheet that is mounted only while open. */
   visible?: boolean;
   onClose: () => void;
+  /** Widens the laptop's dialog, for content in two columns. */
+  wide?: boolean;
   /** Stays in view below the scrolling content. */
   footer?: ReactNode;
   children?: ReactNode;
 }
 
 /** A bottom sheet on a phone and a centred dialog on a laptop. Sheets may open on top of each other. */
-export function Sheet({ title, visible = true, onClose, footer, children }: SheetProps): ReactElement | null {
+export function Sheet({ title, visible = true, onClose, wide, footer, children }: SheetProps): ReactElement | null {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isLaptop = useIsLaptop();
@@ -43,7 +45,7 @@ export function Sheet({ title, visible = true, onClose, footer, children }: Shee
             styles.panel,
             { backgroundColor: colors.background, borderColor: colors.hairline },
             isLaptop
-              ? styles.dialog
+              ? [styles.dialog, wide && styles.wideDialog]
               : { marginTop: Math.max(insets.top, spacing.huge) + spacing.lg, paddingBottom: insets.bottom },
           ]}
         >
@@ -84,6 +86,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: PANEL_RADIUS,
   },
   dialog: { marginVertical: spacing.huge, padding: spacing.xs, borderWidth: 1, borderRadius: PANEL_RADIUS },
+  wideDialog: { maxWidth: contentWidths.readable },
   header: { paddingTop: spacing.lg, paddingLeft: spacing.xl, paddingRight: spacing.sm },
   content: { gap: spacing.lg, paddingTop: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
   footer: { paddingTop: spacing.xs, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },

@@ -1,5 +1,6 @@
 import type { Change } from '../sync/changes';
 import type { CommandContext } from '../sync/command';
+import { eraseAssistantData } from './assistant/erasure';
 import { eraseChatContent } from './chat/deletion';
 import { erasePreparationSheets } from './deep-dives/release';
 import { eraseUpdates } from './updates/erasure';
@@ -14,6 +15,7 @@ const erasureHandlers: readonly ErasureHandler[] = [
   eraseUpdates,
   eraseUploads,
   erasePreparationSheets,
+  eraseAssistantData,
 ];
 
 export async function collectErasureChanges(context: CommandContext): Promise<Change[]> {

@@ -13,6 +13,7 @@ import { createTestNetwork } from './device/network';
 import { createTestNotifications } from './device/notifications';
 import { createTestPrinting } from './device/printing';
 import { createTestSharing } from './device/sharing';
+import { createTestSpeech } from './device/speech';
 import { server } from './server';
 
 /** A freshly installed phone, with in-memory storage and low-cost Argon2id. */
@@ -33,5 +34,6 @@ export function createTestDevice() {
     notifications: createTestNotifications(),
     printing: createTestPrinting(),
     sharing: createTestSharing(),
+    speech: createTestSpeech(),
   } satisfies Device;
 }

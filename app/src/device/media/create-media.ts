@@ -1,9 +1,9 @@
 import { createImageUri, createVideoUri, prepareDecryptedMedia } from './decrypted-media';
 import type { DeviceMedia } from './device-media';
-import { encodePhoto, inspectVideo } from './encoder';
+import { downscalePhoto, encodePhoto, inspectVideo } from './encoder';
 import { pickFiles } from './picker';
 
 export function createMedia(): DeviceMedia {
   prepareDecryptedMedia();
-  return { pickFiles, encodePhoto, inspectVideo, createImageUri, createVideoUri };
+  return { pickFiles, encodePhoto, downscalePhoto, inspectVideo, createImageUri, createVideoUri };
 }

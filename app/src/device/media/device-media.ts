@@ -47,6 +47,8 @@ export interface DeviceMedia {
   pickFiles: (options: PickOptions) => Promise<PickedFile[] | 'denied'>;
   /** Re-encodes a photo upright and without metadata. Rejects if it cannot be decoded. */
   encodePhoto: (file: PickedFile, mimeType: string) => Promise<EncodedPhoto>;
+  /** Returns a copy of a stored photo in `AI_IMAGE_FORMAT`. */
+  downscalePhoto: (jpeg: Bytes) => Promise<Bytes>;
   /** Rejects if the video cannot be decoded. */
   inspectVideo: (file: PickedFile) => Promise<VideoDetails>;
   createImageUri: (jpeg: Bytes) => MediaUri;

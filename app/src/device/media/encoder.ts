@@ -2,8 +2,16 @@ import type { Bytes } from '@forum/core/platform';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import { createVideoPlayer, type VideoPlayer, type VideoThumbnail } from 'expo-video';
+import { createImageUri } from './decrypted-media';
 import type { EncodedPhoto, PickedFile, PixelSize, VideoDetails } from './device-media';
-import { fitToFormat, PHOTO_FORMAT, POSTER_TIME_SECONDS, THUMBNAIL_FORMAT, type JpegFormat } from './jpeg-formats';
+import {
+  AI_IMAGE_FORMAT,
+  fitToFormat,
+  PHOTO_FORMAT,
+  POSTER_TIME_SECONDS,
+  THUMBNAIL_FORMAT,
+  type JpegFormat,
+} from './jpeg-formats';
 
 // Native bitmaps are released by hand: the garbage collector does not run often enough for a batch of photos.
 
@@ -34,6 +42,12 @@ export async function encodePhoto({ uri }: PickedFile): Promise<EncodedPhoto> {
   } finally {
     original.release();
   }
+}
+
+export async function downscalePhoto(jpeg: Bytes): Promise<Bytes> {
+  const { uri, release } = createImageUri(jpeg);
+  const original = await renderImage(uri).finally(release);
+  return encodeJpeg(original, AI_IMAGE_FORMAT).finally(() => original.release());
 }
 
 function loadVideo(player: VideoPlayer, uri: string): Promise<void> {

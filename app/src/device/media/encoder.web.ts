@@ -1,6 +1,13 @@
 import type { Bytes } from '@forum/core/platform';
 import type { EncodedPhoto, PickedFile, PixelSize, VideoDetails } from './device-media';
-import { fitToFormat, PHOTO_FORMAT, POSTER_TIME_SECONDS, THUMBNAIL_FORMAT, type JpegFormat } from './jpeg-formats';
+import {
+  AI_IMAGE_FORMAT,
+  fitToFormat,
+  PHOTO_FORMAT,
+  POSTER_TIME_SECONDS,
+  THUMBNAIL_FORMAT,
+  type JpegFormat,
+} from './jpeg-formats';
 
 async function encodeJpeg(source: CanvasImageSource, sourceSize: PixelSize, format: JpegFormat): Promise<Bytes> {
   const { width, height } = fitToFormat(sourceSize, format);
@@ -35,6 +42,11 @@ export async function encodePhoto(file: PickedFile, mimeType: string): Promise<E
   } finally {
     bitmap.close();
   }
+}
+
+export async function downscalePhoto(jpeg: Bytes): Promise<Bytes> {
+  const bitmap = await createImageBitmap(new Blob([jpeg], { type: 'image/jpeg' }));
+  return encodeJpeg(bitmap, bitmap, AI_IMAGE_FORMAT).finally(() => bitmap.close());
 }
 
 function waitForVideoEvent(video: HTMLVideoElement, eventName: 'loadedmetadata' | 'seeked'): Promise<unknown> {

@@ -2,6 +2,7 @@ import type { Session } from '../../client/session';
 import { requireAccount, requireForumConnection } from '../../client/session-guards';
 import type { SyncClient } from '../../sync/sync-client-types';
 import { formatDate } from '../../time/format';
+import { exportAssistantMemory } from '../assistant/data-export';
 import { exportPreparationSheets } from '../deep-dives/data-export';
 import { exportUpdates } from '../updates/data-export';
 import { exportCheckIns } from '../wellness/data-export';
@@ -17,7 +18,12 @@ interface ExportSection {
 export type SectionExporter = (sync: SyncClient) => Promise<ExportSection>;
 
 /** One line per feature. */
-const sectionExporters: readonly SectionExporter[] = [exportUpdates, exportCheckIns, exportPreparationSheets];
+const sectionExporters: readonly SectionExporter[] = [
+  exportUpdates,
+  exportCheckIns,
+  exportPreparationSheets,
+  exportAssistantMemory,
+];
 
 /** Makes editors that guess the encoding read the file as UTF-8. */
 const BYTE_ORDER_MARK = '\ufeff';

@@ -27,6 +27,7 @@ export function createTestMedia() {
       jpeg: await file.readRange(0, file.byteCount),
       thumbnail: JPEG_SIGNATURE,
     }),
+    downscalePhoto: async (jpeg) => jpeg,
     inspectVideo: async () => ({ ...PIXEL_SIZE, durationMs: 2000, thumbnail: JPEG_SIGNATURE }),
     createImageUri: createUri,
     async createVideoUri({ byteCount, readChunk }) {

@@ -2,6 +2,7 @@ import { completeActionItem, reopenActionItem } from '@forum/core/features/meeti
 import { isOverdue } from '@forum/core/features/meetings/actions/follow-up';
 import type { ActionItem } from '@forum/core/features/meetings/actions/tables';
 import { meetings } from '@forum/core/features/meetings/tables';
+import { capitalizeFirstWord } from '@forum/core/text/capitalize-first-word';
 import { formatDate } from '@forum/core/time/format';
 import { useState, type ReactElement } from 'react';
 import { useExecute } from '@/data/use-action';
@@ -15,7 +16,6 @@ import { PendingMarker } from '@/ui/pending-marker';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
 import { ActionItemSheet } from './action-item-sheet';
-import { formatActionText } from './format-action-text';
 
 interface ActionItemRowProps {
   item: ActionItem;
@@ -30,7 +30,7 @@ export function ActionItemRow({ item, detail }: ActionItemRowProps): ReactElemen
   const isLate = isOverdue(item, useToday());
   const [isEditing, setIsEditing] = useState(false);
   const isDone = item.doneAt !== null;
-  const text = formatActionText(item.text);
+  const text = capitalizeFirstWord(item.text);
   const ownerName = item.ownerId ? getMemberName(item.ownerId) : 'No owner';
 
   const subtitle = (

@@ -1,12 +1,12 @@
 import { assignActionItem } from '@forum/core/features/meetings/actions/commands';
 import type { ActionItem } from '@forum/core/features/meetings/actions/tables';
+import { capitalizeFirstWord } from '@forum/core/text/capitalize-first-word';
 import type { ReactElement } from 'react';
 import { FormDateField, FormSelect } from '@/data/form-fields';
 import { FormSheet } from '@/data/form-sheet';
 import { useCommandForm } from '@/data/use-form';
 import { Text } from '@/ui/text';
 import { useMemberOptions } from '../use-member-options';
-import { formatActionText } from './format-action-text';
 
 export function ActionItemSheet({ item, onClose }: { item: ActionItem; onClose: () => void }): ReactElement {
   const { id, ownerId, dueDate } = item;
@@ -15,7 +15,7 @@ export function ActionItemSheet({ item, onClose }: { item: ActionItem; onClose: 
   return (
     <FormSheet title="Action item" form={form} submitLabel="Save" onClose={onClose}>
       <Text weight="medium" selectable>
-        {formatActionText(item.text)}
+        {capitalizeFirstWord(item.text)}
       </Text>
       <FormSelect form={form} name="ownerId" label="Owner" options={ownerOptions} />
       <FormDateField form={form} name="dueDate" label="Due date" clearable />

@@ -1,4 +1,5 @@
 import { findActions } from '@forum/core/features/meetings/minutes/find-actions';
+import { capitalizeFirstWord } from '@forum/core/text/capitalize-first-word';
 import type { ReactElement, ReactNode } from 'react';
 import { useMemberName } from '@/data/use-members';
 import { MemberAvatar } from '@/features/forum/member-avatar';
@@ -6,7 +7,6 @@ import { Group } from '@/ui/group';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
-import { formatActionText } from '../actions/format-action-text';
 import { describeUnclearMention } from './describe-unclear-mention';
 import { useNamedMembers } from './use-named-members';
 
@@ -21,7 +21,7 @@ export function ActionPreviewSection({ body, children }: { body: string; childre
             <ListRow
               key={index}
               leading={<MemberAvatar memberId={action.ownerId} size="sm" />}
-              title={formatActionText(action.text)}
+              title={capitalizeFirstWord(action.text)}
               subtitle={
                 action.ownerId ? (
                   getMemberName(action.ownerId)

@@ -1,5 +1,6 @@
 import { findActions } from '@forum/core/features/meetings/minutes/find-actions';
 import type { Meeting } from '@forum/core/features/meetings/tables';
+import { capitalizeFirstWord } from '@forum/core/text/capitalize-first-word';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactElement } from 'react';
@@ -10,7 +11,6 @@ import { Row } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { useIsLaptop } from '@/ui/use-is-laptop';
-import { formatActionText } from '../actions/format-action-text';
 import { useShortName } from '../use-short-name';
 import { LockMinutesButton } from './lock-minutes-button';
 import { MinutesCard } from './minutes-card';
@@ -34,7 +34,7 @@ function DetectedActions({ body }: { body: string }): ReactElement | null {
         <Row key={index} gap="sm">
           <Icon icon={CornerDownRight} size="sm" />
           <Text grow weight="medium">
-            {formatActionText(text)}
+            {capitalizeFirstWord(text)}
           </Text>
           <Text variant="small" tone={ownerId ? 'muted' : 'warning'}>
             {ownerId ? getShortName(ownerId) : 'No owner yet'}

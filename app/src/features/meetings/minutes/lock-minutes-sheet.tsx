@@ -1,5 +1,6 @@
 import { lockMinutes } from '@forum/core/features/meetings/minutes/commands';
 import type { ParsedAction } from '@forum/core/features/meetings/minutes/find-actions';
+import { capitalizeFirstWord } from '@forum/core/text/capitalize-first-word';
 import type { ReactElement } from 'react';
 import { FormDateField, FormSelect } from '@/data/form-fields';
 import { FormSheet } from '@/data/form-sheet';
@@ -9,7 +10,6 @@ import { Divider } from '@/ui/divider';
 import { Columns, Stack } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
-import { formatActionText } from '../actions/format-action-text';
 import { useMemberOptions } from '../use-member-options';
 import { describeUnclearMention } from './describe-unclear-mention';
 
@@ -40,7 +40,7 @@ export function LockMinutesSheet({ proposal, onClose }: { proposal: LockProposal
         return (
           <Stack key={action.id} gap="md">
             <Divider />
-            <Text weight="medium">{formatActionText(action.text)}</Text>
+            <Text weight="medium">{capitalizeFirstWord(action.text)}</Text>
             {textError && <Notice tone="negative" message={textError} />}
             {unclearMention && isUnowned && <Notice tone="warning" message={`${unclearMention}. Choose the owner.`} />}
             <Columns>

@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useState, type ReactElement } from 'react';
 import { useSync } from '@/data/sync-context';
+import { OrganizeButton } from '@/features/assistant/organize/organize-button';
 import { Button } from '@/ui/button';
 import { IconText } from '@/ui/icon-text';
 import { Row, Stack } from '@/ui/layout';
@@ -39,6 +40,7 @@ export function EditorFooter({ editor }: { editor: UpdateEditor }): ReactElement
         <AudienceNote editor={editor} />
       </Row>
       <Row gap="md">
+        <OrganizeButton editor={editor} />
         {shared && !editor.hasUnsharedEdits ? (
           <Button variant="secondary" label="View as shared" grow={!isLaptop} href={`/updates/${month}/${memberId}`} />
         ) : (

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { GenerateVideoAction } from '@/features/assistant/video/generate-video-action';
 import { Row } from '@/ui/layout';
 import type { ItemActionProps } from './action-button';
 import { DeleteAction } from './delete-action';
@@ -10,6 +11,7 @@ export function SelectionBar(props: ItemActionProps): ReactElement {
     <Row role="group" aria-label="Selected items" justify="around" wrap padding="xs" background="card" radius="group">
       <TagAction {...props} />
       <MoveAction {...props} />
+      <GenerateVideoAction {...props} />
       <DeleteAction {...props} />
     </Row>
   );

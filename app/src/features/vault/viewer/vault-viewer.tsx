@@ -6,6 +6,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useRow } from '@/data/use-row';
 import { useRows } from '@/data/use-rows';
+import { RetryVideoButton } from '@/features/assistant/video/retry-video-button';
 import { MediaViewer } from '@/features/media/media-viewer';
 import { IconButton } from '@/ui/icon-button';
 import { Row, Stack } from '@/ui/layout';
@@ -76,6 +77,7 @@ export function VaultViewer({ item, items, onOpenItem, onClose }: VaultViewerPro
       onClose={onClose}
     >
       {hasStoredFile(item) ? <SealedVideo key={item.id} file={item} /> : <GenerationStatus item={item} />}
+      <RetryVideoButton item={item} />
     </MediaViewer>
   );
 }

@@ -1,0 +1,54 @@
+import type { AssistantExchange } from '@forum/core/features/assistant/tables';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Text } from '@/ui/text';
+import { spacing } from '@/ui/tokens';
+import { ExchangeLayout, ExchangeRow } from './exchange-row';
+
+const FOLLOW_LATEST = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.5,
+  animateAutoScrollToBottom: false,
+};
+
+interface ExchangeListProps {
+  /** Newest first. */
+  exchanges: readonly AssistantExchange[];
+  pendingMessage: string | null;
+  onStartReached: () => void;
+}
+
+export function ExchangeList({ exchanges, pendingMessage, onStartReached }: ExchangeListProps): ReactElement {
+  const listRef = useRef<FlashListRef<AssistantExchange>>(null);
+  const chronologicalExchanges = useMemo(() => [...exchanges].reverse(), [exchanges]);
+
+  useEffect(() => {
+    if (pendingMessage !== null) listRef.current?.scrollToEnd({ animated: false });
+  }, [pendingMessage]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      role="log"
+      aria-label="Conversation"
+      tabIndex={0}
+      data={chronologicalExchanges}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <ExchangeRow exchange={item} />}
+      ListFooterComponent={
+        pendingMessage === null ? null : (
+          <ExchangeLayout message={pendingMessage}>
+            <Text tone="muted">Thinking…</Text>
+          </ExchangeLayout>
+        )
+      }
+      maintainVisibleContentPosition={FOLLOW_LATEST}
+      onStartReached={onStartReached}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingBottom: spacing.sm } });

@@ -1,0 +1,72 @@
+import { sendAssistantMessage } from '@forum/core/features/assistant/conversation';
+import { router } from 'expo-router';
+import { useRef, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useClient } from '@/data/client-context';
+import { useDescribeError, type Failure } from '@/data/failure';
+import { useDeviceValue } from '@/data/use-device-value';
+import { useTimeZone } from '@/data/use-now';
+import { useAuthorizeAiRequest } from '../use-authorize-ai-request';
+
+export interface MessageDraft {
+  text: string;
+  setText: (text: string) => void;
+  /** The message that awaits its reply. */
+  pendingMessage: string | null;
+  failure: Failure | null;
+  dismissFailure: () => void;
+  sendDraft: () => Promise<void>;
+  /** Sends `message` and leaves the typed text as it is. */
+  sendShortcut: (message: string) => Promise<void>;
+}
+
+function joinLines(...texts: string[]): string {
+  return texts.filter(Boolean).join('\n');
+}
+
+/** The stored draft starts with the pending message until it is answered, so no failure or restart loses it. */
+export function useMessageDraft(): MessageDraft {
+  const { session } = useClient();
+  const timeZone = useTimeZone();
+  const describeError = useDescribeError();
+  const authorizeAiRequest = useAuthorizeAiRequest();
+  const [storedText, setStoredText] = useDeviceValue('assistant/draft', '');
+  const [pendingMessage, setPendingMessage] = useState<string | null>(null);
+  const [failure, setFailure] = useState<Failure | null>(null);
+  const unsentText = useRef('');
+  const text = pendingMessage === null ? storedText : storedText.slice(pendingMessage.length + 1);
+
+  function setText(nextText: string): void {
+    unsentText.current = nextText;
+    setStoredText(joinLines(pendingMessage ?? '', nextText));
+  }
+
+  async function sendMessage(message: string, remainingText: string): Promise<void> {
+    if (message === '' || pendingMessage !== null) return;
+    unsentText.current = remainingText;
+    setStoredText(joinLines(message, remainingText));
+    setPendingMessage(message);
+    setFailure(null);
+    try {
+      const reply = await sendAssistantMessage(session, message, { timeZone, authorizeAiRequest });
+      if (!reply) return;
+      setStoredText(unsentText.current);
+      AccessibilityInfo.announceForAccessibility(reply.text);
+      if (reply.links?.[0]?.target === 'check-in') router.dismissTo('/wellness');
+    } catch (error) {
+      setFailure(describeError(error));
+    } finally {
+      setPendingMessage(null);
+    }
+  }
+
+  return {
+    text,
+    setText,
+    pendingMessage,
+    failure,
+    dismissFailure: () => setFailure(null),
+    sendDraft: () => sendMessage(text.trim(), ''),
+    sendShortcut: (message) => sendMessage(message, text),
+  };
+}
