@@ -10,7 +10,7 @@ import { readStoredFiles } from '../support/media';
 import { openRawSocket } from '../support/raw-socket';
 import { startTestServer } from '../support/server';
 import { recordScenario } from './support/record-scenario';
-import { MARKER, type Scenario } from './support/scenario';
+import { findMarkers, type Scenario } from './support/scenario';
 
 // These tests walk every table, command and route, so a new feature fails them until it has a scenario.
 
@@ -96,14 +96,6 @@ describe('audit', () => {
 describe('sealed text', () => {
   const sealedColumns = tables.flatMap((table) => table.sealedColumns.map(([name]) => `${table.name}.${name}`));
   const textlessColumns = Object.values(scenarios).flatMap((scenario) => scenario.textlessColumns ?? []);
-
-  /** The marker as text, in hex, and in base64 at each of its three alignments. */
-  const markerEncodings = [
-    MARKER,
-    Buffer.from(MARKER).toString('hex'),
-    ...[0, 1, 2].map((start) => Buffer.from(MARKER.slice(start, start + 9)).toString('base64url')),
-  ];
-  const findMarkers = (text) => markerEncodings.filter((encoding) => text.includes(encoding));
 
   test('every sealed column is written with marked text', () => {
     const coveredColumns = [...recordings.flatMap((recording) => recording.markedColumns), ...textlessColumns];

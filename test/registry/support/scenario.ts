@@ -8,6 +8,17 @@ export function markText(text: string): string {
   return `${text} ${MARKER}`;
 }
 
+/** The marker as text, in hex, and in base64 at each of its three alignments. */
+const MARKER_ENCODINGS = [
+  MARKER,
+  Buffer.from(MARKER).toString('hex'),
+  ...[0, 1, 2].map((start) => Buffer.from(MARKER.slice(start, start + 9)).toString('base64url')),
+];
+
+export function findMarkers(text: string): string[] {
+  return MARKER_ENCODINGS.filter((encoding) => text.includes(encoding));
+}
+
 export interface ScenarioContext {
   server: TestServer;
   /** A new forum for this scenario alone. The first member is the Moderator. */
