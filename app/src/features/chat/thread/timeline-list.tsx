@@ -47,7 +47,7 @@ export function TimelineList({
   ...props
 }: TimelineListProps): ReactElement {
   const [initialIndex] = useState(() => findInitialIndex(items, initialKey));
-  const scrollCorrectionProps = useScrollCorrection(listRef);
+  const scrollCorrectionProps = useScrollCorrection(listRef, items);
   const renderItem = useCallback(
     ({ item }: ListRenderItemInfo<TimelineItem>) => (
       <TimelineRow item={item} isHighlighted={item.key === highlightedKey} />
