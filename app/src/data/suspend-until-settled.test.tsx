@@ -1,3 +1,6 @@
+import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import { Suspense, useDeferredValue, useState } from 'react';
+import { Text } from 'react-native';
 import { suspendUntilSettled } from './suspend-until-settled';
 
 /** Does what Suspense does: waits for the thrown promise. */
@@ -22,4 +25,23 @@ test('throws the reason once the promise has rejected', async () => {
   await waitForSuspension(promise);
 
   expect(() => suspendUntilSettled(promise)).toThrow('Storage is closed');
+});
+
+test('a synchronous event completes all its renders in a component that has suspended', async () => {
+  const promise = Promise.resolve();
+  function Counter() {
+    suspendUntilSettled(promise);
+    const [pressCount, setPressCount] = useState(0);
+    const deferredCount = useDeferredValue(pressCount);
+    return <Text onPress={() => setPressCount(pressCount + 1)}>{deferredCount}</Text>;
+  }
+  await renderAsync(
+    <Suspense>
+      <Counter />
+    </Suspense>,
+  );
+
+  fireEvent.press(screen.getByText('0'));
+
+  expect(screen.getByText('1')).toBeOnTheScreen();
 });
