@@ -1,3 +1,4 @@
+import { sendRsvp } from '@forum/core/features/attendance/commands';
 import { cancelMeeting, editMeeting, scheduleMeeting } from '@forum/core/features/meetings/commands';
 import { addMinutes } from '@forum/core/features/meetings/schedule';
 import { setEmailPreference } from '@forum/core/features/notifications/commands';
@@ -71,6 +72,12 @@ test('sends nothing once the meeting has started', async () => {
 
 test('skips a member who has disabled these emails', async () => {
   await executeAndSync(nora, setEmailPreference, { kind: 'meetings', isEnabled: false });
+
+  expect(listRecipients(await runJobAt('2027-03-03T09:00'))).toEqual(listAddresses(...fixture.members.slice(1)));
+});
+
+test('skips a member who has declined the meeting', async () => {
+  await executeAndSync(nora, sendRsvp, { meetingId: meeting.id, startsAt: meeting.startsAt, isAttending: false });
 
   expect(listRecipients(await runJobAt('2027-03-03T09:00'))).toEqual(listAddresses(...fixture.members.slice(1)));
 });

@@ -1,3 +1,4 @@
+import { sendRsvp } from '@forum/core/features/attendance/commands';
 import { addReaction, editMessage, markThreadRead } from '@forum/core/features/chat/commands';
 import { messages } from '@forum/core/features/chat/tables';
 import { cancelMeeting, editMeeting } from '@forum/core/features/meetings/commands';
@@ -179,6 +180,15 @@ test('removes the reminders of a cancelled meeting', async () => {
   expect(await notifier.listReminderTimes()).toHaveLength(2);
 
   await executeAndSync(idris, cancelMeeting, { id });
+
+  expect(await notifier.listReminderTimes()).toEqual([]);
+});
+
+test('removes the reminders of a meeting that the member declines', async () => {
+  const { id, startsAt } = await createMeeting(idris);
+  const notifier = startTestNotifier(nora);
+
+  await executeAndSync(nora, sendRsvp, { meetingId: id, startsAt, isAttending: false });
 
   expect(await notifier.listReminderTimes()).toEqual([]);
 });

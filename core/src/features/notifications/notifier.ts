@@ -2,9 +2,10 @@ import { uniqBy } from 'es-toolkit/array';
 import type { Unsubscribe } from '../../platform';
 import type { SyncClient } from '../../sync/sync-client-types';
 import { getPlainDate } from '../../time/plain-date';
+import { meetingRsvps } from '../attendance/tables';
 import { messages, readMarkers, type Message } from '../chat/tables';
 import { getPeerId, getThreadPath } from '../chat/threads';
-import { meetings } from '../meetings/tables';
+import { meetings, type Meeting } from '../meetings/tables';
 import { sharedUpdates } from '../updates/tables';
 import { readCheckIns } from '../wellness/check-ins';
 import { checkIns } from '../wellness/tables';
@@ -23,6 +24,12 @@ interface NotifierOptions {
   signal: AbortSignal;
 }
 
+async function listUndeclinedMeetings(sync: SyncClient): Promise<Meeting[]> {
+  const declines = await sync.listRows(meetingRsvps, { memberId: sync.memberId, isAttending: false });
+  const declinedIds = declines.map(({ meetingId }) => meetingId);
+  return (await sync.listRows(meetings)).filter(({ id }) => !declinedIds.includes(id));
+}
+
 function watchReminders({ platform, sync, settings, signal }: NotifierOptions): Unsubscribe[] {
   const refreshReminders = createTaskTrigger(platform, signal, async () => {
     const now = platform.clock.now();
@@ -30,12 +37,13 @@ function watchReminders({ platform, sync, settings, signal }: NotifierOptions): 
     const hasCheckedInToday =
       settings.isEnabled.checkIn && (await readCheckIns(sync, getPlainDate(now, timeZone), 1)).length > 0;
     await platform.notifications.replaceReminders(
-      planReminders({ meetings: await sync.listRows(meetings), hasCheckedInToday, settings, now, timeZone }),
+      planReminders({ meetings: await listUndeclinedMeetings(sync), hasCheckedInToday, settings, now, timeZone }),
     );
   });
   refreshReminders();
   return [
     sync.subscribeToTable(meetings, refreshReminders),
+    sync.subscribeToTable(meetingRsvps, refreshReminders),
     sync.subscribeToTable(checkIns, refreshReminders),
     // The date or the time zone may have changed in the background.
     platform.lifecycle.subscribeToActivity((activity) => {

@@ -38,6 +38,10 @@ async function listDeliveries({ db, clock }: ServerContext, meeting: UpcomingMee
     where forum_id = ${meeting.forumId} and is_enabled and not exists (
       select from meeting_emails
       where forum_id = recipient.forum_id and member_id = recipient.member_id and meeting_date = ${date}
+    ) and not exists (
+      select from meeting_rsvps
+      where forum_id = recipient.forum_id and member_id = recipient.member_id
+        and meeting_id = ${meeting.id} and not is_attending
     )`.execute(db.kysely);
 
   return recipients.map((recipient) => ({
