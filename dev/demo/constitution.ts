@@ -21,7 +21,7 @@ const SECOND_VERSION: DemoVersion = {
   previousId: FIRST_VERSION.id,
   articles: STARTING_ARTICLES.map(({ title, body }) => ({
     title,
-    body: title === 'Attendance' ? `${body}\n${LATE_ARRIVAL_RULE}` : body,
+    body: title === 'Attendance' ? `${body}\n\n${LATE_ARRIVAL_RULE}` : body,
   })),
   changeNote: 'Added the rule on late arrivals that we agreed on.',
 };

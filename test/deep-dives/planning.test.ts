@@ -10,7 +10,7 @@ import { parkingItems } from '@forum/core/features/parking-lot/tables';
 import { describe, expect, test } from 'vitest';
 import { executeAndSync, listSyncedRows } from '../chat/support';
 import { createForum } from '../meetings/support/forum-fixture';
-import { addAgendaItem, createMeeting } from '../meetings/support/meeting-builders';
+import { addAgendaItem, createMeeting, lockWithAction } from '../meetings/support/meeting-builders';
 import { parkItem } from '../parking-lot/support';
 import { createPreparedDeepDive } from './fixture';
 import { createDeepDive, listNoteTexts } from './support';
@@ -82,6 +82,16 @@ test('a move replaces the agenda item, also after the parking item was deleted',
 
   expect(await listSyncedRows(moderator, agendaItems)).toMatchObject([{ meetingId }]);
   expect(await listSyncedRows(moderator, deepDives)).toMatchObject([{ meetingId }]);
+});
+
+test('a deep dive cannot leave a meeting whose minutes are locked', async () => {
+  const { moderator, deepDive } = await createPreparedDeepDive();
+  const laterMeeting = await createMeeting(moderator, 30);
+  await lockWithAction(moderator, deepDive.meetingId, { text: 'report back', ownerId: null });
+
+  const placement = await buildPlacementArgs(moderator.sync, deepDive, laterMeeting.id);
+
+  await expect(moderator.sync.execute(moveDeepDive, { id: deepDive.id, ...placement })).rejects.toThrow('locked');
 });
 
 test('the agenda cannot name a presenter other than that of the deep dive', async () => {

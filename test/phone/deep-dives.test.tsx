@@ -1,5 +1,6 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createDeepDive, listNoteTexts } from '../deep-dives/support';
+import { createCurrentMeeting, startMeetingNow, startTurnNow } from '../meeting-mode/support/timer-builders';
 import { createTestForum } from '../support/forum';
 import { renderAppAs } from './support/render-app';
 import { server } from './support/server';
@@ -14,4 +15,17 @@ test('the coach’s note reaches the presenter', async () => {
   await fireEventAsync.press(screen.getByRole('button', { name: 'Save note' }));
 
   await waitFor(async () => expect(await listNoteTexts(presenter)).toEqual(['Run an open search']));
+});
+
+test('meeting mode states the confidentiality level of a deep dive', async () => {
+  const [presenter, listener] = await createTestForum(server, ['Priya', 'Mei']);
+  const { id: meetingId } = await createCurrentMeeting(presenter);
+  const { agendaItemId } = await createDeepDive(presenter, { meetingId, confidentiality: 'meeting' });
+  await startMeetingNow(presenter, meetingId);
+  await startTurnNow(presenter, meetingId, { agendaItemId });
+  await presenter.sync.waitUntilSynced();
+
+  await renderAppAs(listener, { url: `/meetings/${meetingId}/live` });
+
+  expect(await screen.findByText('This meeting only')).toBeOnTheScreen();
 });

@@ -21,7 +21,8 @@ interface ArticleListProps {
 export function ArticleList({ articles, earlierArticles = articles }: ArticleListProps): ReactElement {
   const removedTitles = listRemovedArticles(articles, earlierArticles).map(({ title }) => title);
   return (
-    <Stack gap="xxxl">
+    // Focusable, so that a keyboard can scroll a page that has no control.
+    <Stack role="article" tabIndex={0} gap="xxxl">
       {articles.map((article, articleIndex) => (
         <Stack key={articleIndex} gap="md">
           <Row gap="md" justify="between">

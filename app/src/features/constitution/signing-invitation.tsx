@@ -18,7 +18,7 @@ const INVITATIONS = {
   },
   sign: {
     title: 'Our constitution',
-    message: 'What we promise each other, in a few minutes’ reading.',
+    message: 'Read what we promise each other.',
     label: 'Read and sign',
   },
   signAgain: {

@@ -1,5 +1,6 @@
 import { CONFIDENTIALITY_TEXTS } from '@forum/core/features/deep-dives/labels';
 import type { DeepDive } from '@forum/core/features/deep-dives/tables';
+import { isEditable } from '@forum/core/features/meetings/schedule';
 import { meetings } from '@forum/core/features/meetings/tables';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Shield from 'lucide-react-native/icons/shield';
@@ -69,7 +70,7 @@ export function PlanDetails({ deepDive }: { deepDive: DeepDive }): ReactElement 
           subtitle={meeting ? formatMeetingTime(meeting, meeting.timeZone, today) : 'Everything prepared is kept.'}
           href={meeting && `/meetings/${meeting.id}`}
           chevron={false}
-          actions={renderPickerButton('meeting', meeting ? 'Change' : 'Choose')}
+          actions={(!meeting || isEditable(meeting)) && renderPickerButton('meeting', meeting ? 'Change' : 'Choose')}
         />
         <ListRow
           leading={<LeadingIcon icon={Shield} />}

@@ -1,3 +1,4 @@
+import { deepDives } from '@forum/core/features/deep-dives/tables';
 import type { Meeting } from '@forum/core/features/meetings/tables';
 import { sortByPriority } from '@forum/core/features/parking-lot/matrix';
 import { parkingItems } from '@forum/core/features/parking-lot/tables';
@@ -7,7 +8,8 @@ import { Section } from '@/ui/section';
 import { ItemGroup } from './item-group';
 
 export function LinkedItemsSection({ meeting }: { meeting: Meeting }): ReactElement | null {
-  const items = useRows(parkingItems, { meetingId: meeting.id });
+  const deepDiveItemIds = useRows(deepDives, { meetingId: meeting.id }).map(({ parkingItemId }) => parkingItemId);
+  const items = useRows(parkingItems, { meetingId: meeting.id }).filter(({ id }) => !deepDiveItemIds.includes(id));
   if (items.length === 0) return null;
   return (
     <Section title="From the parking lot">

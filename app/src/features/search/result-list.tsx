@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
   // The list extends into the gutters, so that it does not clip a pressed row's highlight.
   list: { marginHorizontal: -spacing.lg },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
-  header: { paddingTop: spacing.xl },
+  header: { paddingTop: spacing.lg },
 });

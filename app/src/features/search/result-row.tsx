@@ -29,7 +29,7 @@ export const ResultRow = memo(function ResultRow({
         <Text numberOfLines={3}>
           {snippet.map(({ text, isMatch }, index) =>
             isMatch ? (
-              <Text key={index} weight="semibold" style={{ backgroundColor: colors.accentSoft }}>
+              <Text key={index} weight="semibold" tone="accent" style={{ backgroundColor: colors.accentSoft }}>
                 {text}
               </Text>
             ) : (

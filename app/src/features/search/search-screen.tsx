@@ -1,16 +1,20 @@
 import { SEARCH_KINDS, type SearchKind } from '@forum/core/features/search/kinds';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
-import { Chip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
-import { Row, Stack } from '@/ui/layout';
+import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
+import { Select } from '@/ui/select';
 import { TextField } from '@/ui/text-field';
 import { KIND_LABELS } from './kind-labels';
 import { ResultList } from './result-list';
-import { SearchStatus } from './search-status';
+import { SearchNotices, SearchProgress } from './search-status';
 import { useSearch } from './use-search';
+
+const KIND_OPTIONS = [
+  { value: null, label: 'Everywhere' },
+  ...SEARCH_KINDS.map((kind) => ({ value: kind, label: KIND_LABELS[kind] })),
+];
 
 /** The query is kept out of the URL, because browsers store and sync their history. */
 export function SearchScreen(): ReactElement {
@@ -23,8 +27,9 @@ export function SearchScreen(): ReactElement {
         role="searchbox"
         label="Search the forum"
         hideLabel
-        placeholder="A word, a name or “a phrase”"
+        placeholder="Words, or “an exact phrase”"
         inputMode="search"
+        enterKeyHint="search"
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
@@ -32,21 +37,6 @@ export function SearchScreen(): ReactElement {
         value={query}
         onChangeText={setQuery}
       />
-      <Stack>
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
-          <Row role="radiogroup" aria-label="Where to look" gap="sm">
-            {[null, ...SEARCH_KINDS].map((kind) => (
-              <Chip
-                key={kind}
-                role="radio"
-                label={kind ? KIND_LABELS[kind] : 'All'}
-                selected={kind === selectedKind}
-                onPress={() => setSelectedKind(kind)}
-              />
-            ))}
-          </Row>
-        </ScrollView>
-      </Stack>
       {groups.length === 0 ? (
         <EmptyState
           icon={Search}
@@ -55,7 +45,17 @@ export function SearchScreen(): ReactElement {
         />
       ) : (
         <>
-          <SearchStatus groups={groups} />
+          <Row gap="md" justify="between">
+            <SearchProgress groups={groups} />
+            <Select
+              variant="chip"
+              label="Where to look"
+              options={KIND_OPTIONS}
+              value={selectedKind}
+              onChange={setSelectedKind}
+            />
+          </Row>
+          <SearchNotices groups={groups} />
           <ResultList key={selectedKind} groups={groups} selectedKind={selectedKind} onSelectKind={setSelectedKind} />
         </>
       )}

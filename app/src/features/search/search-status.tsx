@@ -14,14 +14,19 @@ function describeProgress(groups: readonly ResultGroup[]): string {
   return `${hasMore ? 'More than ' : ''}${resultCount} ${resultCount === 1 ? 'result' : 'results'}`;
 }
 
-export function SearchStatus({ groups }: { groups: readonly ResultGroup[] }): ReactElement {
+export function SearchProgress({ groups }: { groups: readonly ResultGroup[] }): ReactElement {
+  return (
+    <Text role="status" aria-live="polite" variant="small" tone="muted">
+      {describeProgress(groups)}
+    </Text>
+  );
+}
+
+export function SearchNotices({ groups }: { groups: readonly ResultGroup[] }): ReactElement {
   const isBackfilling = useSyncStatus((status) => status.isBackfilling);
   const failedLabels = groups.filter(({ status }) => status === 'failed').map(({ kind }) => KIND_LABELS[kind]);
   return (
     <>
-      <Text role="status" aria-live="polite" variant="small" tone="muted">
-        {describeProgress(groups)}
-      </Text>
       {isBackfilling && <Notice message="Older messages and updates have not all reached this device yet." />}
       {failedLabels.length > 0 && (
         <Notice

@@ -8,6 +8,7 @@ import { deriveRowId } from '../../sync/ids';
 import { members } from '../../sync/system-tables';
 import { agendaItemArgs, appendAgendaItems, editAgendaItem, removeAgendaItem } from '../meetings/agenda/commands';
 import { agendaItems } from '../meetings/agenda/tables';
+import { requireEditableMeeting } from '../meetings/guards';
 import { parkingItems } from '../parking-lot/tables';
 import { canDeleteDeepDive } from './permissions';
 import { isOnEditableAgenda, releaseCoach } from './release';
@@ -78,6 +79,7 @@ export const moveDeepDive = defineCommand('deep_dive.moved', {
   async run(context, { id, meetingId, agendaItem }) {
     const deepDive = await requireRow(context, deepDives, id);
     if (deepDive.meetingId === meetingId) return [];
+    if (deepDive.meetingId !== null) await requireEditableMeeting(context, deepDive.meetingId);
     return [
       ...(await removeFromAgenda(context, deepDive)),
       ...(await placeOnAgenda(context, deepDive, { meetingId, agendaItem })),

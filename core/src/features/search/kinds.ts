@@ -15,7 +15,7 @@ const parkingSource = defineListSource([parkingItems], async (sync) =>
     id: item.id,
     text: item.text,
     path: `/parking-lot/${item.id}`,
-    label: isUnresolved(item) ? 'Open' : 'Closed',
+    label: isUnresolved(item) ? 'Open topic' : 'Closed topic',
     memberId: item.authorId,
     at: item.createdAt,
   })),
