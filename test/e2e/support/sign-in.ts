@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 export interface Credentials {
   email: string;
@@ -11,6 +11,6 @@ export async function signIn(page: Page, { email, password }: Credentials): Prom
   await page.getByLabel('Email', { exact: true }).fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
-  await expect(page).not.toHaveURL('/sign-in');
-  await expect(page.getByRole('heading').first()).toBeVisible();
+  await page.waitForURL(({ pathname }) => pathname !== '/sign-in');
+  await page.getByRole('heading').first().waitFor();
 }
