@@ -31,6 +31,8 @@ function startRunner({ context, jobs }: JobSource, pgPool: Pool): Promise<Runner
     pgPool,
     concurrency: 2,
     noHandleSignals: true,
+    // Without batching, a failure to record the end of a job is an unhandled rejection, which ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(
       () => (level: string, message) => context.logger[level === 'error' ? 'error' : 'debug'](message),
     ),
