@@ -11,6 +11,7 @@ import { openRawSocket } from '../support/raw-socket';
 import { startTestServer } from '../support/server';
 import { recordScenario } from './support/record-scenario';
 import { findMarkers, type Scenario } from './support/scenario';
+import { isCallTo } from './support/traffic-recorder';
 
 // These tests walk every table, command and route, so a new feature fails them until it has a scenario.
 
@@ -26,11 +27,6 @@ for (const [path, scenario] of Object.entries(scenarios)) {
 const tables = [...registry.tables.values()];
 const acceptedCommands = recordings.flatMap((recording) => recording.acceptedCommands);
 const memberRoutes = server.routes.filter((route) => route.access === 'member');
-
-function isCallTo(route, { url, init }) {
-  const pathPattern = new RegExp(`^${route.path.replace(/:\w+/g, '[^/]+')}$`);
-  return (init.method ?? 'GET') === route.method && pathPattern.test(new URL(url).pathname);
-}
 
 function getToken({ client }) {
   return client.session.getRecord().token;

@@ -14,12 +14,11 @@ async function runAdminStatement(statement: string): Promise<void> {
   }
 }
 
-/** Creates and migrates a database on the server that `DATABASE_URL` names. Its `close` also drops it. */
-export async function createTestDatabase(): Promise<Database> {
+/** Creates a database on the server that `DATABASE_URL` names. Its `close` also drops it. */
+export async function createEmptyTestDatabase(): Promise<Database> {
   const name = `forum_test_${randomUUID().replaceAll('-', '')}`;
   await runAdminStatement(`create database ${name}`);
   const db = openDatabase(replaceDatabaseName(getDevDatabaseUrl(), name));
-  await migrateDatabase(db);
   return {
     ...db,
     async close() {
@@ -27,4 +26,11 @@ export async function createTestDatabase(): Promise<Database> {
       await runAdminStatement(`drop database ${name} with (force)`);
     },
   };
+}
+
+/** Like `createEmptyTestDatabase`, and migrated. */
+export async function createTestDatabase(): Promise<Database> {
+  const db = await createEmptyTestDatabase();
+  await migrateDatabase(db);
+  return db;
 }

@@ -12,7 +12,7 @@ import { localAiProvider } from '../../dev/ai/local-provider';
 import { createMemoryMailbox, type MemoryMailbox } from '../../dev/memory-mailbox';
 import { createTestDatabase } from './database';
 
-const TEST_SETTINGS = { SERVER_SECRET: 'a-server-secret-used-only-by-tests', RATE_LIMIT_MULTIPLIER: '10000' };
+export const TEST_SETTINGS = { SERVER_SECRET: 'a-server-secret-used-only-by-tests', RATE_LIMIT_MULTIPLIER: '10000' };
 
 export interface TestServerOptions {
   /** Overrides settings, by their names in the environment. */

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { MAX_FRAME_BYTES } from '@forum/core/sync/protocol';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { openRawSocket } from '../support/raw-socket';
 import { addNote, getCount, listNoteTexts, startEngineFixture, syncDevices } from './support/engine-fixture';
 import { addNotes, incrementCounter } from './support/fixture-feature';
@@ -83,4 +83,24 @@ test('a command sent twice gets its receipt twice and is applied once', async ()
 
   expect(reply.receipt).toEqual({ commandId: command.id, refusal: null });
   expect(getCount(devices[1])).toBe(1);
+});
+
+test("a command with the id of another member's command is refused", async () => {
+  const { forumId, devices } = await createForum(2);
+  const [first, second] = await Promise.all(
+    devices.map(({ memberId }) => openRawSocket(url, { forumId, token: memberId })),
+  );
+  const command = { id: randomUUID(), name: incrementCounter.name, args: { name: 'total', amount: 1 } };
+  await first.sendCommand(command);
+
+  const reply = await second.sendCommand(command);
+  expect(reply.receipt.refusal).toBe('It does not fit with what the forum already holds.');
+});
+
+test('a command that throws on the server is refused, so that it does not block the outbox', async () => {
+  const { sendCommand } = await connectMember();
+  vi.spyOn(incrementCounter, 'run').mockRejectedValueOnce(new RangeError('Invalid time value'));
+
+  const reply = await sendCommand({ name: incrementCounter.name, args: { name: 'total', amount: 1 } });
+  expect(reply.receipt.refusal).toContain('Something went wrong');
 });

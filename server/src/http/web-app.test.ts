@@ -39,3 +39,12 @@ it('allows only same-origin scripts and WebAssembly', async () => {
 
   expect(headers['content-security-policy']).toContain("script-src 'self' 'wasm-unsafe-eval';");
 });
+
+it('names no other host in its content security policy', async () => {
+  const { headers } = await server.app.inject('/');
+  const directives = String(headers['content-security-policy']).split(';');
+  const sources = directives.flatMap((directive) => directive.split(' ').slice(1));
+
+  expect(directives).toContain("default-src 'none'");
+  expect(sources.filter((source) => !/^('.+'|blob:|data:)$/.test(source))).toEqual([]);
+});

@@ -32,3 +32,8 @@ export function createTrafficRecorder() {
 
   return { sentFrames, receivedFrames, httpCalls, wrapNetwork };
 }
+
+export function isCallTo(route, { url, init }) {
+  const pathPattern = new RegExp(`^${route.path.replace(/:\w+/g, '[^/]+')}$`);
+  return (init.method ?? 'GET') === route.method && pathPattern.test(new URL(url).pathname);
+}

@@ -1,0 +1,3 @@
+import { defineDurabilitySuite } from './support/durability-suite';
+
+defineDurabilitySuite({ serverCount: 1, commandCount: 2000 });
