@@ -121,6 +121,39 @@ test.describe('the assistant', { tag: '@assistant' }, () => {
     await expect(page).toHaveURL(/\/parking-lot\/.+/);
   });
 
+  test('a browser listens only if it can process speech locally', async ({ createForum, openAs }) => {
+    const [nora] = await createForum(['Nora Ashdown']);
+    const page = await openAs(nora);
+    await page.getByRole('link', { name: 'Assistant' }).click();
+    await page.evaluate(() => {
+      window.SpeechRecognition = class {
+        static async available() {
+          return 'available';
+        }
+        start() {
+          if (this.processLocally)
+            this.onresult({ results: [[{ transcript: 'what do' }], [{ transcript: ' I owe' }]] });
+        }
+        stop() {
+          this.onend();
+        }
+      };
+    });
+
+    await getButton(page, 'Hold to speak').hover();
+    await page.mouse.down();
+    await expect(page.getByText('Voice isn’t available here')).toBeVisible();
+    await page.mouse.up();
+
+    await page.evaluate(() => (window.SpeechRecognition.prototype.processLocally = false));
+    await page.mouse.down();
+    await expect(page.getByText('Listening…')).toBeVisible();
+    await expect(page.getByRole('textbox', { name: 'Message' })).toHaveValue('what do I owe');
+    await page.mouse.up();
+    await getButton(page, 'Send').click();
+    await expect(page.getByText('You owe nothing.')).toBeVisible();
+  });
+
   test('suggestions for an update are accepted or discarded field by field', async ({ createForum, openAs }) => {
     const [nora] = await createForum(['Nora Ashdown']);
     const page = await openAs(nora);

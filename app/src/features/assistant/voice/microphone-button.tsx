@@ -15,6 +15,8 @@ export function MicrophoneButton({ dictation }: { dictation: Dictation }): React
       variant={isListening ? 'primary' : 'outlined'}
       onPressIn={startListening}
       onPressOut={stopListening}
+      // Without a handler, a long touch opens a browser's context menu, which ends the press.
+      onLongPress={() => undefined}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={isListening ? stopListening : startListening}
     />

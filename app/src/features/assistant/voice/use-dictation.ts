@@ -1,67 +1,71 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useDevice } from '@/device/device-context';
-import type { SpeechFailure } from '@/device/speech/device-speech';
+import type { Speech, SpeechFailure } from '@/device/speech/device-speech';
 
 export interface Dictation {
   /** Whether the microphone is open, or the final transcript is still to come. */
   isListening: boolean;
   failure: SpeechFailure | null;
   dismissFailure: () => void;
-  startListening: () => void;
+  startListening: () => Promise<void>;
   stopListening: () => void;
+}
+
+/** Listens until `signal` aborts. Resolves to `null` if there is a transcript and no error. */
+function recognizeSpeech(
+  speech: Speech,
+  onTranscript: (transcript: string) => void,
+  signal: AbortSignal,
+): Promise<SpeechFailure | null> {
+  return new Promise((resolve) => {
+    let hasTranscript = false;
+    const stopRecognition = speech.startRecognition({
+      onTranscript(transcript) {
+        hasTranscript ||= transcript !== '';
+        onTranscript(transcript);
+      },
+      onEnd(failure) {
+        const reason = failure ?? 'no-speech';
+        resolve(hasTranscript && reason === 'no-speech' ? null : reason);
+      },
+    });
+    signal.addEventListener('abort', stopRecognition);
+  });
 }
 
 /** Appends the live transcript to `text`. The member reads it before sending, since a command can publish it. */
 export function useDictation(text: string, setText: (text: string) => void): Dictation {
   const { speech, haptics } = useDevice();
-  const [isHeld, setIsHeld] = useState(false);
   const [isListening, setIsListening] = useState(false);
   const [failure, setFailure] = useState<SpeechFailure | null>(null);
-  const initialText = useRef('');
-  const showTranscript = useEffectEvent((transcript: string) => setText(`${initialText.current} ${transcript}`.trim()));
+  const activeController = useRef<AbortController>(null);
+  const latestSetText = useRef(setText);
+  useLayoutEffect(() => {
+    latestSetText.current = setText;
+  });
+  useEffect(() => () => activeController.current?.abort(), []);
 
-  useEffect(() => {
-    if (!isHeld) return;
-    let isReleased = false;
-    let hasTranscript = false;
-    let stopRecognition: (() => void) | undefined;
+  async function runDictation(signal: AbortSignal): Promise<SpeechFailure | null> {
+    const accessFailure = await speech.requestAccess();
+    if (accessFailure) return accessFailure;
+    // A permission prompt ends the press, and the microphone must then stay closed.
+    if (signal.aborted) return 'no-speech';
+    setIsListening(true);
+    haptics.playFeedback('impact');
+    return recognizeSpeech(
+      speech,
+      (transcript) => latestSetText.current(`${text.trimEnd()} ${transcript}`.trim()),
+      signal,
+    );
+  }
 
-    function endDictation(reason: SpeechFailure | null): void {
-      if (!isReleased) setIsHeld(false);
-      setIsListening(false);
-      setFailure(reason);
-    }
-
-    async function startRecognition(): Promise<void> {
-      const accessFailure = await speech.requestAccess();
-      // A permission prompt takes the finger off the button, and the microphone must then stay closed.
-      if (accessFailure || isReleased) return endDictation(accessFailure ?? 'no-speech');
-      stopRecognition = speech.startRecognition({
-        onTranscript(transcript) {
-          hasTranscript ||= transcript !== '';
-          showTranscript(transcript);
-        },
-        onEnd(endFailure) {
-          const reason = endFailure ?? 'no-speech';
-          endDictation(hasTranscript && reason === 'no-speech' ? null : reason);
-        },
-      });
-      setIsListening(true);
-      haptics.playFeedback('impact');
-    }
-
-    startRecognition().catch(() => endDictation('interrupted'));
-    return () => {
-      isReleased = true;
-      stopRecognition?.();
-    };
-  }, [isHeld, speech, haptics]);
-
-  function startListening(): void {
-    if (isListening) return;
-    initialText.current = text.trimEnd();
+  async function startListening(): Promise<void> {
+    if (activeController.current) return;
+    activeController.current = new AbortController();
     setFailure(null);
-    setIsHeld(true);
+    setFailure(await runDictation(activeController.current.signal).catch(() => 'interrupted' as const));
+    setIsListening(false);
+    activeController.current = null;
   }
 
   return {
@@ -69,6 +73,6 @@ export function useDictation(text: string, setText: (text: string) => void): Dic
     failure,
     dismissFailure: () => setFailure(null),
     startListening,
-    stopListening: () => setIsHeld(false),
+    stopListening: () => activeController.current?.abort(),
   };
 }
