@@ -8,10 +8,12 @@ import { DEV_BLOB_DIRECTORY, loadDevSecret } from './data-directory';
 const DEFAULT_SETTINGS = { LOG_LEVEL: 'warn', RATE_LIMIT_MULTIPLIER: '1000' };
 
 /** The real server with the dev stand-ins. It serves both the demo seeding and `npm run dev`. */
-export function createDevServer(parts: Pick<ServerParts, 'db' | 'mailer' | 'ai' | 'clock'>): Promise<Server> {
+export function createDevServer(
+  parts: Pick<ServerParts, 'db' | 'mailer' | 'clock'> & Partial<ServerParts>,
+): Promise<Server> {
   return createServer({
-    ...parts,
     blobs: createDiskBlobStore(DEV_BLOB_DIRECTORY),
     settings: parseServerSettings({ ...DEFAULT_SETTINGS, SERVER_SECRET: loadDevSecret(), ...process.env }),
+    ...parts,
   });
 }

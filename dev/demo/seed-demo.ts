@@ -1,5 +1,6 @@
 import { TOKEN_LIFETIME_MS } from '@forum/core/features/accounts/routes';
 import type { Database } from '@forum/server/db/database';
+import type { ServerParts } from '@forum/server/server-context';
 import { today } from '@internationalized/date';
 import { sortBy, zipObject } from 'es-toolkit';
 import { createAdjustableClock, type AdjustableClock } from '../adjustable-clock';
@@ -57,11 +58,11 @@ async function runTimelines(members: HeadlessMember[], clock: AdjustableClock): 
 }
 
 /** Plays the demo forum's history through headless clients, against a private server with a backdated clock. */
-export async function seedDemo(db: Database): Promise<void> {
+export async function seedDemo(db: Database, parts: Partial<ServerParts> = {}): Promise<void> {
   const clock = createAdjustableClock();
   clock.setTime(getDemoInstant(today(DEMO_TIME_ZONE).subtract({ days: DEMO_HISTORY_DAYS + 1 }), '10:00').getTime());
   const mailbox = createMemoryMailbox();
-  const server = await createDevServer({ db, clock, mailer: mailbox });
+  const server = await createDevServer({ ...parts, db, clock, mailer: mailbox });
   const serverUrl = await server.app.listen({ host: '127.0.0.1', port: 0 });
   const members = await createMembers(serverUrl, mailbox, clock);
   try {

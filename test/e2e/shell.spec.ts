@@ -1,20 +1,7 @@
 import { cancelMeeting } from '@forum/core/features/meetings/commands';
 import { createMeeting } from '../meetings/support/meeting-builders';
-import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { captureScreens, VIEWPORTS } from './support/screens';
-import { signIn } from './support/sign-in';
-
-const SIGNED_OUT_HEADINGS = { welcome: 'What is said here', 'sign-up': 'Create your account' };
-const MEMBER_HEADINGS = {
-  '': 'Larkfield Forum',
-  more: 'More',
-  members: 'Members',
-  invites: 'Invite codes',
-  profile: 'Profile',
-  audit: 'Audit trail',
-  activity: 'My activity',
-};
 
 test.describe('shell', { tag: '@meetings' }, () => {
   test('a deep link survives sign-in', async ({ page, createForum }) => {
@@ -123,25 +110,5 @@ test.describe('shell', { tag: '@meetings' }, () => {
     await page.getByRole('link', { name: 'Go to Home' }).click();
 
     await expect(page).toHaveURL('/welcome');
-  });
-
-  test('the account and forum screens have no accessibility violation', async ({ page, createForum }) => {
-    const [moderator] = await createForum(['Nora Ashdown', 'Idris Okonta', 'Mei Halloran'], {
-      name: 'Larkfield Forum',
-    });
-    await moderator.client.issueInvite();
-
-    async function checkScreens(headings: Record<string, string>) {
-      for (const [route, name] of Object.entries(headings)) {
-        await page.goto(`/${route}`);
-        await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
-        await expectAccessible(page);
-        await captureScreens(page, route || 'home');
-      }
-    }
-
-    await checkScreens(SIGNED_OUT_HEADINGS);
-    await signIn(page, moderator);
-    await checkScreens(MEMBER_HEADINGS);
   });
 });

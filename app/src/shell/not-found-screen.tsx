@@ -11,6 +11,7 @@ export function NotFoundScreen(): ReactElement {
       <EmptyState
         icon={Compass}
         title="Page not found"
+        headingLevel={1}
         message="The link may be incomplete or out of date."
         action={{ label: 'Go to Home', href: '/', linkMode: 'replace' }}
       />

@@ -7,12 +7,14 @@ import { Text, TextSlot } from './text';
 interface EmptyStateProps {
   icon?: IconComponent;
   title: string;
+  /** Set when the page has no other heading. */
+  headingLevel?: 1;
   message?: string;
   /** The next step. */
   action?: ButtonProps;
 }
 
-export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
+export function EmptyState({ icon, title, headingLevel, message, action }: EmptyStateProps): ReactElement {
   return (
     <Stack align="center" gap="lg" paddingY="xxl" paddingX="lg">
       {icon && (
@@ -21,7 +23,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
         </Stack>
       )}
       <Stack gap="xs" style={{ width: '100%', maxWidth: 340 }}>
-        <Text variant="heading" align="center">
+        <Text variant="heading" headingLevel={headingLevel} align="center">
           {title}
         </Text>
         <TextSlot tone="muted" align="center">

@@ -28,7 +28,7 @@ function PromptCard(): ReactElement {
     <Card tone="primary" paddingX="xxl" style={styles.card}>
       <Stack grow gap="sm" align="start">
         <Text variant="title" headingLevel={2} style={styles.title}>
-          How are you today,&nbsp;{firstName}?
+          How are you{'\n'}today, {firstName}?
         </Text>
         <Button compact label="Start check-in" trailingIcon={ArrowRight} href="/wellness" />
       </Stack>
