@@ -3,7 +3,8 @@ import { expect, test } from 'vitest';
 import { CURRENCY_CODES } from './currency';
 import { formatMoney } from './format-money';
 import { MAX_AMOUNT_MINOR } from './minor-units';
-import { formatAmountInput, parseAmount } from './parse-amount';
+import { parseAmount } from '../../../index';
+import { formatAmountInput } from './parse-amount';
 
 const PROPERTY_OPTIONS = { seed: 5, numRuns: 300 };
 const amountArbitrary = fc.integer({ min: 1, max: MAX_AMOUNT_MINOR });

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { readSplitwise } from './read-splitwise';
+import { readSplitwise } from '../../../index';
 
 const HEADER = 'Date,Description,Category,Cost,Currency,Ann,Ben,Cy,Dee (removed)';
 const EXPORT = `${HEADER}

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { findActions } from './find-actions';
+import { findActions } from '../../../index';
 
 const MEMBERS = [
   { id: 'b', name: 'B' },
