@@ -15,7 +15,7 @@ test.describe('accounts', { tag: '@meetings' }, () => {
 
     await expect(page).toHaveURL('/unlock');
     await captureScreens(page, 'unlock');
-    await page.getByLabel('Password').fill(nora.password);
+    await page.getByLabel('Password', { exact: true }).fill(nora.password);
     await page.getByRole('button', { name: 'Unlock' }).click();
 
     await expect(page.getByRole('heading', { name: 'Test Forum' })).toBeVisible();
@@ -25,7 +25,7 @@ test.describe('accounts', { tag: '@meetings' }, () => {
     const [nora] = await createForum(['Nora Ashdown']);
     await page.goto('/sign-in');
     await page.getByLabel('Email').fill(nora.email);
-    await page.getByLabel('Password').fill(nora.password);
+    await page.getByLabel('Password', { exact: true }).fill(nora.password);
     await page.route('**/api/**', (route) => route.abort('internetdisconnected'));
     await page.getByRole('button', { name: 'Sign in' }).click();
     await expect(page.getByText('Sign-in unavailable, retry')).toBeVisible();
@@ -41,10 +41,10 @@ test.describe('accounts', { tag: '@meetings' }, () => {
     await page.goto('/sign-up');
     await page.getByLabel('Your name').fill('Nora Ashdown');
     await page.getByLabel('Email').fill('nora@example.com');
-    await page.getByLabel('Password').fill('password123');
+    await page.getByLabel('Password', { exact: true }).fill('password123');
     await page.getByRole('button', { name: 'Continue' }).click();
 
-    await expect(page.getByLabel('Password')).toHaveAccessibleDescription(/too easy to guess/);
+    await expect(page.getByLabel('Password', { exact: true })).toHaveAccessibleDescription(/too easy to guess/);
     await expect(page.getByLabel('Your name')).toHaveValue('Nora Ashdown');
     await captureScreens(page, 'sign-up');
   });
@@ -53,7 +53,7 @@ test.describe('accounts', { tag: '@meetings' }, () => {
     await page.goto('/sign-in');
     await page.getByLabel('Email').press('Enter', { delay: 50 });
 
-    await expect(page.getByLabel('Password')).toBeFocused();
+    await expect(page.getByLabel('Password', { exact: true })).toBeFocused();
   });
 
   test('a changed name reaches the other members', async ({ createForum, openAs }) => {
