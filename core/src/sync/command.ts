@@ -36,6 +36,12 @@ interface AuditOptions<Args> {
   getTargetId?(args: Args): string | null;
 }
 
+/** A call in a device's outbox. */
+export interface QueuedCall {
+  name: string;
+  args: Readonly<Record<string, unknown>>;
+}
+
 interface CommandOptions<Schema extends z.ZodType> {
   /**
    * Holds every new id and sealed value. A sealed argument comes from `table.args`. The object that contains it also
@@ -50,6 +56,11 @@ interface CommandOptions<Schema extends z.ZodType> {
   run(context: CommandContext, args: z.output<Schema>): Promise<Change[]> | Change[];
   /** Combines two consecutive unsent calls into one, or returns `undefined` to keep both. For autosaves. */
   coalesce?(earlier: z.input<Schema>, later: z.input<Schema>): z.input<Schema> | undefined;
+  /**
+   * Whether this call undoes `earlier`, which is still in the outbox. This call is then also sent in place of `earlier`,
+   * whose content never leaves the device, so running it twice must be harmless.
+   */
+  retracts?(args: z.output<Schema>, earlier: QueuedCall): boolean;
 }
 
 export interface Command<Schema extends z.ZodType = z.ZodType> extends CommandOptions<Schema> {

@@ -7,6 +7,7 @@ import type { Replica } from '../replica/replica';
 import type { SyncClientOptions } from '../sync-client-types';
 import { forums } from '../system-tables';
 import { getBackoffDelay } from './backoff';
+import { findRetractingCall } from './retraction';
 
 /** A command without a receipt after this long is sent again. The timeout doubles with each failure. */
 const RECEIPT_TIMEOUT_MS = 10_000;
@@ -106,14 +107,15 @@ export class CommandSender {
     return { type: 'command', id, name: command.name, args };
   }
 
-  private async createEntryFrame({ stored, call }: OutboxEntry): Promise<CommandFrame> {
+  private async createEntryFrame(head: OutboxEntry): Promise<CommandFrame> {
     const { sealer, memberId } = this.options;
-    refuseUnless(call, 'It was written in another version of the app.');
+    refuseUnless(head.call, 'It was written in another version of the app.');
+    const call = findRetractingCall(head.call, this.replica.outbox.entries.slice(1)) ?? head.call;
     const args = await sealArgs(call, sealer, memberId).catch((cause: unknown) => {
       const hasRecipient = call.sealedArgs.some((sealedArg) => typeof getKeyScope(sealedArg, memberId) === 'object');
       throw hasRecipient ? new RefusalError('That member can no longer be reached in the forum.', { cause }) : cause;
     });
-    const frame: CommandFrame = { type: 'command', id: stored.id, name: stored.name, args };
+    const frame: CommandFrame = { type: 'command', id: head.stored.id, name: call.command.name, args };
     const frameBytes = new TextEncoder().encode(JSON.stringify(frame)).length;
     refuseUnless(frameBytes <= MAX_FRAME_BYTES, 'It is too large to send.');
     return frame;
