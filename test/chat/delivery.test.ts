@@ -1,7 +1,9 @@
+import { addReaction, deleteMessage, editMessage, sendMessage } from '@forum/core/features/chat/commands';
 import { listFailedMessages, retryFailedMessage } from '@forum/core/features/chat/failed-messages';
 import { getThreadId } from '@forum/core/features/chat/threads';
 import { removeMember } from '@forum/core/features/membership/operations';
 import { checkIns } from '@forum/core/features/wellness/tables';
+import { auditEvents } from '@forum/core/sync/system-tables';
 import { getPlainDate, MINUTE_MS } from '@forum/core/time/plain-date';
 import { afterAll, describe, expect, test } from 'vitest';
 import { inviteAndJoin } from '../../dev/headless-forum';
@@ -32,6 +34,23 @@ test('a message whose acknowledgement is lost is stored once after a restart', a
   expect(await listBodies(restartedNora)).toEqual(['Once']);
   expect(await listBodies(idris)).toEqual(['Once']);
   expect(restartedNora.sync.status.getState().refusedCommands).toEqual([]);
+});
+
+test('a message that is deleted while queued never reaches the server', async () => {
+  const [nora, idris] = await createForum();
+  nora.platform.network.setMode('offline');
+  const id = await queueText(nora, 'Wrong chat');
+  await nora.sync.execute(editMessage, { id, recipientId: null, body: 'Still wrong' });
+  await nora.sync.execute(addReaction, { messageId: id, recipientId: null, emoji: '👍' });
+  const keptId = await queueText(nora, 'Kept');
+  await nora.sync.execute(deleteMessage, { id });
+
+  nora.platform.network.setMode('online');
+  await nora.sync.waitUntilSynced();
+
+  expect(await nora.sync.listRows(auditEvents, { action: sendMessage.name })).toMatchObject([{ targetId: keptId }]);
+  expect(await listBodies(idris)).toEqual(['Kept']);
+  expect(nora.sync.status.getState().refusedCommands).toEqual([]);
 });
 
 test('a message sent again under its id is stored once', async () => {

@@ -26,14 +26,24 @@ export function requireModerator(context: Viewer, action: string): void {
   refuseUnless(isModerator(context), `Only the Moderator can ${action}.`);
 }
 
+/** Returns `undefined` both for a missing row and for one whose audience excludes the actor. */
+export async function findVisibleRow<T extends AnyTable>(
+  context: CommandContext,
+  table: T,
+  id: string,
+): Promise<ReadableRow<T> | undefined> {
+  const row = await context.read.getRow(table, id);
+  return row && isInAudience(table.getAudience(row), getAudienceIds(context)) ? row : undefined;
+}
+
 /** Returns the row if the actor is in its audience. A missing row and a forbidden row get the same refusal. */
 export async function requireRow<T extends AnyTable>(
   context: CommandContext,
   table: T,
   id: string,
 ): Promise<ReadableRow<T>> {
-  const row = await context.read.getRow(table, id);
-  refuseUnless(row && isInAudience(table.getAudience(row), getAudienceIds(context)), 'It is no longer there.');
+  const row = await findVisibleRow(context, table, id);
+  refuseUnless(row, 'It is no longer there.');
   return row;
 }
 
