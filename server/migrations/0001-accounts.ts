@@ -20,6 +20,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       is_unlocked boolean not null,
       created_at timestamptz not null,
       last_seen_at timestamptz not null,
+      expired_at timestamptz,
       revoked_at timestamptz
     );
     create index on devices (user_id);

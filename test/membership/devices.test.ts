@@ -1,5 +1,6 @@
 import { replaceKeys } from '@forum/core/features/devices/operations';
 import { listDevicesRoute, signOutDeviceRoute } from '@forum/core/features/devices/routes';
+import { startOver } from '@forum/core/features/recovery/key-operations';
 import { createRecoveryCode, unlockWithRecoveryCode } from '@forum/core/features/recovery/password-operations';
 import { afterAll, describe, expect, it } from 'vitest';
 import {
@@ -133,6 +134,15 @@ describe('replacing the keys of a stolen device', () => {
     await stolenPhone.client.signInWithCode({ ...ben, code: server.mailbox.getLatestCode(ben.email) });
 
     expect(getPhase(stolenPhone)).toBe('needs-unlock');
+  });
+
+  it('stops another device’s token from starting the account over', async () => {
+    const ann = await createTestUser(server, 'Ann Archer');
+    const thief = await signInWithPassword(server, ann);
+
+    await replaceKeys(ann.client.session, PASSWORD_CHANGE);
+
+    await expect(startOver(thief.client.session, { password: TEST_PASSWORD })).rejects.toThrow('Sign in again');
   });
 
   it('voids the recovery code', async () => {

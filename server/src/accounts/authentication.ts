@@ -26,7 +26,7 @@ async function authenticateToken(services: ServerServices, token: string): Promi
   const device = subject && (await findDevice(services.db, subject.deviceId));
   if (!subject || !device) return { failure: 'token-expired' };
   if (device.revokedAt !== null || device.userId !== subject.userId) return { failure: 'device-revoked' };
-  if (subject.isExpired) return { failure: 'token-expired' };
+  if (subject.isExpired || device.expiredAt) return { failure: 'token-expired' };
   return { userId: subject.userId, deviceId: device.id, isUnlocked: device.isUnlocked };
 }
 

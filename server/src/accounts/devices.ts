@@ -14,6 +14,8 @@ interface Device {
   isUnlocked: boolean;
   createdAt: string;
   lastSeenAt: string;
+  /** Set when a key replacement voids its tokens. Unlike a revocation, this does not wipe the device. */
+  expiredAt: string | null;
   revokedAt: string | null;
 }
 

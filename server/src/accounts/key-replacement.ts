@@ -13,8 +13,8 @@ interface KeyReplacementOptions {
   user: User;
   deviceId: string;
   keys: AccountKeys;
-  /** `'lock'` makes them ask for the new password and keeps their unsent work. `'revoke'` wipes them. */
-  otherDevices: 'lock' | 'revoke';
+  /** `'expire'` makes them sign in again and keeps their unsent work. `'revoke'` wipes them. */
+  otherDevices: 'expire' | 'revoke';
 }
 
 export interface KeyReplacement {
@@ -47,9 +47,10 @@ export async function prepareKeyReplacement(
         .where('sealedKeyring', '=', user.sealedKeyring)
         .executeTakeFirstOrThrow();
       refuseUnless(numUpdatedRows === 1n, ACCOUNT_CHANGED_MESSAGE);
+      const now = getInstant(context.clock);
       affectedDevices = await transaction
         .updateTable('devices')
-        .set(otherDevices === 'lock' ? { isUnlocked: false } : { revokedAt: getInstant(context.clock) })
+        .set(otherDevices === 'expire' ? { isUnlocked: false, expiredAt: now } : { revokedAt: now })
         .where('userId', '=', user.id)
         .where('id', '!=', deviceId)
         .where('revokedAt', 'is', null)
@@ -57,7 +58,7 @@ export async function prepareKeyReplacement(
         .execute();
     },
     async completeReplacement() {
-      const reason = otherDevices === 'lock' ? 'token-expired' : 'device-revoked';
+      const reason = otherDevices === 'expire' ? 'token-expired' : 'device-revoked';
       for (const { id } of affectedDevices) await context.engine.disconnectDevice(id, reason);
       return issueGrant(context, { ...user, ...userValues }, deviceId);
     },

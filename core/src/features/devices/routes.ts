@@ -36,7 +36,8 @@ export const replaceKeysRoute = defineRoute({
   method: 'PUT',
   path: '/api/account/keys',
   access: 'user',
-  summary: "Replace the caller's keys and password, and lock their other devices. A member also rotates the forum key.",
+  summary:
+    "Replace the caller's keys and password, and expire their other tokens. A member also rotates the forum key.",
   body: z.object({
     currentLoginSecret: encodedKeySchema,
     previousSealedKeyring: sealedKeyringSchema,

@@ -34,7 +34,7 @@ const replaceKeys = defineRouteHandler(replaceKeysRoute, async (context, { body,
   const { keys, rotation } = body;
   const user = await requirePassword(context, userId, body.currentLoginSecret);
   refuseUnless(user.sealedKeyring === body.previousSealedKeyring, ACCOUNT_CHANGED_MESSAGE);
-  const replacement = await prepareKeyReplacement(context, { user, deviceId, keys, otherDevices: 'lock' });
+  const replacement = await prepareKeyReplacement(context, { user, deviceId, keys, otherDevices: 'expire' });
   const membership = await findActiveMembership(context.db, userId);
 
   if (membership) {
