@@ -47,6 +47,14 @@ test('a member cannot hand on a role of someone else', async () => {
   );
 });
 
+test('a member cannot become Treasurer by handing their own role to its holder', async () => {
+  const [, b, , d] = await createForum();
+  const { id: meetingId } = await createMeeting(b, -7);
+  await expect(b.sync.execute(swapRole, { meetingId, role: 'timekeeper', memberId: d.memberId })).rejects.toThrow(
+    'Only the Treasurer or the Moderator',
+  );
+});
+
 test('the Moderator can undo swaps', async () => {
   const [a] = await createForum();
   const { id: meetingId } = await createMeeting(a);

@@ -34,6 +34,11 @@ export const swapRole = defineCommand('role.swapped', {
     const changes = [upsertRow(roleAssignments, { meetingId, role, memberId, isManual: true })];
     const otherAssignment = assignments.find((assignment) => assignment.memberId === memberId);
     if (otherAssignment && previousHolderId) {
+      // The Treasurer may export the ledger and void any entry, so no member takes that role by their own act.
+      refuseUnless(
+        otherAssignment.role !== 'treasurer' || isModerator(context),
+        'Only the Treasurer or the Moderator can swap the Treasurer’s role.',
+      );
       changes.push(updateRow(roleAssignments, otherAssignment.id, { memberId: previousHolderId, isManual: true }));
     }
     return withRolesReassigned(context, changes);
