@@ -1,3 +1,4 @@
+import { signOutRoute } from '@forum/core/features/accounts/routes';
 import { replaceKeys } from '@forum/core/features/devices/operations';
 import { listDevicesRoute, signOutDeviceRoute } from '@forum/core/features/devices/routes';
 import { startOver } from '@forum/core/features/recovery/key-operations';
@@ -7,6 +8,7 @@ import {
   createOfflineNetwork,
   createTestForum,
   createTestUser,
+  openTestClient,
   restartTestMember,
   TEST_PASSWORD,
 } from '../support/forum';
@@ -82,6 +84,28 @@ describe('signing a device out', () => {
     const [ann, ben] = await createForum();
 
     await expect(signOutDevice(ann, ben)).rejects.toThrow('no longer signed in');
+  });
+});
+
+describe('signing out', () => {
+  it('while offline revokes the token at the next start with a connection', async () => {
+    const [ann] = await createForum();
+    const { token } = ann.client.session.getRecord();
+    const offlinePhone = await restartTestMember(server, ann, { network: createOfflineNetwork(server) });
+    await offlinePhone.client.signOut();
+    await offlinePhone.client.close();
+
+    const { api } = await openTestClient(server, ann.platform);
+
+    await expect.poll(() => ann.platform.keyStore.getSecret('pending-revocation')).toBeNull();
+    await expect(api.call(listDevicesRoute, {}, { token })).rejects.toThrow('Sign in again');
+  });
+
+  it('is refused with the secret of another device', async () => {
+    const [ann, ben] = await createForum();
+    const body = { ...ben.client.session.getRecord(), deviceId: ann.client.session.getRecord().deviceId };
+
+    await expect(ben.client.api.call(signOutRoute, { body })).rejects.toThrow('no longer signed in');
   });
 });
 

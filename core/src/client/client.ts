@@ -15,7 +15,8 @@ import { createForum, joinForum, lookUpInvite } from './forum-entry';
 import { issueInvite, type IssuedInvite } from './invites';
 import { renewSession, restoreSession, startSessionRenewal } from './renewal';
 import { createSession, type Session } from './session';
-import { requestSignInCode, signInWithCode, signInWithPassword, signOut } from './sign-in';
+import { requestSignInCode, signInWithCode, signInWithPassword } from './sign-in';
+import { signOut } from './sign-out';
 import { requestSignUpCode, signUp } from './sign-up';
 import { unlockWithPassword, verifyPassword } from './unlock';
 

@@ -6,6 +6,7 @@ import { logUnexpectedError } from './background-errors';
 import { buildSessionRecord } from './grants';
 import type { Session } from './session';
 import { requireKeyring, type StoredKeyring } from './session-guards';
+import { sendPendingRevocation } from './sign-out';
 
 const RENEWAL_INTERVAL_MS = 60 * 60 * 1000;
 
@@ -36,10 +37,11 @@ export async function fetchLatestKeyring(session: Session): Promise<StoredKeyrin
   return requireKeyring(session);
 }
 
-/** Renews now, every hour, and whenever the device comes online. */
+/** Renews now, every hour, and whenever the device comes online. A pending revocation is retried each time. */
 export function startSessionRenewal(session: Session): Unsubscribe {
   function renewInBackground(): void {
     renewSession(session).catch(logUnexpectedError(session, 'Failed to renew the session'));
+    sendPendingRevocation(session).catch(logUnexpectedError(session, 'Failed to send a pending revocation'));
   }
   renewInBackground();
   const timer = setInterval(renewInBackground, RENEWAL_INTERVAL_MS);

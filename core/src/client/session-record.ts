@@ -18,6 +18,7 @@ interface Credentials {
 interface SessionDetails {
   account: Account;
   deviceId: string;
+  signOutSecret: string;
   /** By this device's clock. */
   tokenExpiresAt: number;
   /** `null` while the server treats this device as locked. */

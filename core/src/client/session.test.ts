@@ -125,7 +125,7 @@ describe('after the token expires', () => {
 it('wipes a device that the server revokes while it is connected', async () => {
   const { client, platform } = await createMember();
 
-  await client.api.call(signOutRoute, {});
+  await client.api.call(signOutRoute, { body: client.session.getRecord() });
 
   await expect.poll(() => client.state.getState().phase).toBe('signed-out');
   expect(await platform.storage.listKeys('')).toEqual([]);

@@ -6,14 +6,12 @@ import {
   type EmailForm,
   type PasswordSignInForm,
 } from '../features/accounts/forms';
-import { codeSignInRoute, passwordSignInRoute, requestEmailCodeRoute, signOutRoute } from '../features/accounts/routes';
+import { codeSignInRoute, passwordSignInRoute, requestEmailCodeRoute } from '../features/accounts/routes';
 import { derivePasswordKeys } from '../keys/password-keys';
 import { logUnexpectedError } from './background-errors';
 import { acceptGrant, acceptLockedGrant, callSignInRoute } from './grants';
 import type { Session } from './session';
 import { unlockWithStoredKey } from './unlock';
-
-const SIGN_OUT_TIMEOUT_MS = 5000;
 
 export async function signInWithPassword(session: Session, form: PasswordSignInForm): Promise<void> {
   const { email, password } = passwordSignInFormSchema.parse(form);
@@ -34,13 +32,4 @@ export async function signInWithCode(session: Session, form: CodeSignInForm): Pr
   // The code is spent by now. If the silent unlock fails, the member unlocks with their password instead.
   await unlockWithStoredKey(session, grant).catch(logUnexpectedError(session, 'Failed to unlock with the stored key'));
   if (session.getRecord()?.deviceId !== grant.deviceId) await acceptLockedGrant(session, grant);
-}
-
-/** Wipes the device without waiting for the server, which revokes the token if it is reachable. */
-export async function signOut(session: Session): Promise<void> {
-  const revocation = session.api
-    .call(signOutRoute, {}, { timeoutMs: SIGN_OUT_TIMEOUT_MS })
-    .catch(logUnexpectedError(session, 'Failed to revoke the token'));
-  await session.updateRecord(() => null);
-  await revocation;
 }

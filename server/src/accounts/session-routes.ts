@@ -1,3 +1,4 @@
+import { timingSafeEqual } from 'node:crypto';
 import {
   keyUnlockRoute,
   passwordUnlockRoute,
@@ -9,6 +10,7 @@ import { defineRouteHandler } from '../http/route-handler';
 import { revokeDevice } from './devices';
 import { issueGrant } from './grants';
 import { requirePassword } from './require-password';
+import { computeSignOutSecret } from './tokens';
 import { getUser, hashVerifier } from './users';
 
 const unlockWithPassword = defineRouteHandler(passwordUnlockRoute, async (context, { body, caller }) =>
@@ -25,6 +27,11 @@ const renewSession = defineRouteHandler(renewSessionRoute, async (context, { cal
   issueGrant(context, await getUser(context.db, caller.userId), caller.deviceId),
 );
 
-const signOut = defineRouteHandler(signOutRoute, (context, { caller }) => revokeDevice(context, caller.deviceId));
+const signOut = defineRouteHandler(signOutRoute, async (context, { body: { deviceId, signOutSecret } }) => {
+  const expectedSecret = computeSignOutSecret(context, deviceId);
+  const isAuthentic = timingSafeEqual(Buffer.from(signOutSecret), Buffer.from(expectedSecret));
+  refuseUnless(isAuthentic, 'That device is no longer signed in.');
+  await revokeDevice(context, deviceId);
+});
 
 export const sessionRoutes = [unlockWithPassword, unlockWithKey, renewSession, signOut];

@@ -18,6 +18,10 @@ export function signToken({ secret, clock }: ServerServices, { userId, deviceId 
     .sign(secret.tokenKey);
 }
 
+export function computeSignOutSecret({ secret }: ServerServices, deviceId: string): string {
+  return secret.computeHash('sign-out', deviceId);
+}
+
 function getSubject(payload: JWTPayload): TokenSubject {
   return { userId: String(payload.sub), deviceId: String(payload.device) };
 }

@@ -36,7 +36,13 @@ const accountSchema = z.object({ id: idSchema, email: z.string(), displayName: z
 export const membershipSchema = z.object({ forumId: idSchema, memberId: idSchema });
 
 /** What a mailbox alone obtains. It holds nothing that would let the password be guessed offline. */
-const lockedGrantSchema = z.object({ token: z.string(), deviceId: idSchema, account: accountSchema });
+const lockedGrantSchema = z.object({
+  token: z.string(),
+  deviceId: idSchema,
+  /** Authorizes `signOutRoute` for this device, and nothing else. */
+  signOutSecret: encodedKeySchema,
+  account: accountSchema,
+});
 
 export const grantSchema = lockedGrantSchema.extend({
   passwordWrap: sealedKeySchema,
@@ -118,8 +124,9 @@ export const renewSessionRoute = defineRoute({
 });
 
 export const signOutRoute = defineRoute({
-  method: 'DELETE',
-  path: '/api/session',
-  access: 'locked',
-  summary: "Revoke this device's tokens.",
+  method: 'POST',
+  path: '/api/session/revocation',
+  access: 'public',
+  summary: "Revoke a device's tokens. It takes no token, so a device that signed out offline can call it later.",
+  body: lockedGrantSchema.pick({ deviceId: true, signOutSecret: true }),
 });
