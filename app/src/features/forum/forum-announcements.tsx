@@ -1,5 +1,5 @@
-import { findNewInvites, findNewMembers } from '@forum/core/features/forum/announcements';
-import { invites } from '@forum/core/features/forum/tables';
+import { findNewInvites, findRecentJoins } from '@forum/core/features/forum/announcements';
+import { invites, memberCards } from '@forum/core/features/forum/tables';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
@@ -22,8 +22,10 @@ export function ForumAnnouncements(): ReactElement | null {
   const [dismissedIds, setDismissedIds] = useDeviceValue<string[]>('forum/dismissed-announcements', []);
   const isUndismissed = ({ id }: { id: string }): boolean => !dismissedIds.includes(id);
   const dismissRows = (rows: { id: string }[]): void => setDismissedIds([...dismissedIds, ...rows.map(({ id }) => id)]);
-  const newMembers = findNewMembers(useMembers(), viewer, now).filter(isUndismissed);
-  const newInvites = findNewInvites(useRows(invites), viewer, now).filter(isUndismissed);
+  const allInvites = useRows(invites);
+  const joins = findRecentJoins(useRows(memberCards), allInvites, viewer, now).filter(isUndismissed);
+  const newMembers = useMembers().filter(({ id }) => joins.some(({ memberId }) => memberId === id));
+  const newInvites = findNewInvites(allInvites, viewer, now).filter(isUndismissed);
 
   if (newMembers.length === 0 && newInvites.length === 0) return null;
   return (
@@ -32,7 +34,7 @@ export function ForumAnnouncements(): ReactElement | null {
         <Notice
           icon={Users}
           message={`${joinNames(newMembers.map(({ displayName }) => displayName))} joined the forum.`}
-          onDismiss={() => dismissRows(newMembers)}
+          onDismiss={() => dismissRows(joins)}
         />
       )}
       {newInvites.length > 0 && (

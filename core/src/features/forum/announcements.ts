@@ -1,16 +1,28 @@
 import type { Member } from '../../sync/system-tables';
 import { DAY_MS } from '../../time/plain-date';
 import { getInviteStatus } from './invite-status';
-import type { Invite } from './tables';
+import { getVouchCardId, type Invite, type MemberCard } from './tables';
 
 const JOIN_ANNOUNCEMENT_DURATION_MS = 30 * DAY_MS;
 
 type Viewer = Pick<Member, 'id' | 'joinedAt'>;
 
-/** Returns the members who joined recently, and after `viewer`. */
-export function findNewMembers<M extends Viewer>(activeMembers: readonly M[], viewer: Viewer, now: number): M[] {
-  return activeMembers.filter(
-    ({ joinedAt }) => joinedAt > viewer.joinedAt && now - Date.parse(joinedAt) < JOIN_ANNOUNCEMENT_DURATION_MS,
+/** Returns the card of each recent join after that of `viewer`. A rejoin adds a card but keeps its `joinedAt`. */
+export function findRecentJoins(
+  cards: readonly MemberCard[],
+  invites: readonly Invite[],
+  viewer: Viewer,
+  now: number,
+): MemberCard[] {
+  const vouchCardIds = invites
+    .filter(({ vouchedMemberId }) => vouchedMemberId !== null)
+    .map(({ id }) => getVouchCardId(id));
+  return cards.filter(
+    (card) =>
+      !vouchCardIds.includes(card.id) &&
+      card.memberId !== viewer.id &&
+      card.createdAt > viewer.joinedAt &&
+      now - Date.parse(card.createdAt) < JOIN_ANNOUNCEMENT_DURATION_MS,
   );
 }
 

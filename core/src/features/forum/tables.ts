@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createCiphertextSchema, sealedKeySchema } from '../../keys/sealing-key';
 import { idSchema, instantSchema } from '../../sync/column-types';
+import { deriveId } from '../../sync/ids';
 import { defineSealed } from '../../sync/sealed';
 import { defineTable, type Row } from '../../sync/table';
 import { inviteCodeSchema } from './invite-code';
@@ -51,4 +52,9 @@ export const memberCards = defineTable('member_cards', {
   columns: { memberId: idSchema, epoch: epochSchema, sealedCard: sealedKeySchema, createdAt: instantSchema },
 });
 
+export function getVouchCardId(inviteId: string): string {
+  return deriveId(memberCards.name, inviteId);
+}
+
 export type Invite = Row<typeof invites>;
+export type MemberCard = Row<typeof memberCards>;

@@ -1,9 +1,8 @@
-import { forumKeyCopies, invites, memberCards } from '@forum/core/features/forum/tables';
+import { forumKeyCopies, getVouchCardId, invites, memberCards } from '@forum/core/features/forum/tables';
 import { vouchRedeemed } from '@forum/core/features/recovery/commands';
 import { lookUpVouchRoute, redeemVouchRoute } from '@forum/core/features/recovery/routes';
 import { insertRow, updateRow, upsertRow } from '@forum/core/sync/changes';
 import type { CommandContext } from '@forum/core/sync/command';
-import { deriveId } from '@forum/core/sync/ids';
 import { forums, members, type Member } from '@forum/core/sync/system-tables';
 import { sendAccountNotice } from '../../accounts/account-notices';
 import { getUser } from '../../accounts/users';
@@ -45,7 +44,7 @@ const redeemVouch = defineRouteHandler(redeemVouchRoute, async (context, { body,
   await context.engine.commit(forumId, async ({ read, now }): Promise<ServerCommitPlan> => {
     const { member, epoch } = await requireVouch({ read, now }, inviteSecret, user.id);
     const memberId = member.id;
-    const cardId = deriveId(memberCards.name, inviteId);
+    const cardId = getVouchCardId(inviteId);
     return {
       changes: [
         updateRow(members, memberId, { syncGeneration: member.syncGeneration + 1 }),
