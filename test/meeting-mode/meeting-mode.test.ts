@@ -133,3 +133,17 @@ test('moving an ended meeting into the future makes it scheduled again', async (
   await a.sync.execute(editMeeting, { ...buildMeeting(a), id: meetingId });
   expect(await getStatus(a, meetingId)).toBe('scheduled');
 });
+
+test('moving a meeting in progress to a later date makes it scheduled again', async () => {
+  const { a, meetingId } = await createRunningMeeting();
+  await a.sync.execute(editMeeting, { ...buildMeeting(a), id: meetingId });
+  expect(await getStatus(a, meetingId)).toBe('scheduled');
+});
+
+test('editing the location of a meeting that began early keeps it in progress', async () => {
+  const [a] = await createForum();
+  const meeting = await createMeeting(a, 1);
+  await startMeetingNow(a, meeting.id);
+  await a.sync.execute(editMeeting, { ...meeting, location: 'The Boathouse' });
+  expect(await getStatus(a, meeting.id)).toBe('in_progress');
+});

@@ -2,7 +2,7 @@ import { deleteRow, insertRow, updateRow, type Change } from '../../sync/changes
 import type { CommandContext } from '../../sync/command';
 import type { WritableValues } from '../../sync/table';
 import { meetingRsvps } from '../attendance/tables';
-import { isOnMeetingDate } from './schedule';
+import { getEffectiveStatus, isOnMeetingDate } from './schedule';
 import { meetings, type ReadableMeeting } from './tables';
 
 // A command returns these changes through `withRolesReassigned`.
@@ -22,16 +22,21 @@ export function insertMeeting({ actor }: CommandContext, details: TimeValues & T
   });
 }
 
+/** A meeting that began early stays in progress while its date is unchanged. */
+function isPostponed(meeting: ReadableMeeting, startsAt: string, now: string): boolean {
+  return startsAt > now && (getEffectiveStatus(meeting, now) === 'ended' || !isOnMeetingDate(meeting, startsAt));
+}
+
 /**
- * A move to another date deletes the RSVPs, which were given for the previous one. An ended meeting that moves into
- * the future becomes scheduled again.
+ * A move to another date deletes the RSVPs, which were given for the previous one. A started or ended meeting that
+ * is postponed becomes scheduled again.
  */
 export async function reviseMeeting(
   { read, now }: CommandContext,
   meeting: ReadableMeeting,
   details: TimeValues & Partial<TextValues>,
 ): Promise<Change[]> {
-  const status = meeting.status === 'ended' && details.startsAt > now ? 'scheduled' : meeting.status;
+  const status = isPostponed(meeting, details.startsAt, now) ? 'scheduled' : meeting.status;
   const update = updateRow(meetings, meeting.id, { ...details, status, revision: meeting.revision + 1 });
   if (isOnMeetingDate(meeting, details.startsAt)) return [update];
   const rsvps = await read.listRows(meetingRsvps, { meetingId: meeting.id });
