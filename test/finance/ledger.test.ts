@@ -3,6 +3,7 @@ import { exportLedger, voidEntry } from '@forum/core/features/finance/commands';
 import { readMemberBalances } from '@forum/core/features/finance/member-balances';
 import { saveEntry } from '@forum/core/features/finance/save-entry';
 import { KITTY_ID, ledgerEntries } from '@forum/core/features/finance/tables';
+import { configureRole } from '@forum/core/features/meetings/roles/commands';
 import { removeMember } from '@forum/core/features/membership/operations';
 import { auditEvents } from '@forum/core/sync/system-tables';
 import { describe, expect, test } from 'vitest';
@@ -87,6 +88,34 @@ describe('refusals', async () => {
     const update = server.db.pool.query(`update ledger_entries set shares = '{"kitty": 99}' where id = $1`, [id]);
 
     await expect(update).rejects.toThrow('check constraint');
+  });
+});
+
+describe('a former Treasurer who recorded a payment between two others', () => {
+  async function recordPaymentAndStepDown() {
+    const forum = await createLedgerForum();
+    const { moderator, treasurer, ann, ben } = forum;
+    const id = await saveEntry(treasurer.sync, buildPayment(ann.memberId, 100, ben.memberId));
+    await syncMembers(treasurer);
+    await moderator.sync.execute(configureRole, { role: 'treasurer', isEnabled: true, pinnedMemberId: null });
+    await syncMembers(moderator, treasurer);
+    return { ...forum, id };
+  }
+
+  test('can correct its amount', async () => {
+    const { treasurer, ann, ben, memberIds, id } = await recordPaymentAndStepDown();
+
+    await saveEntry(treasurer.sync, buildPayment(ann.memberId, 300, ben.memberId), id);
+
+    expect(await readBalances(treasurer, memberIds)).toEqual([0, 0, 300, -300]);
+  });
+
+  test('cannot move it to a third member', async () => {
+    const { moderator, treasurer, ann, id } = await recordPaymentAndStepDown();
+
+    const correction = saveEntry(treasurer.sync, buildPayment(ann.memberId, 100, moderator.memberId), id);
+
+    await expect(correction).rejects.toThrow('Only the two people involved');
   });
 });
 

@@ -1,3 +1,4 @@
+import { isSubset } from 'es-toolkit/array';
 import { z } from 'zod';
 import { deleteRow, insertRow, updateRow, type Change } from '../../sync/changes';
 import { idSchema } from '../../sync/column-types';
@@ -85,7 +86,10 @@ export const correctEntry = defineCommand('ledger_entry.corrected', {
     const previous = await requireChangeableEntry(context, previousId);
     const receiptId = receipt === undefined ? previous.receiptId : (receipt?.id ?? null);
     const entry = { ...args, kind: previous.kind, receiptId };
-    await requireRecordableEntry(context, entry);
+    // The author of a payment between two others may since have stopped being Treasurer.
+    const keepsParties = isSubset(listEntryPartyIds(previous), listEntryPartyIds(entry));
+    if (keepsParties) await requireValidEntries(context, [entry]);
+    else await requireRecordableEntry(context, entry);
     return [
       ...(previous.receiptId !== null && receipt !== undefined ? [deleteRow(mediaItems, previous.receiptId)] : []),
       ...insertReceipt(context, receipt),
