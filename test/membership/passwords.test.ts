@@ -12,6 +12,7 @@ import { afterAll, describe, expect, it } from 'vitest';
 import { createTestForum, TEST_PASSWORD } from '../support/forum';
 import { startTestServer } from '../support/server';
 import {
+  dropNextResponse,
   listMailSubjects,
   NEW_PASSWORD,
   openText,
@@ -104,6 +105,25 @@ describe('a recovery code', () => {
     await unlockWithRecoveryCode(newPhone.client.session, { code, password: NEW_PASSWORD });
 
     expect(await openText(newPhone, ciphertext)).toBe('Private');
+  });
+
+  it('does not let the device that made it set a password without the mailbox', async () => {
+    const { session } = await createMember();
+    const code = await createRecoveryCode(session);
+
+    await expect(unlockWithRecoveryCode(session, { code, password: NEW_PASSWORD })).rejects.toThrow('email code');
+  });
+
+  it('can be submitted again after a lost response', async () => {
+    const { member, session } = await createMember();
+    const form = { code: await createRecoveryCode(session), password: NEW_PASSWORD };
+    const newPhone = await signInWithEmailCode(server, member);
+    dropNextResponse(newPhone, '/api/password');
+    await expect(unlockWithRecoveryCode(newPhone.client.session, form)).rejects.toThrow('Needs connection');
+
+    await unlockWithRecoveryCode(newPhone.client.session, form);
+
+    expect(await newPhone.client.verifyPassword(NEW_PASSWORD)).toBe(true);
   });
 
   it('still works after a password change', async () => {

@@ -9,10 +9,12 @@ import {
 import { FieldError } from '@forum/core/http/errors';
 import { refuseUnless } from '@forum/core/sync/errors';
 import { auditAccountAction, sendAccountNotice } from '../../accounts/account-notices';
+import { findDevice } from '../../accounts/devices';
 import { redeemEmailCode } from '../../accounts/email-codes';
 import { issueGrant } from '../../accounts/grants';
 import { requirePassword, UNLOCK_FAILURES_PER_USER } from '../../accounts/require-password';
-import { getUser, hashCredentials, hashVerifier, type User } from '../../accounts/users';
+import type { TokenSubject } from '../../accounts/tokens';
+import { getUser, hashCredentials, hashVerifier, verifyLoginSecret, type User } from '../../accounts/users';
 import type { Database } from '../../db/database';
 import type { RateLimit } from '../../http/rate-limiter';
 import { defineRouteHandler } from '../../http/route-handler';
@@ -53,8 +55,22 @@ async function requireProof(services: ServerServices, userId: string, proof: Pas
   }
 }
 
+/**
+ * An unlocked device can make a recovery code, so only a device that signed in by email code may use one. A retry after
+ * a lost response finds its device unlocked, and passes because `newLoginSecret` is already set.
+ */
+async function requireEmailCodeSignIn(db: Database, caller: TokenSubject, newLoginSecret: string): Promise<void> {
+  const device = await findDevice(db, caller.deviceId);
+  if (device?.isUnlocked === false) return;
+  const isRetry = await verifyLoginSecret(await getUser(db, caller.userId), newLoginSecret);
+  refuseUnless(isRetry, 'Sign in again with an email code to use your recovery code.');
+}
+
 const setPassword = defineRouteHandler(setPasswordRoute, async (context, { body, caller: { userId, deviceId } }) => {
   await requireProof(context, userId, body.proof);
+  if (body.proof.type === 'recovery-code') {
+    await requireEmailCodeSignIn(context.db, { userId, deviceId }, body.loginSecret);
+  }
   const values = { ...(await hashCredentials(body)), startOverAt: null };
   const user = await updateWraps(context.db, userId, body.keyVerifier, values);
   sendAccountNotice(context, user, 'Your Private Forum password was changed', 'Your account has a new password.');
