@@ -1,3 +1,4 @@
+import { aiStatusRoute } from '@forum/core/features/assistant/routes';
 import { listDevicesRoute, signOutDeviceRoute } from '@forum/core/features/devices/routes';
 import { replaceKeys } from '@forum/core/features/devices/operations';
 import { deleteAccount } from '@forum/core/features/my-data/account-deletion';
@@ -19,6 +20,7 @@ const accountsScenario: Scenario = {
     await user.client.signInWithCode({ email: user.email, code: server.mailbox.getLatestCode(user.email) });
     const secondDevice = await signInWithPassword(server, user, deviceOptions);
     const { deviceId } = secondDevice.client.session.getRecord();
+    await user.client.api.call(aiStatusRoute, {});
     await user.client.api.call(listDevicesRoute, {});
     await user.client.api.call(signOutDeviceRoute, { params: { deviceId } });
     await user.client.signOut();
