@@ -7,7 +7,7 @@ export interface Dictation {
   isListening: boolean;
   failure: SpeechFailure | null;
   dismissFailure: () => void;
-  startListening: () => Promise<void>;
+  startListening: () => void;
   stopListening: () => void;
 }
 
@@ -72,7 +72,7 @@ export function useDictation(text: string, setText: (text: string) => void): Dic
     isListening,
     failure,
     dismissFailure: () => setFailure(null),
-    startListening,
+    startListening: () => void startListening(),
     stopListening: () => activeController.current?.abort(),
   };
 }
