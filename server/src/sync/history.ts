@@ -61,9 +61,9 @@ export class ForumHistory {
     return (await this.pool.query<RawRow>(text, [forumId, before, audienceIds])).rows;
   }
 
-  /** Returns every change after `version`. */
-  readChanges(forumId: string, version: number): Promise<Delta> {
-    return this.runInSnapshot((client) => this.queryDelta(client, forumId, version, () => true));
+  /** Returns every change after `version`. With `audienceIds`, the rows of other audiences are not read. */
+  readChanges(forumId: string, version: number, audienceIds?: readonly string[]): Promise<Delta> {
+    return this.runInSnapshot((client) => this.queryDelta(client, forumId, version, () => true, audienceIds));
   }
 
   /** Returns all rows of the tables that a device holds whole. */
@@ -94,6 +94,7 @@ export class ForumHistory {
     forumId: string,
     version: number,
     includesTable: (name: string) => boolean,
+    audienceIds?: readonly string[],
   ): Promise<Delta> {
     const values = [forumId, version];
     const query = { name: 'changed_tables', text: this.changedTablesSql, values };
@@ -106,7 +107,9 @@ export class ForumHistory {
       if (name === TOMBSTONES) delta.removals = await this.queryRemovals(client, forumId, version);
       const table = this.registry.tables.get(name);
       if (!table) continue;
-      const { rows } = await client.query<RawRow>(`${buildSelectSql(table)} and version > $2`, values);
+      const text = `${buildSelectSql(table)} and version > $2
+        and ($3::uuid[] is null or audience is null or audience && $3)`;
+      const { rows } = await client.query<RawRow>(text, [...values, audienceIds]);
       for (const row of rows) delta.rows.push(createRowEntry(table, row));
     }
     return delta;

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { updateRow } from '@forum/core/sync/changes';
-import { isModerator } from '@forum/core/sync/guards';
+import { getAudienceIds, isModerator } from '@forum/core/sync/guards';
 import type { HelloFrame } from '@forum/core/sync/protocol';
 import { forums, members, type Forum, type Member } from '@forum/core/sync/system-tables';
+import { isEqual } from 'es-toolkit/predicate';
 import type { Delta } from './delta';
 import type { ForumChannel } from './forum-channel';
 import type { ForumHistory } from './history';
@@ -60,10 +61,15 @@ export async function readCatchUp(
   const forum = await channel.read.getRow(forums, forumId);
   if (!channel.head || !actor || !forum) return undefined;
 
+  const isSameGeneration = getGeneration({ actor, forum }) === generation;
+  if (isSameGeneration && isEqual(cursor, channel.head)) {
+    return { viewer: { actor, forum }, delta: { cursor: channel.head, rows: [], removals: [] }, isRebuild: false };
+  }
+
   if (cursor && !(await history.containsCursor(forumId, cursor))) {
     await recordRestore(channel, restoredAt);
-  } else if (cursor && generation && channel.head.version - cursor.version <= MAX_CATCH_UP_VERSIONS) {
-    const delta = await history.readChanges(forumId, cursor.version);
+  } else if (cursor && isSameGeneration && channel.head.version - cursor.version <= MAX_CATCH_UP_VERSIONS) {
+    const delta = await history.readChanges(forumId, cursor.version, getAudienceIds({ actor, forum }));
     const viewer = advanceViewer({ actor, forum }, delta);
     if (viewer.actor.active && getGeneration(viewer) === generation) return { viewer, delta, isRebuild: false };
   }
