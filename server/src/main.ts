@@ -2,7 +2,6 @@ import path from 'node:path';
 import type { FastifyBaseLogger } from 'fastify';
 import { loadAiProvider } from './ai/load-provider';
 import { createDiskBlobStore } from './blobs/disk-blob-store';
-import { createS3BlobStore } from './blobs/s3-blob-store';
 import { createServer } from './create-server';
 import { openDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
@@ -40,7 +39,10 @@ async function runServer(): Promise<void> {
 
   const db = openDatabase(settings.DATABASE_URL, settings.DATABASE_TIMEOUT_SECONDS * 1000);
   const mailer = createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM);
-  const blobs = s3Settings ? createS3BlobStore(s3Settings) : createDiskBlobStore(settings.BLOB_DIRECTORY);
+  // The S3 SDK enlarges the heap, and so every major garbage collection.
+  const blobs = s3Settings
+    ? (await import('./blobs/s3-blob-store')).createS3BlobStore(s3Settings)
+    : createDiskBlobStore(settings.BLOB_DIRECTORY);
   const server = await createServer({ db, mailer, ai, blobs, clock: Date, settings });
   await registerWebApp(server.app, path.resolve(settings.WEB_APP_DIRECTORY));
   const metricsApp = settings.METRICS_PORT === undefined ? undefined : createMetricsApp(server.metrics);

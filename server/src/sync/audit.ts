@@ -4,17 +4,20 @@ import type { Command, CommandContext, Reader } from '@forum/core/sync/command';
 import { isInAudience } from '@forum/core/sync/guards';
 import { deriveId } from '@forum/core/sync/ids';
 import { auditEvents } from '@forum/core/sync/system-tables';
-import { MODERATOR_AUDIENCE_ID, type RawRow } from '@forum/core/sync/table';
+import { MODERATOR_AUDIENCE_ID, type AnyTable, type RawRow } from '@forum/core/sync/table';
 import type { ServerCommitPlan } from './engine-types';
+
+function isSharedRow(table: AnyTable, row: object): boolean {
+  return isInAudience(table.getAudience(row as RawRow), [MODERATOR_AUDIENCE_ID]);
+}
 
 /** Whether any changed row is, before or after its change, received by the whole forum or the Moderator's office. */
 async function touchesSharedRow(read: Reader, changes: readonly Change[]): Promise<boolean> {
   for (const { type, table, id, values } of changes) {
-    const isShared = (row: object): boolean => isInAudience(table.getAudience(row as RawRow), [MODERATOR_AUDIENCE_ID]);
     const before = type === 'insert' ? undefined : await read.getRow(table, id);
-    if (before && isShared(before)) return true;
+    if (before && isSharedRow(table, before)) return true;
     const existsAfter = type === 'update' ? before !== undefined : type !== 'delete';
-    if (existsAfter && isShared({ ...before, ...values })) return true;
+    if (existsAfter && isSharedRow(table, { ...before, ...values })) return true;
   }
   return false;
 }

@@ -8,7 +8,7 @@ import {
   type Receipt,
 } from '@forum/core/sync/protocol';
 import type { WebSocket } from 'ws';
-import { encodeFrames, type Delta } from './delta';
+import { encodeFrames, encodeLiveFrames, type Delta } from './delta';
 import type { CommandOutcome, DeviceDisconnection } from './engine-types';
 import { executeCommand } from './execute-command';
 import type { ChannelDependencies, ForumChannel, Subscriber } from './forum-channel';
@@ -57,7 +57,7 @@ export class Connection implements Subscriber {
       this.subscribe(request).catch(this.handleFailure);
     } else {
       this.viewer = viewer;
-      this.socket.sendEncodedFrames(encodeFrames(delta, getAudienceIds(viewer), { receipt }));
+      this.socket.sendEncodedFrames(encodeLiveFrames(delta, getAudienceIds(viewer), receipt));
     }
   }
 
@@ -135,6 +135,8 @@ export class Connection implements Subscriber {
       channel.subscribers.add(this);
       this.socket.sendEncodedFrames(encodeFrames(delta, getAudienceIds(viewer), { generation, receipt }));
       this.socket.sendFrame({ type: 'ready' });
+      // If another process committed during the read, its announcements would take this device back to older rows.
+      if (delta.cursor.version !== channel.head?.version) await channel.refresh();
     });
   }
 

@@ -1,5 +1,5 @@
 import { isInAudience } from '@forum/core/sync/guards';
-import type { ChangesFrame, Cursor, RowLocator } from '@forum/core/sync/protocol';
+import type { ChangesFrame, Cursor, Receipt, RowLocator } from '@forum/core/sync/protocol';
 import type { AnyTable, Audience, RawRow } from '@forum/core/sync/table';
 import { chunk } from 'es-toolkit/array';
 
@@ -17,6 +17,8 @@ export interface Delta {
   cursor: Cursor;
   rows: (DeltaEntry & { row: RawRow })[];
   removals: DeltaEntry[];
+  /** Caches the frames of the viewers whom no entry names, which are identical. */
+  commonFrames?: Buffer[];
 }
 
 export function createRowEntry(table: AnyTable, row: RawRow): Delta['rows'][number] {
@@ -27,16 +29,22 @@ export function createRemovalEntry(table: AnyTable, locator: RowLocator, audienc
   return { table, audience, json: JSON.stringify([table.name, locator]) };
 }
 
+function listVisibleJson(entries: readonly DeltaEntry[], audienceIds: readonly string[]): string[] {
+  return entries.filter((entry) => isInAudience(entry.audience, audienceIds)).map((entry) => entry.json);
+}
+
+function namesViewer(entries: readonly DeltaEntry[], audienceIds: readonly string[]): boolean {
+  return entries.some(({ audience }) => audience !== null && isInAudience(audience, audienceIds));
+}
+
 /** Encodes the part of `delta` that `audienceIds` may see. Returns no frame if nothing concerns that viewer. */
 export function encodeFrames(
   delta: Delta,
   audienceIds: readonly string[],
   fields: Pick<ChangesFrame, 'generation' | 'receipt'>,
-): string[] {
-  const selectVisible = (entries: DeltaEntry[]): string[] =>
-    entries.filter((entry) => isInAudience(entry.audience, audienceIds)).map((entry) => entry.json);
-  const rowChunks = chunk(selectVisible(delta.rows), ROWS_PER_FRAME);
-  const removals = selectVisible(delta.removals);
+): Buffer[] {
+  const rowChunks = chunk(listVisibleJson(delta.rows, audienceIds), ROWS_PER_FRAME);
+  const removals = listVisibleJson(delta.removals, audienceIds);
   if (rowChunks.length === 0 && removals.length === 0 && !fields.receipt) return [];
 
   const lastRows = rowChunks.pop() ?? [];
@@ -44,5 +52,13 @@ export function encodeFrames(
   return [
     ...rowChunks.map((rows) => `{"type":"partial-rows","rows":[${rows.join()}]}`),
     `{"type":"changes",${otherMembers},"removals":[${removals.join()}],"rows":[${lastRows.join()}]}`,
-  ];
+  ].map((frame) => Buffer.from(frame));
+}
+
+/** Like `encodeFrames`, for a delta that goes to every subscriber of a forum. */
+export function encodeLiveFrames(delta: Delta, audienceIds: readonly string[], receipt?: Receipt): Buffer[] {
+  const isPersonal = receipt || namesViewer(delta.rows, audienceIds) || namesViewer(delta.removals, audienceIds);
+  if (isPersonal) return encodeFrames(delta, audienceIds, { receipt });
+  delta.commonFrames ??= encodeFrames(delta, [], {});
+  return delta.commonFrames;
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { refuseUnless } from '@forum/core/sync/errors';
 import { sql } from 'kysely';
+import { encodeAnnouncement } from './announcement';
 import { auditServerAction } from './audit';
 import { CommitWriter } from './commit-writer';
 import { Connection } from './connection';
@@ -48,9 +49,9 @@ export async function createSyncEngine(options: SyncEngineOptions): Promise<Sync
     connections.forEach((connection) => connection.handleDeviceDisconnection(disconnection));
 
   const bus: ProcessBus = new ProcessBus(db, logger, {
-    onMessage({ forumIds = [], disconnection }) {
+    onMessage({ announcements = [], disconnection }) {
       if (disconnection) closeDeviceSockets(disconnection);
-      for (const forumId of forumIds) channels.requestRefresh(forumId);
+      for (const announcement of announcements) channels.handleAnnouncement(announcement);
     },
     // A revocation may have been missed, so every device authenticates again.
     onResumed: disconnectAll,
@@ -59,7 +60,7 @@ export async function createSyncEngine(options: SyncEngineOptions): Promise<Sync
     ...options,
     history: new ForumHistory(db.pool, registry),
     writer: new CommitWriter(db),
-    announceChange: (forumId) => bus.announceChange(forumId),
+    announceChange: (announcement) => bus.announceChange(announcement),
   };
   const channels = new ForumChannels(dependencies);
   await bus.listen();
@@ -100,7 +101,7 @@ export async function createSyncEngine(options: SyncEngineOptions): Promise<Sync
         const { rowCount } = await db.pool.query(text, [forumId, channel.head?.version]);
         refuseUnless(rowCount === 1, 'The forum changed just now. Try again.');
         for (const subscriber of channel.subscribers) subscriber.endAccess('membership-ended');
-        bus.announceChange(forumId);
+        bus.announceChange(encodeAnnouncement(forumId));
       }),
 
     async disconnectDevice(deviceId, reason = 'device-revoked') {

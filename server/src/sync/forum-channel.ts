@@ -2,6 +2,7 @@ import type { Reader } from '@forum/core/sync/command';
 import { RefusalError, refuseUnless } from '@forum/core/sync/errors';
 import { MAX_CHANGES_PER_COMMIT, type AccessEndReason, type Cursor, type Receipt } from '@forum/core/sync/protocol';
 import { isInvalidDataError } from '../db/errors';
+import { encodeAnnouncement, getAnnouncedDelta, type Announcement } from './announcement';
 import { buildCommit } from './build-commit';
 import type { CommitWriter } from './commit-writer';
 import type { Delta } from './delta';
@@ -19,8 +20,8 @@ export interface Subscriber {
 export interface ChannelDependencies extends SyncEngineOptions {
   history: ForumHistory;
   writer: CommitWriter;
-  /** Tells other processes that the forum changed. */
-  announceChange: (forumId: string) => void;
+  /** Sends an encoded `Announcement` to the other processes. */
+  announceChange: (announcement: string) => void;
 }
 
 interface CommitRequest<Plan> {
@@ -67,6 +68,13 @@ export class ForumChannel {
     this.head = latest;
   }
 
+  /** Delivers another process's commit. Returns `false` if that takes a `refresh`. */
+  deliverAnnouncement(announcement: Announcement): boolean {
+    const delta = getAnnouncedDelta(announcement, this.head, this.dependencies.registry);
+    if (delta) this.publishDelta(delta);
+    return delta !== undefined;
+  }
+
   async commit(request: CommitRequest<CommitPlan & { refusal?: string }>): Promise<void> {
     try {
       for (let attempt = 0; attempt < MAX_COMMIT_ATTEMPTS; attempt += 1) {
@@ -94,8 +102,8 @@ export class ForumChannel {
     const receipt = { forum_id: this.forumId, id: commitId, version, actor_id: actorId, refusal };
     if (!(await writer.writeCommit({ receipt, writes }, plan.inTransaction))) return false;
 
+    announceChange(encodeAnnouncement(this.forumId, this.head, delta));
     this.publishDelta(delta, sender, { commandId: commitId, refusal });
-    announceChange(this.forumId);
     return true;
   }
 

@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import type { Announcement } from './announcement';
 import { ForumChannel, type ChannelDependencies } from './forum-channel';
 
 interface ChannelEntry {
@@ -29,8 +30,16 @@ export class ForumChannels {
     }
   }
 
+  handleAnnouncement(announcement: Announcement): void {
+    const { forumId } = announcement;
+    if (!this.entries.has(forumId)) return;
+    this.runExclusive(forumId, (channel) => {
+      if (!channel.deliverAnnouncement(announcement)) this.requestRefresh(forumId);
+    }).catch((error: unknown) => this.dependencies.logger.warn({ err: error, forumId }, 'Delivering a commit failed'));
+  }
+
   /** Queues a refresh of the forum, if this process holds it. A failed refresh is repeated by the next poll. */
-  requestRefresh(forumId: string): void {
+  private requestRefresh(forumId: string): void {
     const entry = this.entries.get(forumId);
     if (!entry || entry.isRefreshQueued) return;
     entry.isRefreshQueued = true;

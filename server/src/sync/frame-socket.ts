@@ -63,14 +63,14 @@ export class FrameSocket {
   }
 
   sendFrame(frame: ServerFrame): void {
-    this.sendEncodedFrames([JSON.stringify(frame)]);
+    this.sendEncodedFrames([Buffer.from(JSON.stringify(frame))]);
   }
 
-  sendEncodedFrames(frames: readonly string[]): void {
+  sendEncodedFrames(frames: readonly Buffer[]): void {
     if (!this.isOpen) return;
     if (this.isStalled) return this.socket.terminate();
     const unreadBytes = this.socket.bufferedAmount;
-    for (const frame of frames) this.socket.send(frame);
+    for (const frame of frames) this.socket.send(frame, { binary: false });
     this.largestBatchBytes = Math.max(this.largestBatchBytes, this.socket.bufferedAmount - unreadBytes);
   }
 

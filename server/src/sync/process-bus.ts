@@ -1,18 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { chunk } from 'es-toolkit/array';
+import { setImmediate } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
 import { CONNECTION_OPTIONS, type Database } from '../db/database';
+import { batchAnnouncements, type Announcement } from './announcement';
 import type { DeviceDisconnection } from './engine-types';
 
 const CHANNEL = 'forum_sync';
-const ANNOUNCE_DELAY_MS = 10;
 const RECONNECT_DELAY_MS = 500;
-/** A NOTIFY payload holds under 8,000 bytes. */
-const FORUM_IDS_PER_NOTIFICATION = 150;
 
 interface BusMessage {
-  forumIds?: string[];
+  announcements?: Announcement[];
   disconnection?: DeviceDisconnection;
 }
 
@@ -25,9 +23,9 @@ interface BusHandlers {
 /** Wakes the other server processes through LISTEN/NOTIFY, after the commit: NOTIFY inside it serializes writers. */
 export class ProcessBus {
   private readonly processId = randomUUID();
-  private readonly changedForumIds = new Set<string>();
+  private readonly queuedAnnouncements: string[] = [];
   private listener: pg.Client | undefined;
-  private announceTimer: NodeJS.Timeout | undefined;
+  private activeFlush: Promise<void> | undefined;
   private reconnectTimer: NodeJS.Timeout | undefined;
   private isClosed = false;
 
@@ -42,41 +40,49 @@ export class ProcessBus {
     this.listener = listener;
     listener.on('error', (error) => this.logger.warn({ err: error }, 'LISTEN connection failed'));
     listener.once('end', () => this.scheduleReconnect());
-    listener.on('notification', ({ payload = '{}' }) => {
-      const { processId, ...message } = JSON.parse(payload) as BusMessage & { processId: string };
-      if (processId !== this.processId) this.handlers.onMessage(message);
+    listener.on('notification', ({ payload = '' }) => {
+      if (payload.startsWith(this.processId)) return;
+      this.handlers.onMessage(JSON.parse(payload.slice(this.processId.length)) as BusMessage);
     });
     await listener.connect();
     await listener.query(`listen ${CHANNEL}`);
   }
 
-  announceChange(forumId: string): void {
-    this.changedForumIds.add(forumId);
-    this.announceTimer ??= setTimeout(() => void this.flushChanges(), ANNOUNCE_DELAY_MS);
+  /** `announcement` comes from `encodeAnnouncement`. */
+  announceChange(announcement: string): void {
+    this.queuedAnnouncements.push(announcement);
+    this.activeFlush ??= this.flushAnnouncements();
   }
 
-  async publishMessage(message: BusMessage): Promise<void> {
-    const payload = JSON.stringify({ processId: this.processId, ...message });
-    await this.db.pool.query('select pg_notify($1, $2)', [CHANNEL, payload]);
+  publishMessage(message: BusMessage): Promise<void> {
+    return this.sendNotifications([JSON.stringify(message)]);
   }
 
   async close(): Promise<void> {
     this.isClosed = true;
     clearTimeout(this.reconnectTimer);
-    await this.flushChanges();
+    await this.activeFlush;
     await this.listener?.end();
   }
 
-  private async flushChanges(): Promise<void> {
-    clearTimeout(this.announceTimer);
-    this.announceTimer = undefined;
-    const batches = chunk([...this.changedForumIds], FORUM_IDS_PER_NOTIFICATION);
-    this.changedForumIds.clear();
-    try {
-      for (const forumIds of batches) await this.publishMessage({ forumIds });
-    } catch (error) {
-      this.logger.warn({ err: error }, 'NOTIFY failed; other processes will find the commits by polling');
+  /** A payload is the sender's `processId`, then a `BusMessage` as JSON, which never contains a line break. */
+  private async sendNotifications(messages: readonly string[]): Promise<void> {
+    const text = `select pg_notify('${CHANNEL}', $1 || message) from unnest(string_to_array($2, chr(10))) message`;
+    await this.db.pool.query({ name: 'notify', text, values: [this.processId, messages.join('\n')] });
+  }
+
+  /** Runs one statement at a time, which keeps the announcements in order and batches them under load. */
+  private async flushAnnouncements(): Promise<void> {
+    await setImmediate();
+    while (this.queuedAnnouncements.length > 0) {
+      const batches = batchAnnouncements(this.queuedAnnouncements.splice(0));
+      try {
+        await this.sendNotifications(batches.map((batch) => `{"announcements":[${batch.join()}]}`));
+      } catch (error) {
+        this.logger.warn({ err: error }, 'NOTIFY failed; other processes will find the commits by polling');
+      }
     }
+    this.activeFlush = undefined;
   }
 
   private scheduleReconnect(): void {
