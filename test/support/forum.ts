@@ -20,6 +20,8 @@ export type TestMember = HeadlessMember;
 export interface TestDeviceOptions {
   /** Defaults to `lowCostCrypto`. Pass `nodeCrypto` for accounts and invites that the real app can use. */
   crypto?: CryptoProvider;
+  /** Defaults to `TEST_PASSWORD`. */
+  password?: string;
   /** Replaces parts of each new device, such as its network. */
   overridePlatform?: (platform: Platform) => Partial<Platform>;
 }
@@ -55,7 +57,7 @@ export async function createTestUser(
   options?: TestDeviceOptions,
 ): Promise<HeadlessUser> {
   const email = `member-${randomBytes(6).toString('hex')}@example.com`;
-  const form = { displayName, email, password: TEST_PASSWORD };
+  const form = { displayName, email, password: options?.password ?? TEST_PASSWORD };
   const user = await signUpUser(createTestPlatform(server, options), server.mailbox, form);
   server.addCleanup(user.client.close);
   return user;
