@@ -97,14 +97,14 @@ test.describe('recovery', { tag: '@membership' }, () => {
 
   test('starting over waits seven days, and can be cancelled', async ({ server, createForum, openAs, page }) => {
     const [, idris] = await createForum(['Nora Achebe', 'Idris Okafor']);
-    async function giveNotice() {
+    async function requestStartOver() {
       await page.getByRole('button', { name: 'Ask to start over' }).click();
       await page.getByRole('button', { name: 'Give notice' }).click();
       await expect(page.getByText('You leave the forum on')).toBeVisible();
     }
     await openRecoveryOption(page, server, idris.email, 'Start over');
     await captureScreens(page, 'start-over');
-    await giveNotice();
+    await requestStartOver();
 
     const signedInPage = await openAs(idris);
     await expect(signedInPage.getByText('You leave the forum on')).toBeVisible();
@@ -113,7 +113,7 @@ test.describe('recovery', { tag: '@membership' }, () => {
     await expect(signedInPage.getByText('You leave the forum on')).toBeHidden();
 
     await page.reload();
-    await giveNotice();
+    await requestStartOver();
     server.clock.advanceTime(EIGHT_DAYS_MS);
     await server.runJob('end-start-over-notice-periods');
     await page.reload();

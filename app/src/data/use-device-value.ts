@@ -11,7 +11,7 @@ const CHANGE_CHANNEL = 'device-value';
 interface CachedValue {
   store: StoreApi<{ value: unknown }>;
   firstLoad: Promise<void>;
-  reload: () => Promise<void>;
+  reloadValue: () => Promise<void>;
 }
 
 /** One cache per membership or other client state, so that no cached value outlives a sign-out. */
@@ -19,7 +19,7 @@ const caches = new WeakMap<object, Map<string, CachedValue>>();
 
 function createCachedValue({ storage, session }: Client, key: string): CachedValue {
   const store: CachedValue['store'] = createStore(() => ({ value: undefined as unknown }));
-  async function reload(): Promise<void> {
+  async function reloadValue(): Promise<void> {
     try {
       const [value] = await storage.getMany([key]);
       store.setState({ value });
@@ -27,7 +27,7 @@ function createCachedValue({ storage, session }: Client, key: string): CachedVal
       session.platform.logError('Failed to read a device value', error);
     }
   }
-  return { store, firstLoad: reload(), reload };
+  return { store, firstLoad: reloadValue(), reloadValue };
 }
 
 function getCachedValue(client: Client, owner: object, key: string): CachedValue {
@@ -46,16 +46,16 @@ export function useDeviceValue<Value>(key: string, defaultValue: Value): [Value,
   const state = useClientState();
   const runWithErrorToast = useRunWithErrorToast();
   const { tabs } = client.session.platform;
-  const { store, firstLoad, reload } = getCachedValue(client, state.phase === 'member' ? state.sync : state, key);
+  const { store, firstLoad, reloadValue } = getCachedValue(client, state.phase === 'member' ? state.sync : state, key);
   suspendUntilSettled(firstLoad);
   const storedValue = useStore(store, ({ value }) => value as Value | undefined);
 
   useEffect(
     () =>
       tabs.subscribe(CHANGE_CHANNEL, (changedKey) => {
-        if (changedKey === key) void reload();
+        if (changedKey === key) void reloadValue();
       }),
-    [tabs, key, reload],
+    [tabs, key, reloadValue],
   );
 
   const setValue = useCallback(

@@ -56,11 +56,6 @@ export async function createHttpApp({ logger, settings }: ServerServices): Promi
   app.setErrorHandler(sendErrorResponse);
   // Fastify's default handler logs the URL.
   app.setNotFoundHandler((_request, reply) => reply.code(404).send({ message: 'It is no longer there.' }));
-  // A request in progress at shutdown would otherwise keep the server open until its keep-alive timeout.
-  app.addHook('onResponse', (_request, _reply, done) => {
-    if (!app.server.listening) app.server.closeIdleConnections();
-    done();
-  });
 
   await app.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY } });
   await app.register(websocket, {

@@ -1,3 +1,4 @@
+import { joinNames } from '@forum/core/features/forum/member-name';
 import { findNewInvites, findRecentJoins } from '@forum/core/features/forum/announcements';
 import { invites, memberCards } from '@forum/core/features/forum/tables';
 import Ticket from 'lucide-react-native/icons/ticket';
@@ -9,11 +10,6 @@ import { useNow } from '@/data/use-now';
 import { useRows } from '@/data/use-rows';
 import { Stack } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
-
-/** Returns "A", "A and B" or "A, B and C". Hermes has no Intl.ListFormat. */
-export function joinNames(names: readonly string[]): string {
-  return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
-}
 
 /** Tells the member who joined and that someone may join, until they dismiss it on this device. */
 export function ForumAnnouncements(): ReactElement | null {

@@ -1,9 +1,6 @@
+import { getFirstName } from '@forum/core/features/forum/member-name';
 import { useSync } from '@/data/sync-context';
 import { useMemberName, useMembers } from '@/data/use-members';
-
-function getFirstName(name: string): string {
-  return name.split(' ')[0] ?? name;
-}
 
 /** Returns a function from a member's id to "You", their first name if it is unique, or else their full name. */
 export function useShortName(): (memberId: string) => string {

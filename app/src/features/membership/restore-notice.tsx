@@ -1,3 +1,4 @@
+import { joinNames } from '@forum/core/features/forum/member-name';
 import { requireForumConnection } from '@forum/core/client/session-guards';
 import { formatDate } from '@forum/core/time/format';
 import { DAY_MS, getPlainDate } from '@forum/core/time/plain-date';
@@ -9,7 +10,6 @@ import { useForum, useIsModerator } from '@/data/use-forum';
 import { useKeyStatus } from '@/data/use-key-status';
 import { useMemberName } from '@/data/use-members';
 import { useNow } from '@/data/use-now';
-import { joinNames } from '@/features/forum/forum-announcements';
 import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
 import { Row } from '@/ui/layout';

@@ -29,7 +29,7 @@ export function useSearch(query: string): ResultGroup[] {
     const terms = parseQuery(query);
     if (terms.length === 0) return;
     const searches = SEARCH_KINDS.map((kind) => {
-      function onChange(state: KindSearchState): void {
+      function handleChange(state: KindSearchState): void {
         const group = { ...state, kind, query, loadMore: () => search.loadMore() };
         // A transition renders in slices, so that new results never delay typing.
         startTransition(() => setGroups((previous) => ({ ...previous, [kind]: group })));
@@ -38,7 +38,7 @@ export function useSearch(query: string): ResultGroup[] {
         sync,
         kind,
         terms,
-        onChange,
+        handleChange,
         onError: (error) => logError('Search failed', error),
       });
       return search;

@@ -1,3 +1,4 @@
+import { getFirstName } from '@forum/core/features/forum/member-name';
 import type { Scores } from '@forum/core/features/wellness/scores';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
@@ -21,7 +22,7 @@ function useWheelDiameter(): number {
 
 function PromptCard(): ReactElement {
   const diameter = useWheelDiameter();
-  const [firstName] = useCurrentMember().displayName.split(/\s/);
+  const firstName = getFirstName(useCurrentMember().displayName);
   // The card is dark in the light scheme and light in the dark one, so the emblem takes the other scheme's colours.
   const { primary, accent } = useColorScheme() === 'dark' ? lightColors : darkColors;
   return (

@@ -7,7 +7,7 @@ import { requireRow } from '../../sync/guards';
 import { members } from '../../sync/system-tables';
 import { requireEditableMeeting } from '../meetings/guards';
 import { requireRolePermission, type RolePermission } from '../meetings/roles/permissions';
-import { withRolesReassigned } from '../meetings/roles/reassignment';
+import { appendRoleReassignments } from '../meetings/roles/reassignment';
 import { hasStarted, isOnMeetingDate } from '../meetings/schedule';
 import { meetings } from '../meetings/tables';
 import { attendanceMarks, meetingRsvps } from './tables';
@@ -30,7 +30,7 @@ export const sendRsvp = defineCommand('rsvp.sent', {
     refuseUnless(!hasStarted(meeting, context.now), 'This meeting has already started.');
     refuseUnless(isOnMeetingDate(meeting, startsAt), 'This meeting has moved. Look at the new date and answer again.');
     const memberId = context.actor.id;
-    return withRolesReassigned(context, [upsertRow(meetingRsvps, { meetingId, memberId, isAttending })]);
+    return appendRoleReassignments(context, [upsertRow(meetingRsvps, { meetingId, memberId, isAttending })]);
   },
 });
 

@@ -34,7 +34,7 @@ async function requirePresenter(context: CommandContext, deepDiveId: string, act
 }
 
 /** Appends the agenda item, or overwrites it if it is on that agenda already, and links the parking item. */
-async function placeOnAgenda(
+async function addToAgenda(
   context: CommandContext,
   { presenterId, parkingItemId }: Pick<ReadableDeepDive, 'presenterId' | 'parkingItemId'>,
   { meetingId, agendaItem }: z.output<typeof placementArgs>,
@@ -66,7 +66,7 @@ export const planDeepDive = defineCommand('deep_dive.planned', {
     refuseUnless(!existingDeepDive, 'This topic already has a deep dive.');
     await requireValidCoach(context, plan.presenterId, plan.coachId);
     return [
-      ...(await placeOnAgenda(context, plan, { meetingId, agendaItem })),
+      ...(await addToAgenda(context, plan, { meetingId, agendaItem })),
       insertRow(deepDives, { ...plan, meetingId, agendaItemId: agendaItem.id, plannerId: context.actor.id }),
     ];
   },
@@ -82,7 +82,7 @@ export const moveDeepDive = defineCommand('deep_dive.moved', {
     if (deepDive.meetingId !== null) await requireEditableMeeting(context, deepDive.meetingId);
     return [
       ...(await removeFromAgenda(context, deepDive)),
-      ...(await placeOnAgenda(context, deepDive, { meetingId, agendaItem })),
+      ...(await addToAgenda(context, deepDive, { meetingId, agendaItem })),
       updateRow(deepDives, id, { meetingId, agendaItemId: agendaItem.id }),
     ];
   },

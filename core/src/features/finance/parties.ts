@@ -1,5 +1,5 @@
 import type { Member } from '../../sync/system-tables';
-import { getMemberName } from '../forum/member-name';
+import { getFirstName, getMemberName } from '../forum/member-name';
 import { KITTY_ID, type LedgerGuest } from './tables';
 
 type PartyMember = Pick<Member, 'id' | 'active' | 'displayName' | 'joinedAt' | 'leftAt'>;
@@ -15,10 +15,6 @@ export interface Party {
 
 function sortByJoining<Item extends Pick<Member, 'joinedAt'>>(allMembers: readonly Item[]): Item[] {
   return [...allMembers].sort((first, second) => Date.parse(first.joinedAt) - Date.parse(second.joinedAt));
-}
-
-function getFirstName(name: string): string {
-  return name.replace(/\s.*/, '');
 }
 
 /** Returns the party ids in the order that breaks ties: members by `joinedAt`, then guests, then the kitty. */

@@ -6,11 +6,10 @@ import { defineCommand, defineServerAction } from '../../sync/command';
 import { refuseUnless } from '../../sync/errors';
 import { requireModerator, requireRow } from '../../sync/guards';
 import { displayNameSchema, members } from '../../sync/system-tables';
+import { DAY_MS } from '../../time/plain-date';
 import { inviteFormSchema } from './forms';
 import { keyRotationSchema, MEMBERSHIP_CHANGED_MESSAGE, planKeyRotation } from './key-rotation';
 import { inviteCodes, invites } from './tables';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const forumCreated = defineServerAction('forum.created', 'created the forum');
 export const memberJoined = defineServerAction('member.joined', 'joined the forum');

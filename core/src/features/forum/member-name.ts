@@ -23,3 +23,12 @@ export function getMemberName(allMembers: readonly NamedMember[], memberId: stri
   const suffix = departures.length > 1 ? ` ${departures.findIndex(({ id }) => id === memberId) + 1}` : '';
   return `${FORMER_MEMBER}${suffix} (left ${month})`;
 }
+
+export function getFirstName(name: string): string {
+  return name.replace(/\s.*/, '');
+}
+
+/** Returns "A", "A and B" or "A, B and C". Hermes has no `Intl.ListFormat`. */
+export function joinNames(names: readonly string[]): string {
+  return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
+}

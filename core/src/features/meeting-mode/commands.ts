@@ -6,7 +6,7 @@ import { refuseUnless } from '../../sync/errors';
 import { requireRow } from '../../sync/guards';
 import { attendanceMarks } from '../attendance/tables';
 import { requireRolePermission } from '../meetings/roles/permissions';
-import { withRolesReassigned } from '../meetings/roles/reassignment';
+import { appendRoleReassignments } from '../meetings/roles/reassignment';
 import { meetings } from '../meetings/tables';
 import { LEAD_MEETING } from './permissions';
 import { getTimerId, meetingTimers } from './tables';
@@ -45,7 +45,7 @@ export const endMeeting = defineCommand('meeting.ended', {
     if (status !== 'in_progress') return [];
     if (issuedAt >= startsAt) return [updateRow(meetings, meetingId, { status: 'ended' })];
     const marks = await context.read.listRows(attendanceMarks, { meetingId });
-    return withRolesReassigned(context, [
+    return appendRoleReassignments(context, [
       updateRow(meetings, meetingId, { status: 'scheduled' }),
       deleteRow(meetingTimers, getTimerId(meetingId)),
       ...marks.map(({ id }) => deleteRow(attendanceMarks, id)),

@@ -5,7 +5,7 @@ import { meetingRsvps } from '../attendance/tables';
 import { getEffectiveStatus, isOnMeetingDate } from './schedule';
 import { meetings, type ReadableMeeting } from './tables';
 
-// A command returns these changes through `withRolesReassigned`.
+// A command returns these changes through `appendRoleReassignments`.
 
 type MeetingValues = WritableValues<typeof meetings>;
 type TimeValues = Pick<MeetingValues, 'startsAt' | 'endsAt' | 'timeZone'>;

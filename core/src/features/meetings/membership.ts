@@ -4,7 +4,7 @@ import type { MembershipHandler } from '../membership-changes';
 import { actionItems } from './actions/tables';
 import { agendaItems } from './agenda/tables';
 import { meetingMinutes } from './minutes/tables';
-import { withRolesReassigned } from './roles/reassignment';
+import { appendRoleReassignments } from './roles/reassignment';
 import { roleSettings, rotationParticipants } from './roles/tables';
 import { isEditable } from './schedule';
 import { meetings } from './tables';
@@ -29,5 +29,5 @@ export const updateMeetingsForMembership: MembershipHandler = async (context, { 
   const changes = active
     ? [upsertRow(rotationParticipants, { memberId: member.id, isExempt: false, changedAt: context.now })]
     : await releaseResponsibilities(context.read, member.id);
-  return withRolesReassigned(context, changes);
+  return appendRoleReassignments(context, changes);
 };

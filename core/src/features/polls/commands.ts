@@ -7,7 +7,7 @@ import { requireRow } from '../../sync/guards';
 import { meetingRsvps } from '../attendance/tables';
 import { insertMeeting, reviseMeeting } from '../meetings/changes';
 import { requireEditableMeeting } from '../meetings/guards';
-import { withRolesReassigned } from '../meetings/roles/reassignment';
+import { appendRoleReassignments } from '../meetings/roles/reassignment';
 import { meetings, type ReadableMeeting } from '../meetings/tables';
 import { canDecidePoll, canWithdrawPoll } from './poll-rules';
 import { datePolls, pollVotes, type PollOption, type ReadablePoll } from './tables';
@@ -80,7 +80,7 @@ export const scheduleMeetingFromPoll = defineCommand('poll.meeting_scheduled', {
       'Only the Moderator or whoever started a poll can decide it.',
     );
     const times = { ...requireOption(poll, decision.optionIndex), timeZone: poll.timeZone };
-    return withRolesReassigned(context, [
+    return appendRoleReassignments(context, [
       insertMeeting(context, { ...meeting, ...times }),
       ...(await recordDecision(context, decision, meeting.id)),
     ]);
@@ -100,7 +100,7 @@ export const moveMeetingFromPoll = defineCommand('poll.meeting_moved', {
       'Only the Moderator or whoever scheduled a meeting can move it.',
     );
     const times = { ...requireOption(poll, decision.optionIndex), timeZone: poll.timeZone };
-    return withRolesReassigned(context, [
+    return appendRoleReassignments(context, [
       ...(await reviseMeeting(context, meeting, times)),
       ...(await recordDecision(context, decision, meeting.id)),
     ]);

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@forum/core/time/plain-date';
 import {
   BYTES_PER_MEGABYTE,
   findSizeRefusal,
@@ -33,8 +34,6 @@ declare module '../../db/database' {
     blobs: BlobRecord;
   }
 }
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** A complete upload waits longer, because its command may be in the outbox of a device that went offline. */
 export const UPLOAD_LIFETIMES_MS = { uploading: DAY_MS, complete: 7 * DAY_MS };

@@ -1,4 +1,4 @@
-import { canSwapRole, resetRoles, swapRole } from '@forum/core/features/meetings/roles/commands';
+import { canSwapRole, canTakeRole, resetRoles, swapRole } from '@forum/core/features/meetings/roles/commands';
 import { roleAssignments, type RoleAssignment } from '@forum/core/features/meetings/roles/tables';
 import { hasStarted, isEditable } from '@forum/core/features/meetings/schedule';
 import type { Meeting } from '@forum/core/features/meetings/tables';
@@ -35,8 +35,9 @@ export function RoleSheet({ meeting, assignment, onClose }: RoleSheetProps): Rea
   const candidates = useAttendees(meeting).filter(
     ({ isAttending }) => isAttending !== false || hasStarted(meeting, now),
   );
-  const options = candidates.map(({ memberId: id, name }) => {
+  const options = candidates.flatMap(({ memberId: id, name }) => {
     const otherRole = id === holderId ? undefined : assignments.find(({ memberId }) => memberId === id)?.role;
+    if (otherRole && !canTakeRole(viewer, otherRole)) return [];
     return { value: id, label: name, description: otherRole && `Swap for ${ROLE_LABELS[otherRole]}` };
   });
 

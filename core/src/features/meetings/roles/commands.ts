@@ -5,12 +5,17 @@ import { isModerator, requireActiveMember, requireModerator } from '../../../syn
 import { meetingRsvps } from '../../attendance/tables';
 import { requireEditableMeeting } from '../guards';
 import { hasStarted } from '../schedule';
-import { withRolesReassigned } from './reassignment';
+import { appendRoleReassignments } from './reassignment';
 import { getRoleSetting } from './rotation';
-import { roleAssignments, roleSettings, rotationParticipants } from './tables';
+import { roleAssignments, roleSettings, rotationParticipants, type RoleAssignment } from './tables';
 
 export function canSwapRole(viewer: Pick<CommandContext, 'actor' | 'forum'>, holderId: string | undefined): boolean {
   return holderId === viewer.actor.id || isModerator(viewer);
+}
+
+/** The Treasurer may export the ledger and void any entry, so no member takes that role by their own swap. */
+export function canTakeRole(viewer: Pick<CommandContext, 'actor' | 'forum'>, role: RoleAssignment['role']): boolean {
+  return role !== 'treasurer' || isModerator(viewer);
 }
 
 /** Gives `role` to `memberId`. If that member holds another role at the meeting, the previous holder takes that one. */
@@ -34,14 +39,13 @@ export const swapRole = defineCommand('role.swapped', {
     const changes = [upsertRow(roleAssignments, { meetingId, role, memberId, isManual: true })];
     const otherAssignment = assignments.find((assignment) => assignment.memberId === memberId);
     if (otherAssignment && previousHolderId) {
-      // The Treasurer may export the ledger and void any entry, so no member takes that role by their own act.
       refuseUnless(
-        otherAssignment.role !== 'treasurer' || isModerator(context),
+        canTakeRole(context, otherAssignment.role),
         'Only the Treasurer or the Moderator can swap the Treasurer’s role.',
       );
       changes.push(updateRow(roleAssignments, otherAssignment.id, { memberId: previousHolderId, isManual: true }));
     }
-    return withRolesReassigned(context, changes);
+    return appendRoleReassignments(context, changes);
   },
 });
 
@@ -56,7 +60,7 @@ export const resetRoles = defineCommand('role.reset', {
     refuseUnless(!hasStarted(meeting, context.now), 'This meeting has already started.');
     const manualAssignments = await context.read.listRows(roleAssignments, { meetingId, isManual: true });
     const changes = manualAssignments.map(({ id }) => updateRow(roleAssignments, id, { isManual: false }));
-    return withRolesReassigned(context, changes);
+    return appendRoleReassignments(context, changes);
   },
 });
 
@@ -67,7 +71,7 @@ export const configureRole = defineCommand('role.configured', {
   async run(context, setting) {
     requireModerator(context, 'change the role rotation');
     if (setting.pinnedMemberId) await requireActiveMember(context, setting.pinnedMemberId);
-    return withRolesReassigned(context, [upsertRow(roleSettings, setting)]);
+    return appendRoleReassignments(context, [upsertRow(roleSettings, setting)]);
   },
 });
 
@@ -78,7 +82,7 @@ export const setRotationExemption = defineCommand('role.exemption_changed', {
   async run(context, { memberId, isExempt }) {
     requireModerator(context, 'change the role rotation');
     await requireActiveMember(context, memberId);
-    return withRolesReassigned(context, [
+    return appendRoleReassignments(context, [
       upsertRow(rotationParticipants, { memberId, isExempt, changedAt: context.now }),
     ]);
   },

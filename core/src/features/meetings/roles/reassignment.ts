@@ -51,7 +51,7 @@ function diffAssignments(meetingId: string, assignments: readonly RoleAssignment
  * Returns `changes`, followed by the changes that reassign the roles of every meeting that has not started. Every
  * command that changes an input of the rotation returns its changes through this function.
  */
-export async function withRolesReassigned({ read, now }: RotationContext, changes: Change[]): Promise<Change[]> {
+export async function appendRoleReassignments({ read, now }: RotationContext, changes: Change[]): Promise<Change[]> {
   const assignments = await listRowsAfter(read, roleAssignments, changes);
   const listAssignments = (meetingId: string): RoleAssignment[] =>
     assignments.filter((assignment) => assignment.meetingId === meetingId);

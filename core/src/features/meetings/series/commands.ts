@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineCommand } from '../../../sync/command';
 import { insertMeeting } from '../changes';
 import { scheduleMeeting } from '../commands';
-import { withRolesReassigned } from '../roles/reassignment';
+import { appendRoleReassignments } from '../roles/reassignment';
 
 export const MAX_SERIES_LENGTH = 26;
 
@@ -13,6 +13,6 @@ export const scheduleSeries = defineCommand('meeting.series_scheduled', {
   audit: { summary: 'scheduled a series of meetings', getTargetId: ({ meetings }) => meetings[0]?.id ?? null },
   run(context, { meetings }) {
     const insertions = meetings.map((details) => insertMeeting(context, details));
-    return withRolesReassigned(context, insertions);
+    return appendRoleReassignments(context, insertions);
   },
 });
