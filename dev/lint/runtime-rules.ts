@@ -30,12 +30,17 @@ const MISSING_STATIC_MEMBERS = {
   Uint8Array: ['fromBase64', 'fromHex'],
 };
 
-const MISSING_METHODS = ['toSorted', 'formatRange', 'formatRangeToParts', 'throwIfAborted', 'toWellFormed'];
+const MISSING_METHODS = [
+  ...['toSorted', 'throwIfAborted', 'toWellFormed'],
+  ...['formatRange', 'formatRangeToParts', 'formatToParts'],
+];
 
 const MISSING_INTL_FEATURES = [
   'Property[key.name=/^(signDisplay|compactDisplay|fractionalSecondDigits)$/]',
   'Property[key.name="notation"][value.value=/^(compact|engineering)$/]',
-  'MemberExpression[property.name="formatToParts"][object.callee.property.name="NumberFormat"]',
+  // The time zone functions of @internationalized/date call `formatToParts`.
+  'ImportDeclaration[source.value="@internationalized/date"] > ImportSpecifier[imported.name=/Zone|Absolute|^(fromDate|now|today)$/]',
+  'MemberExpression[property.name="toDate"]',
 ].map((selector) => ({ selector, message }));
 
 const MISSING_PROPERTIES = [

@@ -18,7 +18,8 @@ export function getPlainDate(instant: Instant, timeZone: string): string {
 
 /** Returns the plain time that a clock in `timeZone` shows at `instant`. */
 export function getPlainTime(instant: Instant, timeZone: string): string {
-  return getTimeFormat(timeZone).format(new Date(instant));
+  // On Android, Hermes requests the hours 1 to 24 from ICU for every 24-hour `hourCycle`.
+  return getTimeFormat(timeZone).format(new Date(instant)).replace(/^24/, '00');
 }
 
 export function addDays(date: string, dayCount: number): string {

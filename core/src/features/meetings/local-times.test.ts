@@ -1,3 +1,4 @@
+import { parseDateTime } from '@internationalized/date';
 import { expect, test } from 'vitest';
 import { addMonthsByWeekday, suggestLocalTimes, toInstant, toLocalTimes, toMeetingTimes } from './local-times';
 
@@ -11,6 +12,25 @@ test('second Tuesdays at 18:00 in New York keep their local time across the cloc
     '2027-03-09T23:00:00.000Z',
     '2027-04-13T22:00:00.000Z',
   ]);
+});
+
+test.each([
+  ['2027-03-14', NEW_YORK],
+  ['2027-11-07', NEW_YORK],
+  ['2027-03-28', 'Europe/Berlin'],
+  ['2027-10-31', 'Europe/Berlin'],
+  ['2027-04-03', 'America/Santiago'],
+  ['2027-09-05', 'America/Santiago'],
+  ['2027-04-04', 'Australia/Lord_Howe'],
+  ['2027-10-03', 'Australia/Lord_Howe'],
+  ['2027-01-01', 'Pacific/Kiritimati'],
+  ['2027-12-31', 'Asia/Kathmandu'],
+])('toInstant agrees with @internationalized/date throughout %s in %s', (date, timeZone) => {
+  const dateTimes = Array.from({ length: 96 }, (_, index) => parseDateTime(date).add({ minutes: 15 * index }));
+
+  expect(dateTimes.map((dateTime) => toInstant(date, dateTime.toString().slice(11, 16), timeZone))).toEqual(
+    dateTimes.map((dateTime) => dateTime.toDate(timeZone).toISOString()),
+  );
 });
 
 test('a fifth weekday is followed by the fourth of the next month', () => {

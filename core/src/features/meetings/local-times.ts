@@ -1,5 +1,5 @@
-import { getDayOfWeek, parseDate, parseDateTime } from '@internationalized/date';
-import { addDays, getPlainDate, getPlainTime } from '../../time/plain-date';
+import { getDayOfWeek, parseDate } from '@internationalized/date';
+import { addDays, DAY_MS, getPlainDate, getPlainTime } from '../../time/plain-date';
 import { sortByStart, type ScheduleEntry } from './schedule';
 import type { ReadableMeeting } from './tables';
 
@@ -17,9 +17,24 @@ export interface LocalTimes {
 
 export const DAYS_PER_WEEK = 7;
 
+function parseAsUtc(date: string, time: string): number {
+  return Date.parse(`${date}T${time}:00Z`);
+}
+
+/** Date libraries read this from `formatToParts`, which Hermes on iOS does not implement reliably. */
+function getOffsetMs(instantMs: number, timeZone: string): number {
+  return parseAsUtc(getPlainDate(instantMs, timeZone), getPlainTime(instantMs, timeZone)) - instantMs;
+}
+
 /** A `time` that a clock change skips moves forward by the change; one that it repeats is the earlier instant. */
 export function toInstant(date: string, time: string, timeZone: string): string {
-  return parseDateTime(`${date}T${time}`).toDate(timeZone).toISOString();
+  const localMs = parseAsUtc(date, time);
+  const offsetBeforeMs = getOffsetMs(localMs - DAY_MS, timeZone);
+  const offsetAfterMs = getOffsetMs(localMs + DAY_MS, timeZone);
+  const validOffsetMs = [offsetBeforeMs, offsetAfterMs].find(
+    (offsetMs) => getOffsetMs(localMs - offsetMs, timeZone) === offsetMs,
+  );
+  return new Date(localMs - (validOffsetMs ?? offsetBeforeMs)).toISOString();
 }
 
 export function toMeetingTimes({ startDate, startTime, endDate, endTime, timeZone }: LocalTimes): MeetingTimes {
