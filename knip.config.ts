@@ -24,7 +24,13 @@ export default {
     server: { entry: ['migrations/*.ts', 'src/**/*.test.ts'] },
     app: {
       // Metro resolves `.web` files, so nothing imports them by name.
-      entry: ['service-worker/main.ts', 'src/app/**/*.tsx', 'src/**/*.web.{ts,tsx}', 'src/**/*.test.tsx'],
+      entry: [
+        'plugins/*.ts',
+        'service-worker/main.ts',
+        'src/app/**/*.tsx',
+        'src/**/*.web.{ts,tsx}',
+        'src/**/*.test.tsx',
+      ],
     },
   },
 } satisfies KnipConfig;

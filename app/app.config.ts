@@ -17,11 +17,19 @@ const BLOCKED_PERMISSIONS = [
 ].map((name) => `android.permission.${name}`);
 
 /** The server that a phone build talks to. The web app uses the origin that served it. */
-function readServerUrl(): string | undefined {
-  const { SERVER_URL, EAS_BUILD } = process.env;
+function readServerUrl(): URL | undefined {
+  const { SERVER_URL, EAS_BUILD, EAS_BUILD_PROFILE } = process.env;
   if (!SERVER_URL && EAS_BUILD) throw new Error('SERVER_URL must be set for a phone build');
-  return SERVER_URL ? new URL(SERVER_URL).origin : undefined;
+  const url = SERVER_URL ? new URL(SERVER_URL) : undefined;
+  if (EAS_BUILD && EAS_BUILD_PROFILE !== 'development' && url?.protocol !== 'https:') {
+    throw new Error('SERVER_URL must be an https:// URL for a release build');
+  }
+  return url;
 }
+
+const serverUrl = readServerUrl();
+/** Invite links to these hosts open the app. Both systems verify the association over HTTPS only. */
+const linkHosts = serverUrl?.protocol === 'https:' ? [serverUrl.hostname] : [];
 
 const config: ExpoConfig = {
   name: 'Private Forum',
@@ -30,10 +38,11 @@ const config: ExpoConfig = {
   version: '0.1.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  extra: { serverUrl: readServerUrl() },
+  extra: { serverUrl: serverUrl?.origin },
   ios: {
     bundleIdentifier: APP_IDENTIFIER,
     supportsTablet: true,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     infoPlist: {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
@@ -42,6 +51,12 @@ const config: ExpoConfig = {
     package: APP_IDENTIFIER,
     allowBackup: false,
     blockedPermissions: BLOCKED_PERMISSIONS,
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: { scheme: 'https', host, path: '/join' },
+    })),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -88,6 +103,7 @@ const config: ExpoConfig = {
     ],
     'expo-sqlite',
     'react-native-quick-crypto',
+    './plugins/with-ios-backup-exclusion',
   ],
 };
 

@@ -5,6 +5,7 @@ import type { Registry } from '@forum/core/sync/registry';
 import type { FastifyInstance } from 'fastify';
 import { authenticateSocket } from './accounts/authentication';
 import { createJobPool } from './ai/job-pool';
+import { registerAppLinkRoutes } from './http/app-link-routes';
 import { createHttpApp } from './http/create-http-app';
 import { registerHealthRoutes } from './http/health-routes';
 import { createRateLimiter } from './http/rate-limiter';
@@ -53,6 +54,7 @@ export async function createServer(parts: ServerParts, registry: Registry = prod
   const app = await createHttpApp(services);
   instrumentServer(metrics, app, context);
   registerHealthRoutes(app, db);
+  registerAppLinkRoutes(app, settings);
   const handlers = serverFeatures.flatMap((feature) => feature.routes ?? []);
   for (const handler of handlers) handler.register(app, context);
   app.get(SYNC_PATH, { websocket: true, schema: { hide: true } }, (socket) => engine.acceptSocket(socket));

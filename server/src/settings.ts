@@ -4,6 +4,10 @@ import { z } from 'zod';
 const listSchema = z.string().transform((text): string[] => text.toLowerCase().match(/[^\s,;]+/g) ?? []);
 const portSchema = z.coerce.number().int().min(0).max(65_535);
 const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be an IP address or a CIDR range');
+const fingerprintSchema = z
+  .string()
+  .toUpperCase()
+  .regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/, 'must be 32 hexadecimal bytes, separated by colons');
 
 /** The settings of `createServer`, named as in the environment. `.env.example` describes each one. */
 const serverSettingsSchema = z.object({
@@ -13,6 +17,12 @@ const serverSettingsSchema = z.object({
   FORUM_CREATORS: listSchema.pipe(z.array(z.email('must be an email address'))).optional(),
   RATE_LIMIT_MULTIPLIER: z.coerce.number().int().min(1).max(1_000_000).default(1),
   FORUM_QUOTA_MB: z.coerce.number().int().min(1).default(51_200),
+  APP_IDENTIFIER: z.string().default('app.privateforum.companion'),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[\dA-Z]{10}$/, 'must be 10 digits or capital letters')
+    .optional(),
+  ANDROID_CERTIFICATE_SHA256: listSchema.pipe(z.array(fingerprintSchema)).optional(),
   AI_TIMEOUT_MS: z.coerce.number().int().min(1).max(30_000).default(30_000),
   AI_VIDEO_TIMEOUT_MS: z.coerce.number().int().min(1).max(600_000).default(600_000),
   AI_MAX_VIDEO_JOBS: z.coerce.number().int().min(1).default(2),

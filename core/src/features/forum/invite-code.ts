@@ -20,7 +20,9 @@ export function generateInviteCode(crypto: Pick<CryptoProvider, 'getRandomBytes'
 /** Returns `ABCD-EFGH`. */
 export const formatInviteCode = formatCode;
 
+export const INVITE_LINK_PATH = '/join';
+
 /** The code goes in the fragment, which a browser never sends to the server. */
 export function buildInviteLink(serverUrl: string, code: string): string {
-  return `${serverUrl}/join#${code}`;
+  return `${serverUrl}${INVITE_LINK_PATH}#${code}`;
 }
