@@ -1,11 +1,11 @@
-import { setItemAsync } from 'expo-secure-store';
+import { getItemAsync, setItemAsync } from 'expo-secure-store';
 import { createKeyStore } from './key-store';
 
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {
     WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'this-device-only',
-    getItemAsync: async (name) => keychain.get(name) ?? null,
+    getItemAsync: jest.fn(async (name) => keychain.get(name) ?? null),
     setItemAsync: jest.fn(async (name, value) => keychain.set(name, value)),
     deleteItemAsync: async (name) => keychain.delete(name),
   };
@@ -25,4 +25,10 @@ test('a deleted secret reads as null', async () => {
   await createKeyStore().deleteSecret('token');
 
   expect(await createKeyStore().getSecret('token')).toBeNull();
+});
+
+test('an unavailable keychain rejects instead of reading as empty', async () => {
+  getItemAsync.mockRejectedValueOnce(new Error('User interaction is not allowed'));
+
+  await expect(createKeyStore().getSecret('token')).rejects.toThrow('not allowed');
 });

@@ -11,6 +11,7 @@ jest.mock('expo-notifications', () => ({
   getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
@@ -32,6 +33,15 @@ test.each([
   expoNotifications.getPermissionsAsync.mockResolvedValue(status);
 
   expect(await notifications.getPermission()).toBe(expectedState);
+});
+
+test.each([
+  ['refused', { granted: false, canAskAgain: false }, 'denied'],
+  ['dismissed', { granted: false, canAskAgain: true }, 'undetermined'],
+])('a %s prompt resolves with its state', async (_, status, expectedState) => {
+  expoNotifications.requestPermissionsAsync.mockResolvedValue(status);
+
+  expect(await notifications.requestPermission()).toBe(expectedState);
 });
 
 test('changes only the reminders that differ from the pending ones', async () => {

@@ -1,4 +1,6 @@
 import type { Bytes } from '@forum/core/platform';
+import { clamp } from 'es-toolkit/math';
+import { withTimeout } from 'es-toolkit/promise';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import { createVideoPlayer, type VideoPlayer, type VideoThumbnail } from 'expo-video';
@@ -12,6 +14,9 @@ import {
   THUMBNAIL_FORMAT,
   type JpegFormat,
 } from './jpeg-formats';
+
+/** A player that reports neither success nor failure would otherwise block the upload queue. */
+const VIDEO_LOAD_TIMEOUT_MS = 30_000;
 
 // Native bitmaps are released by hand: the garbage collector does not run often enough for a batch of photos.
 
@@ -63,12 +68,14 @@ function loadVideo(player: VideoPlayer, uri: string): Promise<void> {
 export async function inspectVideo({ uri }: PickedFile): Promise<VideoDetails> {
   const player = createVideoPlayer(null);
   try {
-    await loadVideo(player, uri);
-    const [frame] = await player.generateThumbnailsAsync([Math.min(POSTER_TIME_SECONDS, player.duration / 2)]);
+    await withTimeout(() => loadVideo(player, uri), VIDEO_LOAD_TIMEOUT_MS);
+    // For a file that states no duration, this is 0 on iOS and negative on Android.
+    const { duration } = player;
+    const [frame] = await player.generateThumbnailsAsync([clamp(duration / 2, 0, POSTER_TIME_SECONDS)]);
     if (!frame) throw new Error('The video has no frame');
     const { width, height } = frame;
     const thumbnail = await encodeJpeg(frame, THUMBNAIL_FORMAT).finally(() => frame.release());
-    return { width, height, thumbnail, durationMs: Math.round(player.duration * 1000) };
+    return { width, height, thumbnail, durationMs: duration > 0 ? Math.round(duration * 1000) : null };
   } finally {
     player.release();
   }

@@ -2,7 +2,7 @@ import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recogniti
 import { Platform } from 'react-native';
 import { speech } from './speech';
 
-jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-GB' }] }));
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-GB-u-fw-mon' }] }));
 jest.mock('expo-speech-recognition', () => ({
   ExpoSpeechRecognitionModule: {
     supportsOnDeviceRecognition: jest.fn(),
