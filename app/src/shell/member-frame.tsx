@@ -7,13 +7,13 @@ import { ConnectionBar } from './connection-bar';
 import { RefusedCommandNotice } from './refused-command-notice';
 import { Sidebar } from './sidebar';
 
-/** What surrounds every forum screen. It takes the top safe area itself, so that its bars sit below the status bar. */
+/** What surrounds every forum screen. It applies the top and side insets itself, for its bars and the sidebar. */
 export function MemberFrame({ children }: { children: ReactNode }): ReactElement {
   const isLaptop = useIsLaptop();
   const insets = useSafeAreaInsets();
-  const screenInsets = useMemo(() => ({ ...insets, top: 0 }), [insets]);
+  const screenInsets = useMemo(() => ({ ...insets, top: 0, left: 0, right: 0 }), [insets]);
   return (
-    <Row grow align="stretch" style={{ paddingTop: insets.top }}>
+    <Row grow align="stretch" style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}>
       {isLaptop && <Sidebar />}
       <Stack grow>
         <ConnectionBar />

@@ -12,6 +12,7 @@ import { ThemeProvider, useColors } from '@/ui/theme';
 import { ToastProvider } from '@/ui/toast';
 import { useAppFonts } from '@/ui/use-app-fonts';
 import { useSystemTheme } from '@/ui/use-system-theme';
+import { WindowInsetsProvider } from '@/ui/window-insets';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -43,7 +44,9 @@ export function RootLayout(): ReactElement {
           <ClientProvider>
             <LocksProvider>
               <ToastProvider>
-                <ConfirmProvider>{hasFonts && <Routes />}</ConfirmProvider>
+                <WindowInsetsProvider>
+                  <ConfirmProvider>{hasFonts && <Routes />}</ConfirmProvider>
+                </WindowInsetsProvider>
               </ToastProvider>
               <AppSwitcherCover />
             </LocksProvider>

@@ -1,6 +1,7 @@
 import { usePathname, useSegments } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useForum, useIsModerator } from '@/data/use-forum';
 import { useCurrentMember } from '@/data/use-members';
 import { Avatar } from '@/ui/avatar';
@@ -57,8 +58,14 @@ export function Sidebar(): ReactElement {
   const forum = useForum();
   const { displayName } = useCurrentMember();
   const isModerator = useIsModerator();
+  const insets = useSafeAreaInsets();
   return (
-    <Stack role="navigation" aria-label="Main" background="sunken" style={styles.sidebar}>
+    <Stack
+      role="navigation"
+      aria-label="Main"
+      background="sunken"
+      style={[styles.sidebar, { paddingBottom: insets.bottom }]}
+    >
       <ScrollView contentContainerStyle={styles.content}>
         <Stack gap="sm" paddingX="md">
           <Text variant="overline" tone="accent">

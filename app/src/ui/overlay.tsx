@@ -1,8 +1,10 @@
 import { createContext, use, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { Concealable } from './concealable';
 import { ToastOutlet } from './toast';
+import { useWindowInsets } from './window-insets';
 
 /**
  * Overlays are drawn above the whole app, so a lock screen provides `true` to those that it covers. An open one is
@@ -24,6 +26,7 @@ interface OverlayProps {
  */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactElement | null {
   const isHidden = use(OverlaysHiddenContext);
+  const windowInsets = useWindowInsets();
   const [hasOpened, setHasOpened] = useState(!isHidden);
   if (!isHidden && !hasOpened) setHasOpened(true);
 
@@ -35,8 +38,10 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
   const content = (
     <View style={StyleSheet.absoluteFill} onAccessibilityEscape={onClose}>
       <Concealable concealed={isHidden}>
-        {children}
-        <ToastOutlet />
+        <SafeAreaInsetsContext value={windowInsets}>
+          {children}
+          <ToastOutlet />
+        </SafeAreaInsetsContext>
       </Concealable>
     </View>
   );

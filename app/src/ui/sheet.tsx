@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
 import { KeyboardAvoidingArea } from './keyboard';
@@ -16,6 +16,8 @@ export interface SheetProps {
   title: string;
   /** Defaults to true, for a sheet that is mounted only while open. */
   visible?: boolean;
+  /** Set while the system's share sheet is open. iOS draws that below every `Overlay`, so there this sheet hides. */
+  sharing?: boolean;
   onClose: () => void;
   /** Widens the laptop's dialog, for content in two columns. */
   wide?: boolean;
@@ -25,11 +27,19 @@ export interface SheetProps {
 }
 
 /** A bottom sheet on a phone and a centred dialog on a laptop. Sheets may open on top of each other. */
-export function Sheet({ title, visible = true, onClose, wide, footer, children }: SheetProps): ReactElement | null {
+export function Sheet({
+  title,
+  visible = true,
+  sharing,
+  onClose,
+  wide,
+  footer,
+  children,
+}: SheetProps): ReactElement | null {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isLaptop = useIsLaptop();
-  if (!visible) return null;
+  if (!visible || (sharing && Platform.OS === 'ios')) return null;
   return (
     <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingArea style={[styles.area, isLaptop && styles.centeredArea]}>

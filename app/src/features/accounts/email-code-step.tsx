@@ -7,6 +7,7 @@ import { useSchemaForm } from '@/data/use-form';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { useToast } from '@/ui/toast';
+import { useBackButton } from '@/ui/use-back-button';
 import { EntryScreen } from './entry-screen';
 import { EMAIL_CODE_FIELD_PROPS } from './field-props';
 
@@ -26,6 +27,7 @@ export function EmailCodeStep({ email, onSubmit, onResend, onChangeEmail }: Emai
     await onResend();
     showToast('New code requested');
   });
+  useBackButton(true, onChangeEmail);
   return (
     <EntryScreen
       overline="One more step"

@@ -15,11 +15,11 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { QrCode } from './qr-code';
 
-function ShareableCode({ code }: { code: string }): ReactElement {
+function ShareableCode({ code, onShare }: { code: string; onShare: (text: string) => unknown }): ReactElement {
   const { network, sharing } = useDevice();
   const copyText = useCopyText();
   const link = buildInviteLink(network.serverUrl, code);
-  const share = useAction(() => sharing.shareText(`Join our forum with the code ${formatInviteCode(code)}: ${link}`));
+  const invitation = `Join our forum with the code ${formatInviteCode(code)}: ${link}`;
   return (
     <Stack gap="md">
       <Stack align="center" gap="lg">
@@ -32,7 +32,7 @@ function ShareableCode({ code }: { code: string }): ReactElement {
         <Button variant="secondary" icon={Copy} label="Copy code" onPress={() => copyText(formatInviteCode(code))} />
         <Button variant="secondary" icon={Link} label="Copy link" onPress={() => copyText(link)} />
       </Columns>
-      {sharing.canShareText() && <Button icon={Share} label="Share link" onPress={share.run} />}
+      {sharing.canShareText() && <Button icon={Share} label="Share link" onPress={() => onShare(invitation)} />}
     </Stack>
   );
 }
@@ -48,6 +48,8 @@ interface InviteSheetProps {
 export function InviteSheet({ inviteId, code, description, onClose }: InviteSheetProps): ReactElement {
   const sync = useSync();
   const confirm = useConfirm();
+  const { sharing } = useDevice();
+  const share = useAction(sharing.shareText);
   const revocation = useAction(() => sync.execute(revokeInvite, { id: inviteId }));
 
   async function requestRevocation(): Promise<void> {
@@ -61,11 +63,11 @@ export function InviteSheet({ inviteId, code, description, onClose }: InviteShee
   }
 
   return (
-    <Sheet title="Invite code" onClose={onClose}>
+    <Sheet title="Invite code" sharing={share.isBusy} onClose={onClose}>
       <Text variant="small" tone="muted">
         {description}
       </Text>
-      {code !== undefined && <ShareableCode code={code} />}
+      {code !== undefined && <ShareableCode code={code} onShare={share.run} />}
       <Button variant="destructive" label="Revoke code" busy={revocation.isBusy} onPress={requestRevocation} />
     </Sheet>
   );

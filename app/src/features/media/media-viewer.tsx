@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/ui/icon-button';
 import { Row, Stack } from '@/ui/layout';
 import { Overlay } from '@/ui/overlay';
@@ -41,12 +41,13 @@ function ViewerContent({
   const insets = useSafeAreaInsets();
   const photo = useRef<GestureSurfaceHandle>(null);
   const [viewport, setViewport] = useState({ x: 0, y: 0, width: 0, height: 0 });
+  const sidePadding = { paddingLeft: insets.left, paddingRight: insets.right };
   const isPhoto = file.kind === 'photo';
   const handleSwipe = (swipe: Swipe): void => (swipe === 'dismiss' ? onClose() : onNavigate?.(swipe));
 
   return (
     <Stack grow background="background">
-      <Stack background="background" style={{ paddingTop: insets.top }}>
+      <Stack background="background" style={[sidePadding, { paddingTop: insets.top }]}>
         <Row gap="sm" padding="sm">
           <IconButton label="Close" icon={X} tone="text" onPress={onClose} />
           <Stack grow>
@@ -71,7 +72,7 @@ function ViewerContent({
           </>
         )}
       </Stack>
-      <Stack background="background" style={{ paddingBottom: insets.bottom }}>
+      <Stack background="background" style={[sidePadding, { paddingBottom: insets.bottom }]}>
         {footer}
       </Stack>
     </Stack>
@@ -83,12 +84,9 @@ export function MediaViewer(props: MediaViewerProps): ReactElement {
   return (
     <Overlay label={props.file.kind === 'photo' ? 'Photo' : 'Video'} onClose={props.onClose}>
       <StatusBar style="light" />
-      {/* The screens' own insets are already consumed by the frame and the tab bar. */}
-      <SafeAreaProvider>
-        <ThemeProvider scheme="dark">
-          <ViewerContent {...props} />
-        </ThemeProvider>
-      </SafeAreaProvider>
+      <ThemeProvider scheme="dark">
+        <ViewerContent {...props} />
+      </ThemeProvider>
     </Overlay>
   );
 }

@@ -28,7 +28,12 @@ function RecoveryCodeSheet({ code, onClose }: { code: string; onClose: () => voi
     }),
   );
   return (
-    <Sheet title="Your recovery code" onClose={onClose} footer={<Button label="I have saved it" onPress={onClose} />}>
+    <Sheet
+      title="Your recovery code"
+      sharing={saving.isBusy}
+      onClose={onClose}
+      footer={<Button label="I have saved it" onPress={onClose} />}
+    >
       <Text tone="muted">It is shown only now. Keep it away from this device: on paper, or in a password manager.</Text>
       <CodeDisplay code={code} />
       <Columns>

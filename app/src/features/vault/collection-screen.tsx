@@ -5,10 +5,12 @@ import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import Images from 'lucide-react-native/icons/images';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
+import { useDevice } from '@/device/device-context';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Row, Stack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
+import { useBackButton } from '@/ui/use-back-button';
 import { SelectionBar } from './actions/selection-bar';
 import { AlbumMenu } from './albums/album-menu';
 import type { AlbumSummary } from './albums/album-tile';
@@ -36,6 +38,7 @@ interface CollectionScreenProps {
 
 /** The whole vault or one album: a grid with uploads, a tag filter, selection and the viewer. */
 export function CollectionScreen({ items, album, albums }: CollectionScreenProps): ReactElement {
+  const { haptics } = useDevice();
   const { uploads, pickAndUpload, isDraggingFiles } = useVaultUploads(album?.id ?? null);
   const { groups, activeKey, setActiveKey, filteredItems } = useTagFilter(items);
   const describeItem = useDescribeItem();
@@ -43,6 +46,7 @@ export function CollectionScreen({ items, album, albums }: CollectionScreenProps
   const selectedItems = selectedIds && filteredItems.filter(({ id }) => selectedIds.has(id));
   const { item: openItemId } = useLocalSearchParams<{ item?: string }>();
   const openItem = useIsFocused() && filteredItems.find(({ id }) => id === openItemId);
+  useBackButton(selectedIds !== null, () => setSelectedIds(null));
 
   function renderTile(item: MediaItem): ReactElement {
     const toggleSelection = (): void => setSelectedIds((ids) => new Set(xor([...(ids ?? [])], [item.id])));
@@ -52,7 +56,10 @@ export function CollectionScreen({ items, album, albums }: CollectionScreenProps
         label={describeItem(item).label}
         isSelected={selectedIds?.has(item.id)}
         onPress={selectedIds ? toggleSelection : () => router.setParams({ item: item.id })}
-        onLongPress={toggleSelection}
+        onLongPress={() => {
+          haptics.playFeedback('impact');
+          toggleSelection();
+        }}
       />
     );
   }

@@ -1,7 +1,7 @@
 import { exportLedger } from '@forum/core/features/finance/commands';
 import { exportFormSchema, toExportPeriod } from '@forum/core/features/finance/export-period';
 import { readLedger } from '@forum/core/features/finance/read-ledger';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FormDateField, FormSelect } from '@/data/form-fields';
 import { SubmitButton } from '@/data/submit-button';
 import { useSync } from '@/data/sync-context';
@@ -23,6 +23,7 @@ export function ExportSheet({ onClose }: { onClose: () => void }): ReactElement 
   const sync = useSync();
   const { sharing } = useDevice();
   const today = useToday();
+  const [isSharing, setIsSharing] = useState(false);
   const form = useSchemaForm(exportFormSchema, {
     defaultValues: { preset: 'all', startDate: `${today.slice(0, 4)}-01-01`, endDate: today },
     async onSubmit(values) {
@@ -31,17 +32,24 @@ export function ExportSheet({ onClose }: { onClose: () => void }): ReactElement 
       const { buildLedgerCsv } = await import('@forum/core/features/finance/export-csv');
       const { entries, parties } = await readLedger(sync);
       const period = toExportPeriod(values, today);
-      await sharing.shareFile({
+      const file = {
         fileName: `forum-ledger-${period.startDate === null ? today : `${period.startDate}-to-${period.endDate}`}.csv`,
         mimeType: 'text/csv',
         content: buildLedgerCsv(entries, parties, period),
-      });
+      };
+      setIsSharing(true);
+      await sharing.shareFile(file).finally(() => setIsSharing(false));
     },
     onSuccess: onClose,
   });
 
   return (
-    <Sheet title="Export as CSV" onClose={onClose} footer={<SubmitButton form={form} label="Export" />}>
+    <Sheet
+      title="Export as CSV"
+      sharing={isSharing}
+      onClose={onClose}
+      footer={<SubmitButton form={form} label="Export" />}
+    >
       <Text tone="muted">
         Every entry with each member’s share, and the closing balances. Anyone who has the file can read it, so each
         export appears in the audit trail.
