@@ -27,7 +27,11 @@ function createProject(platform) {
     testMatch: ['**/*.test.tsx'],
     testEnvironment: '<rootDir>/test/phone/support/environment.ts',
     setupFilesAfterEnv: ['<rootDir>/test/phone/support/setup.ts'],
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/app/src/$1' },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/app/src/$1',
+      // Unlike Node and Metro, Jest matches this subpath to the package's "./*/*" export.
+      '^chrono-node/en$': '<rootDir>/node_modules/chrono-node/dist/cjs/locales/en/index.js',
+    },
     transform: { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`, '/@react-native/babel-preset/'],
   };

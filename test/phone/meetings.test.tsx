@@ -15,6 +15,41 @@ async function addMeetingToCalendar() {
   return { nora, meeting, getLastWrites: () => calendar.writeEntries.mock.lastCall[0] };
 }
 
+/** Schedules a meeting from the list, and returns to the list. Returns the scribe's label on the meeting's screen. */
+async function scheduleNextMeeting() {
+  await fireEventAsync.press((await screen.findAllByRole('link', { name: 'Schedule meeting' }))[0]);
+  await fireEventAsync.press(await screen.findByRole('button', { name: 'Save meeting' }));
+  const scribeLabel = (await screen.findByRole('button', { name: /^Scribe:/ })).props.accessibilityLabel;
+  await fireEventAsync.press(screen.getByRole('link', { name: 'Back to Meetings' }));
+  return scribeLabel;
+}
+
+test('check 3: in four meetings, each of four members is scribe once', async () => {
+  const [nora] = await createTestForum(server, ['Nora', 'Idris', 'Mei', 'Tomas']);
+  await renderAppAs(nora, { url: '/meetings' });
+  const scribeLabels = [];
+
+  for (let index = 0; index < 4; index += 1) scribeLabels.push(await scheduleNextMeeting());
+
+  expect(scribeLabels.sort()).toEqual(['Scribe: Idris', 'Scribe: Mei', 'Scribe: Nora', 'Scribe: Tomas']);
+});
+
+test('check 9: an action in locked minutes appears on its owner’s Home', async () => {
+  const [moderator, owner] = await createTestForum(server, ['A', 'B']);
+  const meeting = await createMeeting(moderator);
+  await renderAppAs(moderator, { url: `/meetings/${meeting.id}/minutes` });
+
+  await fireEventAsync.changeText(await screen.findByLabelText('Minutes'), 'Action: send deck @B');
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Lock minutes' }));
+  await screen.findByText('Lock the minutes?');
+  await fireEventAsync.press(screen.getAllByRole('button', { name: 'Lock minutes' }).at(-1));
+  await screen.findByText('Summary');
+  await screen.unmountAsync();
+  await renderAppAs(owner);
+
+  expect(await screen.findByRole('checkbox', { name: 'Send deck' })).not.toBeChecked();
+});
+
 test('a meeting is saved, with a notice, when calendar access is denied', async () => {
   const [nora] = await createTestForum(server, ['Nora']);
   const { calendar } = await renderAppAs(nora, { url: '/meetings/new' });

@@ -1,9 +1,10 @@
 import { BYTES_PER_MEGABYTE } from '@forum/core/features/media/limits';
 import { mediaItems } from '@forum/core/features/media/tables';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { useVideoPlayer } from 'expo-video';
 import { createTestForum } from '../support/forum';
 import { addTestVaultItem, readSampleFile } from '../support/media';
+import { androidTest, pressBackButton } from './support/back-button';
 import { createPickedFile } from './support/device/media';
 import { renderApp, renderAppAs } from './support/render-app';
 import { server } from './support/server';
@@ -69,6 +70,17 @@ test('after a force-quit inside the vault it is locked again', async () => {
   expect(screen.getByText('The vault is locked')).toBeOnTheScreen();
   expect(device.media.openUris.size).toBe(0);
   expect(listMediaRequests()).toEqual([]);
+});
+
+androidTest('the back button ends a selection and stays in the vault', async () => {
+  const { nora } = await openEmptyVault();
+  await act(() => addTestVaultItem(nora));
+  await fireEventAsync(await screen.findByRole('button', PHOTO_TILE), 'longPress');
+  await screen.findByText('1 selected');
+
+  await pressBackButton();
+
+  expect(screen.getByRole('button', { name: 'Select' })).toBeOnTheScreen();
 });
 
 test('a photo from the library reaches the forum', async () => {
