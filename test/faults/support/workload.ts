@@ -13,12 +13,13 @@ export function* generateCommands(peerId: string) {
   });
   for (let roundIndex = 0; ; roundIndex += 1) {
     const [itemId, editedId, deletedId] = [randomUUID(), randomUUID(), randomUUID()];
+    yield [sendMessage, buildMessage(deletedId, peerId)];
+    yield [addReaction, { messageId: deletedId, recipientId: peerId, emoji: '👍' }];
     yield [addParkingItem, { id: itemId, text: 'Succession', isUrgent: true, isImportant: false }];
     yield [sendMessage, buildMessage(editedId, null)];
-    yield [sendMessage, buildMessage(deletedId, peerId)];
     yield [editMessage, { id: editedId, recipientId: null, body: getMessageBody(editedId, true) }];
-    yield [addReaction, { messageId: deletedId, recipientId: peerId, emoji: '👍' }];
     yield [sendMessage, buildMessage(randomUUID(), peerId)];
+    // By now the message and its reaction have left the outbox. Otherwise the deletion would retract them.
     yield [deleteMessage, { id: deletedId }];
     yield roundIndex % 10 === 0
       ? [setParkingStatus, { id: itemId, status: 'done' }]
