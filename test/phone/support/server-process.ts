@@ -12,6 +12,8 @@ await writeFile(mailboxPath, '');
 const stopRequest = Promise.race([once(process, 'disconnect'), once(process, 'SIGINT')]);
 const mailer = { sendMail: (mail) => appendFile(mailboxPath, `${JSON.stringify(mail)}\n`) };
 const server = await startTestServer({ parts: { mailer } });
+// Jest blocks its event loop while it loads a file, so it would reuse a connection that timed out in the meantime.
+server.app.server.keepAliveTimeout = 0;
 process.send({ url: server.url, databaseUrl: server.db.url, mailboxPath });
 
 await stopRequest;
