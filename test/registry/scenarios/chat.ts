@@ -24,6 +24,8 @@ export const scenario: Scenario = {
       await sync.execute(sendMessage, { id: replyId, recipientId, body: markText('Booked'), replyToId: id });
       await sync.execute(addReaction, { messageId: replyId, recipientId, emoji: '🙏' });
       await sync.execute(removeReaction, { messageId: replyId });
+      // A deletion retracts the message's unsent commands.
+      await sync.waitUntilSynced();
       await sync.execute(deleteMessage, { id: replyId });
       await sync.execute(markThreadRead, { peerId: recipientId, lastReadSequence: 1 });
     }

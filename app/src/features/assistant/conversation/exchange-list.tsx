@@ -2,6 +2,7 @@ import type { AssistantExchange } from '@forum/core/features/assistant/tables';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { ListCell } from '@/ui/list-cell';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
 import { ExchangeLayout, ExchangeRow } from './exchange-row';
@@ -29,6 +30,7 @@ export function ExchangeList({ exchanges, pendingMessage, onStartReached }: Exch
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       ref={listRef}
       role="log"
       aria-label="Conversation"

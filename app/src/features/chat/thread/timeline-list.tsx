@@ -2,6 +2,7 @@ import type { TimelineItem } from '@forum/core/features/chat/timeline';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement, type RefObject } from 'react';
 import { Platform, StyleSheet, type NativeScrollEvent } from 'react-native';
+import { ListCell } from '@/ui/list-cell';
 import { spacing } from '@/ui/tokens';
 import { TimelineRow } from './timeline-row';
 import { useScrollCorrection } from './use-scroll-correction';
@@ -57,6 +58,7 @@ export function TimelineList({
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       {...props}
       {...scrollCorrectionProps}
       ref={listRef}

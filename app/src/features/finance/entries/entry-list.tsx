@@ -5,6 +5,7 @@ import { groupBy } from 'es-toolkit/array';
 import { useMemo, type ReactElement } from 'react';
 import { useToday } from '@/data/use-now';
 import { Divider } from '@/ui/divider';
+import { ListCell } from '@/ui/list-cell';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
 import { useParties } from '../use-parties';
@@ -51,6 +52,7 @@ export function EntryList({ entries, balancePartyId, emptyState }: EntryListProp
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.originalId)}

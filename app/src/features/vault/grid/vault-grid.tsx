@@ -6,6 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Button } from '@/ui/button';
 import { Stack } from '@/ui/layout';
+import { ListCell } from '@/ui/list-cell';
 import { Section } from '@/ui/section';
 import { spacing } from '@/ui/tokens';
 import { AlbumNameSheet } from '../albums/album-name-sheet';
@@ -77,6 +78,7 @@ export function VaultGrid({ albums, items, renderTile, emptyState }: VaultGridPr
   return (
     <Stack grow onLayout={({ nativeEvent }) => setWidth((previous) => nativeEvent.layout.width || previous)}>
       <FlashList
+        CellRendererComponent={ListCell}
         data={rows}
         renderItem={({ item }) => renderRow(item)}
         keyExtractor={({ key }) => key}
