@@ -1,6 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 import type { Credentials } from './sign-in';
 
+declare global {
+  interface Window {
+    dismissPrompt?: () => void;
+  }
+}
+
 /** Passes the lock on screen, the app's or the vault's, in a browser that has no passkey. */
 export async function unlockWithPassword(page: Page, { password }: Credentials): Promise<void> {
   const title = await page.getByRole('heading', { name: /is locked$/ }).innerText();
@@ -15,7 +21,7 @@ function installPromptDismissal() {
   navigator.credentials.get = (options) => {
     const controller = new AbortController();
     window.dismissPrompt = () => controller.abort(new DOMException('The prompt was dismissed', 'NotAllowedError'));
-    const signal = AbortSignal.any([controller.signal, options.signal]);
+    const signal = AbortSignal.any([controller.signal, options?.signal ?? controller.signal]);
     return getCredential({ ...options, signal }).finally(() => delete window.dismissPrompt);
   };
 }
@@ -39,7 +45,7 @@ export async function addAuthenticator(page: Page) {
     /** Waits for a prompt, and dismisses it. */
     async cancelPrompt() {
       await page.waitForFunction(() => 'dismissPrompt' in window);
-      await page.evaluate(() => window.dismissPrompt());
+      await page.evaluate(() => window.dismissPrompt?.());
     },
   };
 }
@@ -64,12 +70,12 @@ export async function enrollPasskey(page: Page, { password }: Credentials) {
 export async function stayInBackground(page: Page, durationMs: number, wallDurationMs = durationMs): Promise<void> {
   await page.evaluate(
     ([monotonicOffsetMs, wallOffsetMs]) => {
-      function setVisibility(value) {
+      function setVisibility(value: DocumentVisibilityState) {
         Object.defineProperty(document, 'visibilityState', { value, configurable: true });
         document.dispatchEvent(new Event('visibilitychange'));
-        delete document.visibilityState;
+        Reflect.deleteProperty(document, 'visibilityState');
       }
-      function advanceClock(clock, offsetMs) {
+      function advanceClock(clock: { now: () => number }, offsetMs: number) {
         const getTime = clock.now.bind(clock);
         clock.now = () => getTime() + offsetMs;
       }
@@ -78,6 +84,6 @@ export async function stayInBackground(page: Page, durationMs: number, wallDurat
       advanceClock(Date, wallOffsetMs);
       setVisibility('visible');
     },
-    [durationMs, wallDurationMs],
+    [durationMs, wallDurationMs] as const,
   );
 }

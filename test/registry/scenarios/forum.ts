@@ -1,7 +1,6 @@
 import { renameProfile, revokeInvite } from '@forum/core/features/forum/commands';
 import { updateRow } from '@forum/core/sync/changes';
 import { forums } from '@forum/core/sync/system-tables';
-import { vi } from 'vitest';
 import type { Scenario } from '../support/scenario';
 
 export const scenario: Scenario = {
@@ -12,8 +11,9 @@ export const scenario: Scenario = {
     await sync.execute(revokeInvite, { id });
     await sync.execute(renameProfile, { displayName: 'Ann Archer-Adams' });
 
+    const [{ epoch }] = sync.getLoadedRows(forums);
     const changes = [updateRow(forums, sync.forumId, { keyRotationRequired: true })];
     await server.context.engine.commit(sync.forumId, () => ({ changes }));
-    await vi.waitUntil(() => sync.getLoadedRows(forums)[0].epoch === 2, 20_000);
+    while (sync.getLoadedRows(forums)[0].epoch === epoch) await sync.waitUntilSynced();
   },
 };
