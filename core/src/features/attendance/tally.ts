@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit/array';
 import { getPlainDate } from '../../time/plain-date';
 import type { ReadableMeeting } from '../meetings/tables';
 import type { AttendanceMark, AttendanceStatus } from './tables';
@@ -9,10 +10,11 @@ export function groupMarksByYear(
   marks: readonly AttendanceMark[],
   meetings: readonly DatedMeeting[],
 ): Map<string, AttendanceMark[]> {
+  const marksByMeetingId = groupBy(marks, ({ meetingId }) => meetingId);
   const marksByYear = new Map<string, AttendanceMark[]>();
   for (const meeting of meetings.filter(({ status }) => status !== 'cancelled')) {
-    const meetingMarks = marks.filter(({ meetingId }) => meetingId === meeting.id);
-    if (meetingMarks.length === 0) continue;
+    const meetingMarks = marksByMeetingId[meeting.id];
+    if (!meetingMarks) continue;
     const year = getPlainDate(meeting.startsAt, meeting.timeZone).slice(0, 4);
     marksByYear.set(year, [...(marksByYear.get(year) ?? []), ...meetingMarks]);
   }

@@ -65,10 +65,14 @@ export async function evictDeletedFiles(session: Session, sync: SyncClient): Pro
   if (!hasSnapshot || isBackfilling) return;
   const entries = await listEntries(session);
   if (entries.length === 0) return;
-  const fileIds = new Set((await sync.listRows(mediaItems)).map(({ id }) => id));
+  const missingIds = new Set(entries.map(({ fileId }) => fileId));
+  await sync.scanRows(mediaItems, (rows) => {
+    for (const { id } of rows) missingIds.delete(id);
+    return missingIds.size > 0;
+  });
   await deleteEntries(
     session,
-    entries.filter(({ fileId }) => !fileIds.has(fileId)),
+    entries.filter(({ fileId }) => missingIds.has(fileId)),
   );
 }
 

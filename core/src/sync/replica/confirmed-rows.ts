@@ -2,7 +2,7 @@ import { chunk } from 'es-toolkit/array';
 import type { ListKeyRows } from '../sealer';
 import type { PageOrder, RowVisitor, SyncClientOptions } from '../sync-client-types';
 import type { AnyTable, RawRow } from '../table';
-import { getSegmentNumber, listWholeTableSegmentKeys, parseSegmentKey } from './segment-keys';
+import { getSegmentNumber, listWholeTableSegmentKeys } from './segment-keys';
 import type { ChangedSegments, SegmentStore } from './segment-store';
 
 const MAX_SEGMENTS_PER_READ = 16;
@@ -95,10 +95,9 @@ export class ConfirmedRows {
     scan: Pick<RowScan, 'partition' | 'before' | 'after'>,
   ): Promise<string[][]> {
     const keysByNumber = new Map<number, string[]>();
-    for (const key of (await this.store.listPagedSegmentKeys(table)).sort().reverse()) {
-      const { segmentNumber, partition } = parseSegmentKey(key);
-      if (scan.partition !== undefined && scan.partition !== partition) continue;
+    for (const { key, segmentNumber, partition } of await this.store.listPagedSegments(table)) {
       if (segmentNumber < getSegmentNumber(scan.after)) break;
+      if (scan.partition !== undefined && scan.partition !== partition) continue;
       if (segmentNumber > getSegmentNumber(scan.before)) continue;
       keysByNumber.set(segmentNumber, [...(keysByNumber.get(segmentNumber) ?? []), key]);
     }

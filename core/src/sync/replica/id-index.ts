@@ -22,10 +22,12 @@ export class IdIndex {
       this.loadedTables.add(table);
     }
     const idPrefix = id.slice(0, ID_PREFIX_LENGTH);
-    return [...this.records]
-      .flatMap(([key, record]) => (key.startsWith(keyPrefix) ? Object.entries(record) : []))
-      .filter(([, idPrefixes]) => idPrefixes.includes(idPrefix))
-      .map(([segmentKey]) => segmentKey);
+    const segmentKeys: string[] = [];
+    for (const [key, record] of this.records) {
+      if (!key.startsWith(keyPrefix)) continue;
+      for (const segmentKey in record) if (record[segmentKey]?.includes(idPrefix)) segmentKeys.push(segmentKey);
+    }
+    return segmentKeys;
   }
 
   /** Returns the records to store together with `segments`. Pass them to `cacheRecords` once they are stored. */

@@ -26,9 +26,16 @@ export function listWholeTableSegmentKeys(table: AnyTable): string[] {
   return HEX_DIGITS.map((digit) => `${SEGMENT_PREFIX}${table.name}/${digit}`);
 }
 
-export function parseSegmentKey(key: string): { tableName: string; segmentNumber: number; partition: string } {
+export interface SegmentLocation {
+  key: string;
+  tableName: string;
+  segmentNumber: number;
+  partition: string;
+}
+
+export function parseSegmentKey(key: string): SegmentLocation {
   const [tableName = '', segmentNumber = '', partition = ''] = key.slice(SEGMENT_PREFIX.length).split('/');
-  return { tableName, segmentNumber: parseInt(segmentNumber, 16), partition: decodeURIComponent(partition) };
+  return { key, tableName, segmentNumber: parseInt(segmentNumber, 16), partition: decodeURIComponent(partition) };
 }
 
 export function getIdIndexKey(segmentKey: string): string {

@@ -3,7 +3,8 @@ import type { SyncClientOptions } from '../sync-client-types';
 import { getPartition, type AnyTable, type RawRow } from '../table';
 import { IdIndex } from './id-index';
 import { editSegment, EMPTY_SEGMENT, listSegmentRows, openSegment, type Segment } from './segment';
-import { getSegmentKey, ID_INDEX_PREFIX, parseSegmentKey, SEGMENT_PREFIX } from './segment-keys';
+import { getSegmentKey, ID_INDEX_PREFIX, parseSegmentKey, SEGMENT_PREFIX, type SegmentLocation } from './segment-keys';
+import { SegmentList } from './segment-list';
 
 export type StorageEntry = readonly [key: string, value: unknown];
 export type RowEdits = Pick<ChangesFrame, 'removals' | 'rows'>;
@@ -16,7 +17,7 @@ export class SegmentStore {
   private readonly cache = new Map<string, Segment>();
   /** Cached segments whose sealed rows have not been tried with the current keys. */
   private readonly unopenedKeys = new Set<string>();
-  private readonly pagedKeys = new Map<AnyTable, Set<string>>();
+  private readonly segmentLists = new Map<AnyTable, SegmentList>();
   private readonly idIndex: IdIndex;
 
   constructor(private readonly options: SyncClientOptions) {
@@ -50,15 +51,10 @@ export class SegmentStore {
     });
   }
 
-  async listPagedSegmentKeys(table: AnyTable): Promise<string[]> {
-    const keys =
-      this.pagedKeys.get(table) ??
-      (await this.runExclusive(async () => {
-        const storedKeys = new Set(await this.options.storage.listKeys(`${SEGMENT_PREFIX}${table.name}/`));
-        this.pagedKeys.set(table, storedKeys);
-        return storedKeys;
-      }));
-    return [...keys];
+  /** Returns the segments newest first. */
+  async listPagedSegments(table: AnyTable): Promise<readonly SegmentLocation[]> {
+    const list = this.segmentLists.get(table) ?? (await this.runExclusive(() => this.loadSegmentList(table)));
+    return list.listNewestFirst();
   }
 
   findPagedSegmentKeys(table: AnyTable, id: string): Promise<string[]> {
@@ -93,7 +89,7 @@ export class SegmentStore {
       }
       this.idIndex.cacheRecords(indexRecords);
       for (const [key, segment] of segments) {
-        this.pagedKeys.get(this.getTable(key))?.add(key);
+        this.segmentLists.get(this.getTable(key))?.addKey(key);
         if (this.cache.has(key)) this.cache.set(key, segment);
         if (this.cache.has(key) && segment.sealed.length > 0) this.unopenedKeys.add(key);
       }
@@ -118,10 +114,18 @@ export class SegmentStore {
     return this.options.platform.tabs.runExclusive('sync-segments', task);
   }
 
+  private async loadSegmentList(table: AnyTable): Promise<SegmentList> {
+    const list =
+      this.segmentLists.get(table) ??
+      new SegmentList(await this.options.storage.listKeys(`${SEGMENT_PREFIX}${table.name}/`));
+    this.segmentLists.set(table, list);
+    return list;
+  }
+
   private evictSegments(keys: ChangedSegments): void {
     if (keys === 'all') this.cache.clear();
     else for (const key of keys) this.cache.delete(key);
-    this.pagedKeys.clear();
+    this.segmentLists.clear();
     this.idIndex.clearCache();
   }
 

@@ -1,7 +1,8 @@
+import { groupBy } from 'es-toolkit/array';
 import { applyChange, deleteRow, upsertRow, type Change } from '../../../sync/changes';
 import type { CommandContext, Reader } from '../../../sync/command';
 import { members } from '../../../sync/system-tables';
-import type { AnyTable, RawRow, ReadableRow } from '../../../sync/table';
+import { matchesWhere, type AnyTable, type RawRow, type ReadableRow, type Where } from '../../../sync/table';
 import { meetingRsvps } from '../../attendance/tables';
 import { hasStarted, sortByStart } from '../schedule';
 import { meetings } from '../tables';
@@ -10,19 +11,20 @@ import { roleAssignments, ROLES, roleSettings, rotationParticipants, type RoleAs
 
 type RotationContext = Pick<CommandContext, 'read' | 'now'>;
 
-/** Returns the rows of `table` as they will be after `changes`, in creation order. */
+/** Returns the matching rows of `table` as they will be after `changes`, in creation order. */
 async function listRowsAfter<T extends AnyTable>(
   read: Reader,
   table: T,
   changes: readonly Change[],
+  where: Where<T> = {},
 ): Promise<ReadableRow<T>[]> {
-  const rowsById = new Map<string, RawRow>((await read.listRows(table)).map((row) => [row.id, row]));
+  const rowsById = new Map<string, RawRow>((await read.listRows(table, where)).map((row) => [row.id, row]));
   for (const change of changes.filter((candidate) => candidate.table === table)) {
     const row = applyChange(rowsById.get(change.id), change, { version: 0, sequence: 0 });
     if (row) rowsById.set(change.id, row);
     else rowsById.delete(change.id);
   }
-  return [...rowsById.values()] as ReadableRow<T>[];
+  return [...rowsById.values()].filter((row) => matchesWhere(row, where)) as ReadableRow<T>[];
 }
 
 async function listRotationMembers(read: Reader, changes: readonly Change[]): Promise<RotationMember[]> {
@@ -52,10 +54,9 @@ function diffAssignments(meetingId: string, assignments: readonly RoleAssignment
  * command that changes an input of the rotation returns its changes through this function.
  */
 export async function appendRoleReassignments({ read, now }: RotationContext, changes: Change[]): Promise<Change[]> {
-  const assignments = await listRowsAfter(read, roleAssignments, changes);
-  const listAssignments = (meetingId: string): RoleAssignment[] =>
-    assignments.filter((assignment) => assignment.meetingId === meetingId);
-  const declinedRsvps = (await listRowsAfter(read, meetingRsvps, changes)).filter(({ isAttending }) => !isAttending);
+  const assignmentsByMeetingId = groupBy(await listRowsAfter(read, roleAssignments, changes), (row) => row.meetingId);
+  const listAssignments = (meetingId: string): RoleAssignment[] => assignmentsByMeetingId[meetingId] ?? [];
+  const declinedRsvps = await listRowsAfter(read, meetingRsvps, changes, { isAttending: false });
 
   const rotationMeetings = sortByStart(await listRowsAfter(read, meetings, changes))
     .filter(({ status }) => status !== 'cancelled')
