@@ -2,6 +2,7 @@ import type { AssistantExchange } from '@forum/core/features/assistant/tables';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { ListBoundary } from '@/ui/list-boundary';
 import { ListCell } from '@/ui/list-cell';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
@@ -29,27 +30,29 @@ export function ExchangeList({ exchanges, pendingMessage, onStartReached }: Exch
   }, [pendingMessage]);
 
   return (
-    <FlashList
-      CellRendererComponent={ListCell}
-      ref={listRef}
-      role="log"
-      aria-label="Conversation"
-      tabIndex={0}
-      data={chronologicalExchanges}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <ExchangeRow exchange={item} />}
-      ListFooterComponent={
-        pendingMessage === null ? null : (
-          <ExchangeLayout message={pendingMessage}>
-            <Text tone="muted">Thinking…</Text>
-          </ExchangeLayout>
-        )
-      }
-      maintainVisibleContentPosition={FOLLOW_LATEST}
-      onStartReached={onStartReached}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+    <ListBoundary>
+      <FlashList
+        CellRendererComponent={ListCell}
+        ref={listRef}
+        role="log"
+        aria-label="Conversation"
+        tabIndex={0}
+        data={chronologicalExchanges}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <ExchangeRow exchange={item} />}
+        ListFooterComponent={
+          pendingMessage === null ? null : (
+            <ExchangeLayout message={pendingMessage}>
+              <Text tone="muted">Thinking…</Text>
+            </ExchangeLayout>
+          )
+        }
+        maintainVisibleContentPosition={FOLLOW_LATEST}
+        onStartReached={onStartReached}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </ListBoundary>
   );
 }
 

@@ -2,6 +2,7 @@ import type { TimelineItem } from '@forum/core/features/chat/timeline';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement, type RefObject } from 'react';
 import { Platform, StyleSheet, type NativeScrollEvent } from 'react-native';
+import { ListBoundary } from '@/ui/list-boundary';
 import { ListCell } from '@/ui/list-cell';
 import { spacing } from '@/ui/tokens';
 import { TimelineRow } from './timeline-row';
@@ -57,32 +58,34 @@ export function TimelineList({
   );
 
   return (
-    <FlashList
-      CellRendererComponent={ListCell}
-      {...props}
-      {...scrollCorrectionProps}
-      ref={listRef}
-      role="region"
-      aria-label="Messages"
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={({ key }) => key}
-      getItemType={({ type }) => type}
-      initialScrollIndex={initialIndex}
-      maintainVisibleContentPosition={{
-        startRenderingFromBottom: true,
-        autoscrollToBottomThreshold: hasNewer ? undefined : END_THRESHOLD,
-        animateAutoScrollToBottom: false,
-      }}
-      onStartReachedThreshold={PAGING_THRESHOLD}
-      onEndReachedThreshold={PAGING_THRESHOLD}
-      onScroll={({ nativeEvent }) => onScrolledToEndChange(isScrolledToEnd(nativeEvent))}
-      onViewableItemsChanged={({ viewableItems }) => onVisibleKeysChange(viewableItems.map(({ key }) => key))}
-      keyboardShouldPersistTaps="handled"
-      // react-native-web applies "on-drag" to every scroll, including the one that follows a sent message.
-      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-      contentContainerStyle={styles.content}
-    />
+    <ListBoundary>
+      <FlashList
+        CellRendererComponent={ListCell}
+        {...props}
+        {...scrollCorrectionProps}
+        ref={listRef}
+        role="region"
+        aria-label="Messages"
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={({ key }) => key}
+        getItemType={({ type }) => type}
+        initialScrollIndex={initialIndex}
+        maintainVisibleContentPosition={{
+          startRenderingFromBottom: true,
+          autoscrollToBottomThreshold: hasNewer ? undefined : END_THRESHOLD,
+          animateAutoScrollToBottom: false,
+        }}
+        onStartReachedThreshold={PAGING_THRESHOLD}
+        onEndReachedThreshold={PAGING_THRESHOLD}
+        onScroll={({ nativeEvent }) => onScrolledToEndChange(isScrolledToEnd(nativeEvent))}
+        onViewableItemsChanged={({ viewableItems }) => onVisibleKeysChange(viewableItems.map(({ key }) => key))}
+        keyboardShouldPersistTaps="handled"
+        // react-native-web applies "on-drag" to every scroll, including the one that follows a sent message.
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+        contentContainerStyle={styles.content}
+      />
+    </ListBoundary>
   );
 }
 

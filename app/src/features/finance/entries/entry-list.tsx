@@ -5,6 +5,7 @@ import { groupBy } from 'es-toolkit/array';
 import { useMemo, type ReactElement } from 'react';
 import { useToday } from '@/data/use-now';
 import { Divider } from '@/ui/divider';
+import { ListBoundary } from '@/ui/list-boundary';
 import { ListCell } from '@/ui/list-cell';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
@@ -51,17 +52,19 @@ export function EntryList({ entries, balancePartyId, emptyState }: EntryListProp
   }
 
   return (
-    <FlashList
-      CellRendererComponent={ListCell}
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={(item) => (typeof item === 'string' ? item : item.originalId)}
-      getItemType={(item) => typeof item}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      // The list extends past the column, so that it does not clip a row's highlight.
-      style={{ marginHorizontal: -spacing.md }}
-      contentContainerStyle={{ paddingHorizontal: spacing.md }}
-    />
+    <ListBoundary>
+      <FlashList
+        CellRendererComponent={ListCell}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => (typeof item === 'string' ? item : item.originalId)}
+        getItemType={(item) => typeof item}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        // The list extends past the column, so that it does not clip a row's highlight.
+        style={{ marginHorizontal: -spacing.md }}
+        contentContainerStyle={{ paddingHorizontal: spacing.md }}
+      />
+    </ListBoundary>
   );
 }

@@ -6,6 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Button } from '@/ui/button';
 import { Stack } from '@/ui/layout';
+import { ListBoundary } from '@/ui/list-boundary';
 import { ListCell } from '@/ui/list-cell';
 import { Section } from '@/ui/section';
 import { spacing } from '@/ui/tokens';
@@ -77,16 +78,18 @@ export function VaultGrid({ albums, items, renderTile, emptyState }: VaultGridPr
 
   return (
     <Stack grow onLayout={({ nativeEvent }) => setWidth((previous) => nativeEvent.layout.width || previous)}>
-      <FlashList
-        CellRendererComponent={ListCell}
-        data={rows}
-        renderItem={({ item }) => renderRow(item)}
-        keyExtractor={({ key }) => key}
-        getItemType={({ type }) => type}
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListFooterComponent={items.length === 0 ? emptyState : null}
-        contentContainerStyle={{ paddingBottom: spacing.xxl }}
-      />
+      <ListBoundary>
+        <FlashList
+          CellRendererComponent={ListCell}
+          data={rows}
+          renderItem={({ item }) => renderRow(item)}
+          keyExtractor={({ key }) => key}
+          getItemType={({ type }) => type}
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListFooterComponent={items.length === 0 ? emptyState : null}
+          contentContainerStyle={{ paddingBottom: spacing.xxl }}
+        />
+      </ListBoundary>
       {isCreatingAlbum && <AlbumNameSheet onSaved={openNewAlbum} onClose={() => setIsCreatingAlbum(false)} />}
     </Stack>
   );
