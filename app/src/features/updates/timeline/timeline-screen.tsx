@@ -1,7 +1,8 @@
+import type { OwnUpdate } from '@forum/core/features/updates/draft';
 import { addMonths } from '@forum/core/features/updates/months';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { IconText } from '@/ui/icon-text';
@@ -14,6 +15,22 @@ import { TimelineEntry } from './timeline-entry';
 
 /** A year, and the coming month. */
 const MONTHS_PER_PAGE = 13;
+
+/** The entries that the first frame shows. The others are rendered in the background. */
+const FIRST_FRAME_ENTRY_COUNT = 2;
+
+function TimelineEntries({ updates }: { updates: readonly OwnUpdate[] }): ReactElement[] {
+  const renderedCount = useDeferredValue(updates.length, FIRST_FRAME_ENTRY_COUNT);
+  return updates
+    .slice(0, renderedCount)
+    .map((update) => (
+      <TimelineEntry
+        key={update.month}
+        update={update}
+        nextContent={updates.find(({ month }) => month === addMonths(update.month, 1))?.content}
+      />
+    ));
+}
 
 export function TimelineScreen(): ReactElement {
   const allMonths = useUpdateMonths();
@@ -36,13 +53,7 @@ export function TimelineScreen(): ReactElement {
         />
       )}
       {updates?.[0] && <RatingChart lastMonth={updates[0].month} />}
-      {updates?.map((update) => (
-        <TimelineEntry
-          key={update.month}
-          update={update}
-          nextContent={updates.find(({ month }) => month === addMonths(update.month, 1))?.content}
-        />
-      ))}
+      {updates && <TimelineEntries updates={updates} />}
       {allMonths.length > monthCount && (
         <Button
           variant="text"
