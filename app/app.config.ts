@@ -82,7 +82,7 @@ const config: ExpoConfig = {
     ],
     ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
-    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     ['expo-secure-store', { faceIDPermission: FACE_ID_PERMISSION }],
     [
       'expo-speech-recognition',

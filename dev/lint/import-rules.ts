@@ -33,6 +33,11 @@ const NO_LIBRARY_ROOT: ImportPattern = {
   regex: '^(lucide-react-native|@expo-google-fonts/[a-z-]+)$',
   message: 'Metro does not tree-shake: import a subpath.',
 };
+const NO_SCREEN: ImportPattern = {
+  regex: '^@/features/',
+  message:
+    'Whatever a route imports is in the first load. Export the screen from shell/screens.ts and call deferScreen.',
+};
 
 const SHIPPED = [NO_UNSHIPPED, NO_RELATIVE_WORKSPACE];
 const CORE = [...SHIPPED, NO_SERVER, NO_APP, NO_CIPHER_LIBRARY];
@@ -60,6 +65,8 @@ export const importRules: Linter.Config[] = [
   restrictImports('server/**', SERVER),
   restrictImports('server/src/sync/**', [...SERVER, NO_FEATURE]),
   restrictImports('app/**', APP),
+  restrictImports('app/src/app/**', [...APP, NO_SCREEN]),
+  restrictImports('app/src/app/(member)/(tabs)/index.tsx', APP),
   restrictImports('app/src/ui/**', [...APP, NO_FEATURE]),
   restrictImports('app/src/device/crypto{,.web}.ts', [...SHIPPED, NO_SERVER]),
 ];

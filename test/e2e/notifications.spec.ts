@@ -39,12 +39,9 @@ function listDisplayedBodies(page: Page) {
   });
 }
 
-/** Accepts the offer on screen, and waits until the notifier's code has loaded. */
 async function acceptOffer(page: Page) {
   await page.context().grantPermissions(['notifications']);
-  const response = page.waitForResponse(/\/notifier-\w+\.js/);
   await page.getByRole('button', { name: 'Notify me' }).click();
-  await (await response).finished();
   await expect(page.getByRole('button', { name: 'Notify me' })).toBeHidden();
 }
 

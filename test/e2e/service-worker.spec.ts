@@ -10,12 +10,12 @@ import { expect, test, WEB_BUILD_DIRECTORY } from './support/fixtures';
 import { waitForServiceWorker, WITH_SERVICE_WORKER } from './support/service-worker';
 import { signIn } from './support/sign-in';
 
-/** Simulates a deployment: `index.html` gains a marker, and the previous build's chunk for /profile is gone. */
+/** Simulates a deployment: `index.html` gains a marker, and the previous build's chunk of screens is gone. */
 async function deployNewBuild(buildDirectory: string) {
   const indexPath = path.join(buildDirectory, 'index.html');
   await writeFile(indexPath, (await readFile(indexPath, 'utf8')).replace('<body>', '<body data-build="new">'));
   const filePaths = await readdir(buildDirectory, { recursive: true });
-  const chunkPath = filePaths.find((filePath) => /profile-\w+\.js$/.test(filePath));
+  const chunkPath = filePaths.find((filePath) => /deferred-modules-\w+\.js$/.test(filePath));
   await rm(path.join(buildDirectory, chunkPath));
   await writeServiceWorker(buildDirectory);
 }

@@ -1,3 +1,5 @@
+import { retryLoadingBoundaries } from '@/ui/loading-boundary';
+
 const results = new WeakMap<Promise<unknown>, PromiseSettledResult<unknown>>();
 
 /**
@@ -10,8 +12,10 @@ export function suspendUntilSettled(promise: Promise<unknown>): void {
   const result = results.get(promise);
   if (result?.status === 'fulfilled') return;
   if (result?.status === 'rejected') throw result.reason;
-  throw promise.then(
-    (value) => results.set(promise, { status: 'fulfilled', value }),
-    (reason: unknown) => results.set(promise, { status: 'rejected', reason }),
-  );
+  throw promise
+    .then(
+      (value) => results.set(promise, { status: 'fulfilled', value }),
+      (reason: unknown) => results.set(promise, { status: 'rejected', reason }),
+    )
+    .then(retryLoadingBoundaries);
 }

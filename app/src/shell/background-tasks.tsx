@@ -6,9 +6,13 @@ import { MembershipEndToast } from '@/features/membership/membership-end-toast';
 import { NotificationTask } from '@/features/notifications/notification-task';
 import { ServiceWorkerInstaller } from './service-worker';
 import { StoragePersistenceRequest } from './storage-persistence';
+import { TablePreload } from './table-preload';
+import { ScreenPrefetch } from './use-screens';
 
 /** Components that render nothing and stay mounted while a member is signed in. */
 const TASKS: readonly ComponentType[] = [
+  ScreenPrefetch,
+  TablePreload,
   ServiceWorkerInstaller,
   StoragePersistenceRequest,
   UnsentWorkWarning,

@@ -1,5 +1,6 @@
-import { Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { LoadingBoundary } from '@/ui/loading-boundary';
 import type { Destination } from './destinations';
 
 export function DestinationBadge({
@@ -12,9 +13,9 @@ export function DestinationBadge({
   if (!Badge) return null;
   return (
     <View style={style}>
-      <Suspense>
+      <LoadingBoundary>
         <Badge />
-      </Suspense>
+      </LoadingBoundary>
     </View>
   );
 }

@@ -1,7 +1,8 @@
 import { Stack } from 'expo-router';
-import { Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { AppLockGate } from '@/features/locks/app-lock-gate';
 import { ConfirmProvider } from '@/ui/confirm';
+import { LoadingBoundary } from '@/ui/loading-boundary';
 import { BackgroundTasks } from './background-tasks';
 import { ForumGate } from './forum-gate';
 import { MemberFrame } from './member-frame';
@@ -12,9 +13,9 @@ export function MemberLayout(): ReactElement {
   return (
     <PhaseGuard phase="member">
       <ForumGate>
-        <Suspense>
+        <LoadingBoundary>
           <BackgroundTasks />
-        </Suspense>
+        </LoadingBoundary>
         <AppLockGate>
           <ConfirmProvider>
             <MemberFrame>

@@ -1,8 +1,9 @@
-import { Suspense, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAvoidingArea, KeyboardScrollView, KeyboardStickyFooter } from './keyboard';
 import { Stack } from './layout';
+import { LoadingBoundary } from './loading-boundary';
 import { LoadingState } from './loading-state';
 import {
   CompactHeader,
@@ -79,7 +80,7 @@ export function Screen({
           actions={hasNavigationBar ? undefined : actions}
         />
       )}
-      <Suspense fallback={<LoadingState />}>{children}</Suspense>
+      <LoadingBoundary fallback={<LoadingState />}>{children}</LoadingBoundary>
     </Stack>
   );
   const footerContent = Boolean(footer) && (

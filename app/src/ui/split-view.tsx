@@ -1,6 +1,7 @@
-import { createContext, Suspense, use, useMemo, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useMemo, type ReactElement, type ReactNode } from 'react';
 import { Divider } from './divider';
 import { Row, Stack } from './layout';
+import { LoadingBoundary } from './loading-boundary';
 import { LoadingState } from './loading-state';
 import { ColorsContext, useColors } from './theme';
 import { sizes } from './tokens';
@@ -45,7 +46,7 @@ export function SplitView({ list, detail, primary }: SplitViewProps): ReactEleme
           background="background"
           style={isLaptop && kind === 'list' ? { width: sizes.listPane } : { flex: 1 }}
         >
-          <Suspense fallback={<LoadingState />}>{content}</Suspense>
+          <LoadingBoundary fallback={<LoadingState />}>{content}</LoadingBoundary>
         </Stack>
       </PaneContext>
     );

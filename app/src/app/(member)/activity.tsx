@@ -1,1 +1,3 @@
-export { MyActivityScreen as default } from '@/features/audit/audit-screens';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('MyActivityScreen');

@@ -1,1 +1,3 @@
-export { LockSettingsScreen as default } from '@/features/locks/lock-settings-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('LockSettingsScreen');

@@ -1,1 +1,3 @@
-export { AttendanceScreen as default } from '@/features/attendance/attendance-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('AttendanceScreen');

@@ -1,1 +1,3 @@
-export { AuditTrailScreen as default } from '@/features/audit/audit-screens';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('AuditTrailScreen');

@@ -1,1 +1,3 @@
-export { DevicesScreen as default } from '@/features/devices/devices-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('DevicesScreen');

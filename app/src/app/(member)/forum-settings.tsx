@@ -1,1 +1,3 @@
-export { ForumSettingsScreen as default } from '@/features/membership/forum-settings-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('ForumSettingsScreen');

@@ -1,1 +1,3 @@
-export { InvitesScreen as default } from '@/features/forum/invites-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('InvitesScreen');

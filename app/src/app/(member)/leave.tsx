@@ -1,1 +1,3 @@
-export { LeaveScreen as default } from '@/features/membership/leave-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('LeaveScreen');

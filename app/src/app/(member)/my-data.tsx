@@ -1,1 +1,3 @@
-export { MyDataScreen as default } from '@/features/my-data/my-data-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('MyDataScreen');

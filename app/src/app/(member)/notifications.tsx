@@ -1,1 +1,3 @@
-export { NotificationsScreen as default } from '@/features/notifications/notifications-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('NotificationsScreen');

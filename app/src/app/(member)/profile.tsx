@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from '@/features/accounts/profile-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('ProfileScreen');

@@ -1,1 +1,3 @@
-export { RecoveryScreen as default } from '@/features/recovery/recovery-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('RecoveryScreen');

@@ -1,1 +1,3 @@
-export { RotationScreen as default } from '@/features/meetings/roles/rotation-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('RotationScreen');

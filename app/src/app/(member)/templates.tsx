@@ -1,1 +1,3 @@
-export { TemplatesScreen as default } from '@/features/meetings/templates/templates-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('TemplatesScreen');

@@ -1,1 +1,3 @@
-export { UnlockScreen as default } from '@/features/accounts/unlock-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('UnlockScreen');

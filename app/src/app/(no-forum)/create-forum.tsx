@@ -1,1 +1,3 @@
-export { CreateForumScreen as default } from '@/features/forum/create-forum-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('CreateForumScreen');

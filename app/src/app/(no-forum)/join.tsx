@@ -1,1 +1,3 @@
-export { JoinScreen as default } from '@/features/forum/join-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('JoinScreen');

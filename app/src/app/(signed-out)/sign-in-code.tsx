@@ -1,1 +1,3 @@
-export { CodeSignInScreen as default } from '@/features/accounts/code-sign-in-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('CodeSignInScreen');

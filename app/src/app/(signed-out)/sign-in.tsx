@@ -1,1 +1,3 @@
-export { PasswordSignInScreen as default } from '@/features/accounts/password-sign-in-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('PasswordSignInScreen');

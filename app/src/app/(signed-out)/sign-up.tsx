@@ -1,1 +1,3 @@
-export { SignUpScreen as default } from '@/features/accounts/sign-up-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('SignUpScreen');

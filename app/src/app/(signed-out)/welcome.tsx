@@ -1,1 +1,3 @@
-export { WelcomeScreen as default } from '@/features/accounts/welcome-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('WelcomeScreen');

@@ -3,7 +3,7 @@ import type { ThreadSummary } from '@forum/core/features/chat/unread';
 import { formatRelativeDate, formatTime } from '@forum/core/time/format';
 import { getPlainDate } from '@forum/core/time/plain-date';
 import { router } from 'expo-router';
-import { Suspense, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useForum } from '@/data/use-forum';
 import { useMemberName } from '@/data/use-members';
 import { useTimeZone, useToday } from '@/data/use-now';
@@ -13,6 +13,7 @@ import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
 import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
+import { LoadingBoundary } from '@/ui/loading-boundary';
 import { PendingLabel } from '@/ui/pending-marker';
 import { usePane } from '@/ui/split-view';
 import { Text } from '@/ui/text';
@@ -81,9 +82,9 @@ export function ThreadRow({ summary, isSelected }: { summary: ThreadSummary; isS
       subtitle={
         <Row gap="sm">
           <Text variant="small" tone={isUnread ? 'text' : 'muted'} numberOfLines={1} grow>
-            <Suspense fallback={preview}>
+            <LoadingBoundary fallback={preview}>
               {isSelected ? preview : <DraftOrPreview summary={summary} preview={preview} />}
-            </Suspense>
+            </LoadingBoundary>
           </Text>
           <Badge count={unreadCount} />
         </Row>

@@ -7,7 +7,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { FormTextField } from '@/data/form-fields';
 import { FormScreen } from '@/data/form-screen';
@@ -19,6 +19,7 @@ import { ModeratorOnly } from '@/features/forum/moderator-only';
 import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
 import { Row, Stack } from '@/ui/layout';
+import { LoadingBoundary } from '@/ui/loading-boundary';
 import { Menu } from '@/ui/menu';
 import { navigateBack } from '@/ui/navigate-back';
 import { Screen } from '@/ui/screen';
@@ -134,8 +135,8 @@ export function EditConstitutionScreen(): ReactElement {
     );
   }
   return (
-    <Suspense fallback={<Screen {...HEADER} />}>
+    <LoadingBoundary fallback={<Screen {...HEADER} />}>
       <ConstitutionForm />
-    </Suspense>
+    </LoadingBoundary>
   );
 }

@@ -4,11 +4,12 @@ import { deepDives, type DeepDive } from '@forum/core/features/deep-dives/tables
 import { useLocalSearchParams } from 'expo-router';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Telescope from 'lucide-react-native/icons/telescope';
-import { Suspense, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useSync } from '@/data/sync-context';
 import { useRow } from '@/data/use-row';
 import { EmptyState } from '@/ui/empty-state';
 import { IconText } from '@/ui/icon-text';
+import { LoadingBoundary } from '@/ui/loading-boundary';
 import { PendingMarker } from '@/ui/pending-marker';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -70,9 +71,9 @@ export function DeepDiveScreen(): ReactElement {
       title="Deep dive"
       back={{ label: 'Deep dives', href: '/deep-dives' }}
       actions={
-        <Suspense>
+        <LoadingBoundary>
           <DeepDiveMenu deepDiveId={id} />
-        </Suspense>
+        </LoadingBoundary>
       }
     >
       <DeepDiveContent deepDiveId={id} onEdit={setNoteEdit} />

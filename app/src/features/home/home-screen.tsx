@@ -1,6 +1,6 @@
 import { recoveryStatusRoute } from '@forum/core/features/recovery/routes';
 import { formatDate } from '@forum/core/time/format';
-import { Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForum } from '@/data/use-forum';
 import { useToday } from '@/data/use-now';
 import { useRouteQuery } from '@/data/use-route-query';
@@ -15,6 +15,7 @@ import { ParkingHomeSection } from '@/features/parking-lot/parking-home-section'
 import { PendingStartOver, RecoveryCodePrompt, VouchAnnouncements } from '@/features/recovery/home-notices';
 import { CheckInCard } from '@/features/wellness/check-in-card';
 import { Columns, Stack } from '@/ui/layout';
+import { LoadingBoundary } from '@/ui/loading-boundary';
 import { Screen } from '@/ui/screen';
 import { Shortcuts } from './shortcuts';
 
@@ -31,10 +32,10 @@ export function HomeScreen(): ReactElement {
       actions={<ChatButton />}
     >
       <PendingStartOver query={recoveryQuery} />
-      <Suspense>
+      <LoadingBoundary>
         <RestoreNotice />
         <VouchAnnouncements />
-      </Suspense>
+      </LoadingBoundary>
       <Columns gap="xxl" stackOnPhone>
         <Stack gap="xxl">
           <CheckInCard />
@@ -45,11 +46,11 @@ export function HomeScreen(): ReactElement {
           <InvitePrompt />
           <Shortcuts />
           <ParkingHomeSection />
-          <Suspense>
+          <LoadingBoundary>
             <ForumAnnouncements />
             <SigningInvitation />
             <RecoveryCodePrompt query={recoveryQuery} />
-          </Suspense>
+          </LoadingBoundary>
         </Stack>
       </Columns>
     </Screen>

@@ -1,8 +1,9 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-import { Suspense, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/ui/icon';
 import { Stack } from '@/ui/layout';
+import { LoadingBoundary } from '@/ui/loading-boundary';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { contentWidths } from '@/ui/tokens';
@@ -18,7 +19,7 @@ interface LockPanelProps {
 export function LockPanel({ title, headingLevel, message, children }: LockPanelProps): ReactElement {
   const colors = useColors();
   return (
-    <Suspense>
+    <LoadingBoundary>
       <Stack justify="center" gap="xxl" style={styles.panel}>
         <Stack align="center" gap="xl">
           <Stack padding="sm" radius="pill" style={{ borderWidth: 1, borderColor: colors.accent }}>
@@ -37,7 +38,7 @@ export function LockPanel({ title, headingLevel, message, children }: LockPanelP
         </Stack>
         {children}
       </Stack>
-    </Suspense>
+    </LoadingBoundary>
   );
 }
 

@@ -17,7 +17,7 @@ function openNotificationPath(path: unknown): void {
   else router.navigate(path);
 }
 
-/** Follows taps in every tab, and runs the notifier in one. Its code loads only once permission is granted. */
+/** Follows taps in every tab, and runs the notifier in one. */
 export function NotificationTask(): null {
   const device = useDevice();
   const sync = useSync();
@@ -32,7 +32,7 @@ export function NotificationTask(): null {
     if (permission !== 'granted' || !isNotifyingTab) return;
     const controller = new AbortController();
     const options = { platform: device, sync, settings, isThreadVisible, signal: controller.signal };
-    import('@forum/core/features/notifications/notifier')
+    import('@/shell/deferred-modules')
       .then(({ startNotifier }) => startNotifier(options))
       .catch((error: unknown) => device.logError('Failed to start the notifier', error));
     return () => controller.abort();

@@ -1,9 +1,10 @@
-import { Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useDeviceValue } from '@/data/use-device-value';
 import { useIsSharedComputer } from '@/features/locks/use-is-shared-computer';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Row, Stack } from '@/ui/layout';
+import { LoadingBoundary } from '@/ui/loading-boundary';
 import { Text } from '@/ui/text';
 import { useNotificationPermission } from './notifications-context';
 
@@ -37,5 +38,5 @@ function PromptCard({ topic }: PermissionPromptProps): ReactElement | null {
 /** Offers notifications where their use is evident. Declining it shows no system prompt, which iOS allows only once. */
 export function PermissionPrompt({ topic }: PermissionPromptProps): ReactElement {
   const { permission } = useNotificationPermission();
-  return <Suspense>{permission === 'undetermined' && <PromptCard topic={topic} />}</Suspense>;
+  return <LoadingBoundary>{permission === 'undetermined' && <PromptCard topic={topic} />}</LoadingBoundary>;
 }

@@ -5,7 +5,7 @@ import { formatRelativeDate } from '@forum/core/time/format';
 import { getPlainDate } from '@forum/core/time/plain-date';
 import { useLocalSearchParams } from 'expo-router';
 import SquareParking from 'lucide-react-native/icons/square-parking';
-import { Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useMemberName } from '@/data/use-members';
 import { useTimeZone, useToday } from '@/data/use-now';
 import { useRow } from '@/data/use-row';
@@ -13,6 +13,7 @@ import { ParkingItemDeepDiveSection } from '@/features/deep-dives/deep-dive-sect
 import { useViewer } from '@/features/meetings/use-viewer';
 import { EmptyState } from '@/ui/empty-state';
 import { Row, Stack } from '@/ui/layout';
+import { LoadingBoundary } from '@/ui/loading-boundary';
 import { PendingLabel } from '@/ui/pending-marker';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -49,9 +50,9 @@ export function ItemScreen(): ReactElement {
   }
 
   const footer = (
-    <Suspense>
+    <LoadingBoundary>
       <NextAgendaButton item={item} />
-    </Suspense>
+    </LoadingBoundary>
   );
   return (
     <Screen

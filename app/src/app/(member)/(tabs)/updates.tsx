@@ -1,1 +1,3 @@
-export { UpdatesScreen as default } from '@/features/updates/updates-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('UpdatesScreen');

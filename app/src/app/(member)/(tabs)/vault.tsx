@@ -1,1 +1,3 @@
-export { VaultScreen as default } from '@/features/vault/vault-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('VaultScreen');

@@ -1,1 +1,3 @@
-export { CheckInScreen as default } from '@/features/wellness/check-in-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('CheckInScreen');

@@ -1,1 +1,3 @@
-export { AssistantScreen as default } from '@/features/assistant/assistant-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('AssistantScreen');

@@ -1,1 +1,3 @@
-export { MemoryScreen as default } from '@/features/assistant/memory-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('MemoryScreen');

@@ -1,1 +1,3 @@
-export { ChatScreen as default } from '@/features/chat/chat-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('ChatScreen');

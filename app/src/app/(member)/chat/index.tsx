@@ -1,1 +1,3 @@
-export { ChatIndexScreen as default } from '@/features/chat/chat-index-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('ChatIndexScreen');

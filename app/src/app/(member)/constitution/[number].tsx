@@ -1,1 +1,3 @@
-export { VersionScreen as default } from '@/features/constitution/version-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('VersionScreen');

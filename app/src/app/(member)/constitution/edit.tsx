@@ -1,1 +1,3 @@
-export { EditConstitutionScreen as default } from '@/features/constitution/edit-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('EditConstitutionScreen');

@@ -1,1 +1,3 @@
-export { ConstitutionScreen as default } from '@/features/constitution/constitution-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('ConstitutionScreen');

@@ -1,1 +1,3 @@
-export { DeepDiveScreen as default } from '@/features/deep-dives/deep-dive-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('DeepDiveScreen');

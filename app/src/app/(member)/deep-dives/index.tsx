@@ -1,1 +1,3 @@
-export { DeepDivesScreen as default } from '@/features/deep-dives/deep-dives-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('DeepDivesScreen');

@@ -1,1 +1,3 @@
-export { AllEntriesScreen as default } from '@/features/finance/entries/all-entries-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('AllEntriesScreen');

@@ -1,1 +1,3 @@
-export { FinanceScreen as default } from '@/features/finance/overview/finance-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('FinanceScreen');

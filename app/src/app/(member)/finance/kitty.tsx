@@ -1,1 +1,3 @@
-export { KittyScreen as default } from '@/features/finance/kitty-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('KittyScreen');

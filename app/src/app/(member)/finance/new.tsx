@@ -1,1 +1,3 @@
-export { ExpenseFormScreen as default } from '@/features/finance/forms/expense-form-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('ExpenseFormScreen');

@@ -1,1 +1,3 @@
-export { ScheduleMeetingScreen as default } from '@/features/meetings/schedule-meeting-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('ScheduleMeetingScreen');

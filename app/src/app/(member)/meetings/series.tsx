@@ -1,1 +1,3 @@
-export { SeriesScreen as default } from '@/features/meetings/series/series-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('SeriesScreen');

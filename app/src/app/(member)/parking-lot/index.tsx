@@ -1,1 +1,3 @@
-export { ParkingLotScreen as default } from '@/features/parking-lot/parking-lot-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('ParkingLotScreen');

@@ -1,1 +1,3 @@
-export { TimelineScreen as default } from '@/features/updates/timeline/timeline-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('TimelineScreen');

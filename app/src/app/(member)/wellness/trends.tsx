@@ -1,1 +1,3 @@
-export { GroupTrendsScreen as default } from '@/features/wellness/group-trends-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('GroupTrendsScreen');

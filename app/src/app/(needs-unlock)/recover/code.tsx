@@ -1,1 +1,3 @@
-export { RecoveryCodeUnlockScreen as default } from '@/features/recovery/code-unlock-screens';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('RecoveryCodeUnlockScreen');

@@ -1,1 +1,3 @@
-export { RecoveryOptionsScreen as default } from '@/features/recovery/recovery-options-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('RecoveryOptionsScreen');

@@ -1,1 +1,3 @@
-export { StartOverScreen as default } from '@/features/recovery/start-over-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('StartOverScreen');

@@ -1,5 +1,5 @@
-import { CalendarDate, parseDate } from '@internationalized/date';
 import { parse } from 'chrono-node/en';
+import { getPlainDate } from '../../../time/plain-date';
 
 const DEADLINE_PREFIX_PATTERN = /\b(?:by|due|before|until)(?: on| by| the)?:?\s*$/i;
 
@@ -11,9 +11,8 @@ const AMBIGUOUS_DATE_PATTERN = /^(?:0?\d|1[0-2])[/.-](?:0?\d|1[0-2])\b/;
  * `null`. It imports a large parser: keep this module out of Home's bundle.
  */
 export function findDueDate(text: string, meetingDate: string): string | null {
-  const { year, month, day } = parseDate(meetingDate);
   // The parser works in the host's time zone; local noon is on `meetingDate` in every zone.
-  const deadline = parse(text, new Date(year, month - 1, day, 12), { forwardDate: true }).find(
+  const deadline = parse(text, new Date(`${meetingDate}T12:00:00`), { forwardDate: true }).find(
     (result) =>
       DEADLINE_PREFIX_PATTERN.test(text.slice(0, result.index)) &&
       !AMBIGUOUS_DATE_PATTERN.test(result.text) &&
@@ -21,5 +20,5 @@ export function findDueDate(text: string, meetingDate: string): string | null {
   );
   if (!deadline) return null;
   const date = deadline.date();
-  return new CalendarDate(date.getFullYear(), date.getMonth() + 1, date.getDate()).toString();
+  return getPlainDate(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()), 'UTC');
 }

@@ -1,1 +1,3 @@
-export { CorrectExpenseScreen as default } from '@/features/finance/forms/correct-expense-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('CorrectExpenseScreen');

@@ -1,1 +1,3 @@
-export { EntryScreen as default } from '@/features/finance/entries/entry-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('EntryScreen');

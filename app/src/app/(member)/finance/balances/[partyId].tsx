@@ -1,1 +1,3 @@
-export { BalanceScreen as default } from '@/features/finance/entries/balance-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('BalanceScreen');

@@ -1,1 +1,3 @@
-export { EditMeetingScreen as default } from '@/features/meetings/edit-meeting-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('EditMeetingScreen');

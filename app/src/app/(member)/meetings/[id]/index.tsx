@@ -1,1 +1,3 @@
-export { MeetingsScreen as default } from '@/features/meetings/meetings-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('MeetingsScreen');

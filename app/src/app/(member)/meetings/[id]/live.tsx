@@ -1,1 +1,3 @@
-export { MeetingModeScreen as default } from '@/features/meeting-mode/meeting-mode-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('MeetingModeScreen');

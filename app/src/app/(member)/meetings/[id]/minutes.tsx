@@ -1,1 +1,3 @@
-export { MinutesScreen as default } from '@/features/meetings/minutes/minutes-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('MinutesScreen');

@@ -1,1 +1,3 @@
-export { PollScreen as default } from '@/features/polls/poll-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('PollScreen');

@@ -1,1 +1,3 @@
-export { NewPollScreen as default } from '@/features/polls/new-poll-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('NewPollScreen');

@@ -1,1 +1,3 @@
-export { ForumUpdatesScreen as default } from '@/features/updates/forum-updates-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('ForumUpdatesScreen');

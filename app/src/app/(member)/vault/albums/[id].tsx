@@ -1,1 +1,3 @@
-export { AlbumScreen as default } from '@/features/vault/album-screen';
+import { deferScreen } from '@/shell/defer-screen';
+
+export default deferScreen('AlbumScreen');
