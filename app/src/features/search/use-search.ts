@@ -38,7 +38,7 @@ export function useSearch(query: string): ResultGroup[] {
         sync,
         kind,
         terms,
-        handleChange,
+        onChange: handleChange,
         onError: (error) => logError('Search failed', error),
       });
       return search;
