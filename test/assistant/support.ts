@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sendAssistantMessage } from '@forum/core/features/assistant/conversation';
 import { generateVideo } from '@forum/core/features/assistant/generate-video';
 import { organizeUpdate } from '@forum/core/features/assistant/organize-update';
@@ -55,12 +56,12 @@ export function startVideo({ client }: TestMember, sources, prompt = '') {
 }
 
 /** Returns the video's row once it is ready or failed on the member's device. */
-export function waitForVideo({ sync }: TestMember, id: string) {
-  return vi.waitUntil(
-    async () => {
-      const video = await sync.getRow(mediaItems, id);
-      return video?.generationStatus !== 'pending' && video;
-    },
-    { timeout: 50_000 },
-  );
+export async function waitForVideo({ sync }: TestMember, id: string) {
+  // The benchmark runs this outside Vitest, where `vi.waitUntil` throws.
+  const signal = AbortSignal.timeout(50_000);
+  for (;;) {
+    const video = await sync.getRow(mediaItems, id);
+    if (video && video.generationStatus !== 'pending') return video;
+    await sleep(50, undefined, { signal });
+  }
 }
