@@ -2,7 +2,7 @@ import { markThreadRead } from '@forum/core/features/chat/commands';
 import { findUnreadMessages, UNREAD_TABLES, type UnreadMessages } from '@forum/core/features/chat/unread';
 import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
-import { useSync } from '@/data/sync-context';
+import { useSync, useSyncStatus } from '@/data/sync-context';
 import { useExecute } from '@/data/use-action';
 import { useTableQuery } from '@/data/use-table-query';
 import { useExpiryCutoff } from '../use-expiry-cutoff';
@@ -22,7 +22,12 @@ export function useUnreadMessages({ threadId, peerId }: Thread, isAtEnd: boolean
   const expiryCutoff = useExpiryCutoff();
   const isFocused = useIsFocused();
   const isReading = useVisibleThreadId() === threadId && isFocused && isAtEnd;
-  const query = useCallback(() => findUnreadMessages(sync, threadId, expiryCutoff), [sync, threadId, expiryCutoff]);
+  const isBackfilling = useSyncStatus((status) => status.isBackfilling);
+  const query = useCallback(async () => {
+    const result = await findUnreadMessages(sync, threadId, expiryCutoff);
+    // On a new device the unread messages may not have arrived yet, so finding none is not a result.
+    return result === null && isBackfilling ? undefined : result;
+  }, [sync, threadId, expiryCutoff, isBackfilling]);
   const unread = useTableQuery(UNREAD_TABLES, query);
 
   // `undefined` until the first result, which holds what was unread when the thread opened.
