@@ -63,17 +63,20 @@ test('both locks close after five minutes in the background', () => {
 test.each([
   { activity: 'active', isVaultUnlocked: true },
   { activity: 'inactive', isVaultUnlocked: false },
-])('becoming $activity between two 4-minute absences leaves unlocked: $isVaultUnlocked', ({ activity, ...expected }) => {
-  const tab = openUnlockedTab();
+])(
+  'becoming $activity between two 4-minute absences leaves unlocked: $isVaultUnlocked',
+  ({ activity, ...expected }) => {
+    const tab = openUnlockedTab();
 
-  for (let count = 0; count < 2; count++) {
-    tab.setActivity('background');
-    vi.advanceTimersByTime(4 * MINUTE_MS);
-    tab.setActivity(activity);
-  }
+    for (let count = 0; count < 2; count++) {
+      tab.setActivity('background');
+      vi.advanceTimersByTime(4 * MINUTE_MS);
+      tab.setActivity(activity);
+    }
 
-  expect(tab.getState()).toMatchObject(expected);
-});
+    expect(tab.getState()).toMatchObject(expected);
+  },
+);
 
 test('time under a system prompt does not count', () => {
   const tab = openUnlockedTab();

@@ -38,7 +38,7 @@ export function defineSealed<Schema extends z.ZodType>(
 }
 
 /** Upper bound on the characters that the header, nonce and tag add to a ciphertext. */
-export const CIPHERTEXT_OVERHEAD = 160;
+const CIPHERTEXT_OVERHEAD = 160;
 
 /** `<format version>.<key name>.<base64url payload>`. The forum key of epoch N is named `fN`. */
 const CIPHERTEXT_PATTERN = /^1\.(?:f(\d{1,9})|[ap][\w-]{1,100})\.[\w-]{38,}$/;

@@ -8,7 +8,10 @@ const anyDuration = fc.integer({ min: -YEAR_MS, max: YEAR_MS });
 const longDuration = fc.integer({ min: LOCK_TIMEOUT_MS, max: YEAR_MS });
 
 function hasTimedOutAfter(wallElapsedMs: number, monotonicElapsedMs: number) {
-  return hasTimedOut(START, { wallMs: START.wallMs + wallElapsedMs, monotonicMs: START.monotonicMs + monotonicElapsedMs });
+  return hasTimedOut(START, {
+    wallMs: START.wallMs + wallElapsedMs,
+    monotonicMs: START.monotonicMs + monotonicElapsedMs,
+  });
 }
 
 test('the timeout is reached at exactly five minutes', () => {

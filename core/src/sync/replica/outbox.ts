@@ -31,7 +31,7 @@ export interface Outbox {
 
 export const EMPTY_OUTBOX: Outbox = { entries: [], refusedCommands: [] };
 
-export function createOutboxEntry({ registry, memberId }: SyncClientOptions, stored: StoredCommand): OutboxEntry {
+function createOutboxEntry({ registry, memberId }: SyncClientOptions, stored: StoredCommand): OutboxEntry {
   const command = registry.commands.get(stored.name);
   try {
     return { stored, call: command && { command, ...parseArgs(command, stored.args, memberId) } };
