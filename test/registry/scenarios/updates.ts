@@ -16,6 +16,8 @@ export const scenario: Scenario = {
     await sync.execute(saveDraft, { month: '2027-01', revisions: [revision], replacedIds: [] });
     for (const month of ['2027-01', '2027-02', '2027-03']) await sync.execute(shareUpdate, { month, content });
     await sync.execute(editSharedUpdate, { month: '2027-01', content });
+    // Unsharing retracts the month's unsent commands.
+    await sync.waitUntilSynced();
     await sync.execute(unshareUpdate, { month: '2027-02' });
     await sync.execute(deleteUpdate, { month: '2027-03', revisionIds: [] });
   },
