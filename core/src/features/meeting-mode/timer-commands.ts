@@ -50,9 +50,10 @@ async function findCurrentTimer(
   return timer;
 }
 
+/** Turn 0 begins with the meeting, not with a press of Next. */
 function isConcurrentPress(timer: MeetingTimer, actorId: string, issuedAt: string): boolean {
   const elapsedMs = Date.parse(issuedAt) - Date.parse(timer.turnStartedAt);
-  return timer.turnStarterId !== actorId && elapsedMs < CONCURRENT_PRESS_INTERVAL_MS;
+  return timer.turnIndex > 0 && timer.turnStarterId !== actorId && elapsedMs < CONCURRENT_PRESS_INTERVAL_MS;
 }
 
 /** The item that is left becomes complete, and a complete item that is revisited stops being so. */
