@@ -44,5 +44,6 @@ export default {
   // A test that fails before it closes a client leaves that client's timers running.
   forceExit: true,
   maxWorkers: 2,
+  workerIdleMemoryLimit: '1500MB',
   testTimeout: 240_000,
 };

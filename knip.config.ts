@@ -14,7 +14,7 @@ export default {
         'bench/**/{suite,*-process}.ts',
         'dev/ai/encode-slides.ts',
         'test/phone/**/*.test.tsx',
-        'test/phone/support/{environment,server-process,setup,transformer}.{js,ts}',
+        'test/phone/support/{environment,server-process,setup,transformer,yielding-boundary}.{js,ts,tsx}',
       ],
       paths: { '@/*': ['app/src/*'] },
       // Named in the options of the Jest transformer.

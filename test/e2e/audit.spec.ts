@@ -33,7 +33,9 @@ test.describe('audit trail', { tag: '@meetings' }, () => {
     await page.getByRole('button', { name: 'Kind: All kinds' }).click();
     await page.getByRole('radio', { name: 'Member', exact: true }).click();
 
-    await expect(page.getByText(/joined the forum|changed their name/)).toHaveText(['Nora Quillon joined the forum']);
+    await expect(page.getByRole('main').getByText(/joined the forum|changed their name/)).toHaveText([
+      'Nora Quillon joined the forum',
+    ]);
   });
 
   test('scrolls back to the first event', async ({ createForum, openAs }) => {

@@ -24,7 +24,7 @@ test('a second tab shares the sign-in, and takes over the connection when the fi
   const firstTab = await openAs(nora);
   const secondTab = await firstTab.context().newPage();
   await secondTab.goto('/members');
-  await expect(secondTab.getByText('Nora').first()).toBeVisible();
+  await expect(secondTab.getByRole('main').getByText('Nora').first()).toBeVisible();
 
   await firstTab.close();
   await addTestMember(server, nora, 'Idris', { crypto: nodeCrypto });

@@ -17,6 +17,8 @@ jest.mock('expo-video', () => {
   return { VideoView: 'VideoView', useVideoPlayer: jest.fn(() => player) };
 });
 
+jest.mock('@/ui/loading-boundary', () => jest.requireActual('./yielding-boundary').loadingBoundaryModule);
+
 // With a cold cache, a route is compiled while a query waits for it.
 configure({ asyncUtilTimeout: 60_000 });
 
