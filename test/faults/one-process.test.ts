@@ -1,3 +1,3 @@
 import { defineDurabilitySuite } from './support/durability-suite';
 
-defineDurabilitySuite({ serverCount: 1, commandCount: 2000 });
+defineDurabilitySuite({ serverCount: 1, commandCount: 10_000 });
