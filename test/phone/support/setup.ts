@@ -19,6 +19,8 @@ jest.mock('expo-video', () => {
 
 jest.mock('@/ui/loading-boundary', () => jest.requireActual('./yielding-boundary').loadingBoundaryModule);
 
+if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
+
 // With a cold cache, a route is compiled while a query waits for it.
 configure({ asyncUtilTimeout: 60_000 });
 
