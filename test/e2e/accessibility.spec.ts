@@ -6,7 +6,7 @@ import { expectAccessible, expectNoHorizontalOverflow } from './support/accessib
 import { expect, test } from './support/fixtures';
 import { unlockWithPassword } from './support/locks';
 import { listRoutes } from './support/routes';
-import { captureScreens } from './support/screens';
+import { captureScreens, VIEWPORTS } from './support/screens';
 import { enterEmailCode } from './support/sign-up';
 
 const MEMBER_ROUTES_TIMEOUT_MS = 20 * 60_000;
@@ -50,7 +50,7 @@ async function inspectScreen(page, name) {
 }
 
 test.describe('every route', { tag: '@a11y' }, () => {
-  test.use({ viewport: { width: 360, height: 740 } });
+  test.use({ viewport: VIEWPORTS.narrow });
 
   test('is accessible in the demo forum', async ({ server, openAs }) => {
     test.setTimeout(MEMBER_ROUTES_TIMEOUT_MS);

@@ -2,6 +2,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 export const VIEWPORTS = {
+  narrow: { width: 360, height: 740 },
   phone: { width: 390, height: 844 },
   laptop: { width: 1360, height: 860 },
 };
@@ -9,7 +10,7 @@ export const VIEWPORTS = {
 /** A resize takes several renders to settle, and no event marks the last one. */
 const LAYOUT_DELAY_MS = 400;
 
-/** Writes `NAME-{phone,laptop}-{light,dark}.png` to `SCREENSHOT_DIRECTORY`. Does nothing if that variable is unset. */
+/** Writes `NAME-VIEWPORT-{light,dark}.png` to `SCREENSHOT_DIRECTORY`. Does nothing if that variable is unset. */
 export async function captureScreens(page: Page, name: string): Promise<void> {
   const outputDirectory = process.env.SCREENSHOT_DIRECTORY;
   if (!outputDirectory) return;
