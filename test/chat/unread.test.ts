@@ -1,4 +1,4 @@
-import { markThreadRead } from '@forum/core/features/chat/commands';
+import { deleteMessage, markThreadRead } from '@forum/core/features/chat/commands';
 import { readMarkers } from '@forum/core/features/chat/tables';
 import { getThreadId } from '@forum/core/features/chat/threads';
 import { findUnreadMessages, listThreadSummaries } from '@forum/core/features/chat/unread';
@@ -41,6 +41,17 @@ test('reading one thread leaves the others unread', async () => {
     forumThread: { unreadCount: 0 },
     directThreads: [{ unreadCount: 1 }],
   });
+});
+
+test('a thread whose last read message is deleted shows the message before it', async () => {
+  const [nora, idris] = await createForumWithMessage();
+  const id = await sendText(idris, 'Withdrawn');
+  await readThread(nora, null);
+
+  await executeAndSync(nora, deleteMessage, { id });
+
+  const { forumThread } = await listThreadSummaries(nora.sync, Date.now());
+  expect(forumThread.lastMessage).toMatchObject({ body: 'To all' });
 });
 
 test('a thread read on one device is read on the member’s other device', async () => {

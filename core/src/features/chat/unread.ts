@@ -25,11 +25,15 @@ export interface ThreadSummary {
 type MessageQuery = PageQuery<typeof messages>;
 
 /** Without a marker, the messages from before the member joined count as read. */
-async function buildUnreadQuery(sync: SyncClient, threadId: string, serverTime: number): Promise<MessageQuery> {
+async function getLastReadSequence(sync: SyncClient, threadId: string): Promise<number> {
   const [marker] = await sync.listRows(readMarkers, { threadId });
+  return marker?.lastReadSequence ?? (await sync.getRow(members, sync.memberId))?.sequence ?? 0;
+}
+
+async function buildUnreadQuery(sync: SyncClient, threadId: string, serverTime: number): Promise<MessageQuery> {
   return {
     partition: threadId,
-    after: marker?.lastReadSequence ?? (await sync.getRow(members, sync.memberId))?.sequence,
+    after: await getLastReadSequence(sync, threadId),
     limit: MAX_UNREAD_COUNT,
     filter: (message) => message.senderId !== sync.memberId && !isMessageExpired(message, serverTime),
   };
@@ -61,10 +65,20 @@ export async function countUnreadMessages(sync: SyncClient, serverTime: number):
   return unreadCount;
 }
 
+/** Looks first from the read marker on: Home's unread count has already loaded that range. */
+async function findLastMessage(sync: SyncClient, threadId: string, serverTime: number): Promise<Message | undefined> {
+  const query: MessageQuery = {
+    partition: threadId,
+    limit: 1,
+    filter: (message) => !isMessageExpired(message, serverTime),
+  };
+  const { rows } = await sync.readPage(messages, { ...query, after: (await getLastReadSequence(sync, threadId)) - 1 });
+  return rows[0] ?? (await sync.readPage(messages, query)).rows[0];
+}
+
 async function summarizeThread(sync: SyncClient, peerId: string | null, serverTime: number): Promise<ThreadSummary> {
   const threadId = getThreadId(sync.memberId, peerId);
-  const filter = (message: Message): boolean => !isMessageExpired(message, serverTime);
-  const [lastMessage] = (await sync.readPage(messages, { partition: threadId, limit: 1, filter })).rows;
+  const lastMessage = await findLastMessage(sync, threadId, serverTime);
   return { peerId, threadId, lastMessage, unreadCount: await countThreadUnread(sync, threadId, serverTime) };
 }
 
