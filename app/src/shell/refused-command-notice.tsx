@@ -3,8 +3,6 @@ import { useInlineRefusalIds } from '@/data/inline-refusals';
 import { useSync, useSyncStatus } from '@/data/sync-context';
 import { useAction } from '@/data/use-action';
 import { useCopyText } from '@/data/use-copy-text';
-import { useFailedMessages } from '@/features/chat/use-failed-messages';
-import { useVisibleThreadId } from '@/features/chat/use-visible-thread-id';
 import { Button } from '@/ui/button';
 import { Row, Stack } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
@@ -14,9 +12,7 @@ import { Text } from '@/ui/text';
 export function RefusedCommandNotice(): ReactElement | null {
   const sync = useSync();
   const refusedCommands = useSyncStatus((status) => status.refusedCommands);
-  // The thread on screen shows its own refused messages.
-  const idsInThread = useFailedMessages(useVisibleThreadId()).map(({ id }) => id);
-  const inlineIds = [...idsInThread, ...useInlineRefusalIds()];
+  const inlineIds = useInlineRefusalIds();
   const [command, ...laterCommands] = refusedCommands.filter(({ id }) => !inlineIds.includes(id));
   const copyText = useCopyText();
   const dismissal = useAction((commandId: string) => sync.dismissRefusedCommand(commandId));

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useIsLaptop } from '@/ui/use-is-laptop';
 import { ThreadListScreen } from './thread-list-screen';
 
-/** Serves `/chat`. It does not import the thread's screen: code that two routes share is downloaded with Home. */
+/** Serves `/chat`. A laptop opens the forum channel beside the list. */
 export function ChatIndexScreen(): ReactElement {
   return useIsLaptop() ? <Redirect href={getThreadPath(null)} /> : <ThreadListScreen />;
 }
