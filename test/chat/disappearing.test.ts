@@ -1,7 +1,10 @@
 import { addReaction, setThreadRetention } from '@forum/core/features/chat/commands';
+import { evictExpiredMessages } from '@forum/core/features/chat/offline-expiry';
+import { messageReactions, messages } from '@forum/core/features/chat/tables';
 import { readThreadWindow, UNSENT_RANGE } from '@forum/core/features/chat/thread-window';
 import { FORUM_THREAD_ID } from '@forum/core/features/chat/threads';
 import { countUnreadMessages } from '@forum/core/features/chat/unread';
+import { mediaItems } from '@forum/core/features/media/tables';
 import { DAY_MS, HOUR_MS } from '@forum/core/time/plain-date';
 import { afterAll, afterEach, describe, expect, test } from 'vitest';
 import { createOfflineNetwork, createTestForum, restartTestMember } from '../support/forum';
@@ -94,5 +97,35 @@ describe('a device that has not received the erasure', () => {
     await queueText(offlineNora, 'Unsent');
 
     expect((await readTomorrow(offlineNora)).entries).toMatchObject([{ message: { body: 'Unsent' } }]);
+  });
+});
+
+describe('eviction on a device', () => {
+  test('removes an expired message with its reactions and media row from storage', async () => {
+    const nora = await createForumWithExpiringMessage();
+
+    await evictExpiredMessages(nora.sync, Date.now() + DAY_MS);
+
+    const { sync } = await restartTestMember(server, nora, { network: createOfflineNetwork(server) });
+    const tableRows = await Promise.all([messages, messageReactions, mediaItems].map((table) => sync.listRows(table)));
+    expect(tableRows).toMatchObject([[{ body: 'Before' }, { body: 'Reply' }], [], []]);
+  });
+
+  test('keeps an unexpired message and returns its expiry time', async () => {
+    const { sync } = await createForumWithExpiringMessage();
+
+    const nextExpiryTime = await evictExpiredMessages(sync, Date.now() + 23 * HOUR_MS);
+
+    const [, message] = await sync.listRows(messages);
+    expect(message).toMatchObject({ body: 'Expiring', expiresAt: new Date(nextExpiryTime).toISOString() });
+  });
+
+  test('does not disturb the server’s later deletion', async () => {
+    const nora = await createForumWithExpiringMessage();
+    await evictExpiredMessages(nora.sync, Date.now() + DAY_MS);
+
+    await runErasureAfter(DAY_MS);
+
+    expect(await listBodies(nora)).toEqual(['Before', 'Reply']);
   });
 });

@@ -1,4 +1,5 @@
 import type { ComponentType, ReactElement } from 'react';
+import { OfflineExpiryTask } from '@/features/chat/offline-expiry-task';
 import { UnsentWorkWarning } from '@/features/locks/unsent-work-warning';
 import { MediaCacheTask } from '@/features/media/media-cache-task';
 import { CalendarSync } from '@/features/meetings/calendar/calendar-sync';
@@ -17,6 +18,7 @@ const TASKS: readonly ComponentType[] = [
   StoragePersistenceRequest,
   UnsentWorkWarning,
   MediaCacheTask,
+  OfflineExpiryTask,
   CalendarSync,
   NotificationTask,
   MembershipEndToast,

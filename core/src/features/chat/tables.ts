@@ -32,7 +32,7 @@ export const messages = defineTable('messages', {
     body: defineSealed(messageBodySchema, { key: getThreadKeyScope }),
     sentAt: instantSchema,
     editedAt: instantSchema.nullable(),
-    /** An offline device keeps an expired row, so every reader filters with `isMessageExpired`. */
+    /** An expired row is erased up to a minute late, so every reader filters with `isMessageExpired`. */
     expiresAt: instantSchema.nullable(),
     /** A quote is looked up when shown and never copied, so it disappears with its message. */
     replyToId: idSchema.nullable(),

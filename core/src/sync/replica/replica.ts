@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit/predicate';
 import { DeviceStorageError, RefusalError } from '../errors';
 import type { BackfillFrame, ChangesFrame } from '../protocol';
 import type { SyncClientOptions } from '../sync-client-types';
-import type { AnyTable, RawRow } from '../table';
+import { getPartition, type AnyTable, type RawRow } from '../table';
 import { advanceBackfill, advanceCheckpoint, CHECKPOINT_KEY, type Checkpoint } from './checkpoint';
 import { ConfirmedRows } from './confirmed-rows';
 import {
@@ -16,6 +16,7 @@ import {
 } from './outbox';
 import { Overlay } from './overlay';
 import { isRowVisible } from './segment';
+import { getSegmentKey } from './segment-keys';
 import { SegmentStore, type ChangedSegments, type RowEdits } from './segment-store';
 
 interface ReplicaHandlers {
@@ -89,6 +90,25 @@ export class Replica {
         refusedCommands: this.outbox.refusedCommands.filter(({ id }) => id !== commandId),
       });
       await this.replayOutbox([]);
+    });
+  }
+
+  evictRows(rows: readonly { table: AnyTable; id: string }[]): Promise<void> {
+    return this.runExclusive(async () => {
+      const removals: RowEdits['removals'] = [];
+      const segmentKeys: string[] = [];
+      for (const { table, id } of rows) {
+        const row = await this.confirmed.findPagedRow(table, id);
+        if (!row) continue;
+        const locator = { id, sequence: row.sequence, partition: getPartition(table, row) };
+        removals.push([table.name, locator]);
+        segmentKeys.push(getSegmentKey(table, locator));
+      }
+      // Another tab may have written these segments without its broadcast having arrived.
+      await this.store.invalidateSegments(segmentKeys);
+      const segments = await this.store.writeRows({ removals, rows: [] }, [], false);
+      this.handlers.onStored(segments);
+      await this.replayOutbox(segments);
     });
   }
 
