@@ -3,7 +3,7 @@ import { registry as productRegistry } from '@forum/core/registry';
 import { SYNC_PATH } from '@forum/core/sync/protocol';
 import type { Registry } from '@forum/core/sync/registry';
 import type { FastifyInstance } from 'fastify';
-import { authenticateSocket } from './accounts/authentication';
+import { authenticateSocket, findDisconnections } from './accounts/authentication';
 import { createJobPool } from './ai/job-pool';
 import { registerAppLinkRoutes } from './http/app-link-routes';
 import { createHttpApp } from './http/create-http-app';
@@ -46,6 +46,7 @@ export async function createServer(parts: ServerParts, registry: Registry = prod
     logger,
     effects: serverFeatures.flatMap((feature) => feature.createEffects?.(services) ?? []),
     authenticate: (token) => authenticateSocket(services, token),
+    findDisconnections: (deviceIds) => findDisconnections(db, deviceIds),
     observeCommand: metrics.observeCommand,
   });
   const videoJobs = createJobPool(settings.AI_MAX_VIDEO_JOBS, logger);

@@ -3,7 +3,11 @@ import { replaceKeys } from '@forum/core/features/devices/operations';
 import { listDevicesRoute, signOutDeviceRoute } from '@forum/core/features/devices/routes';
 import { startOver } from '@forum/core/features/recovery/key-operations';
 import { createRecoveryCode, unlockWithRecoveryCode } from '@forum/core/features/recovery/password-operations';
+import { KEY_ID_LENGTH } from '@forum/core/keys/keyring';
+import { getKeyName } from '@forum/core/keys/sealing-key';
 import { afterAll, describe, expect, it } from 'vitest';
+import { createNodeNetwork } from '../../dev/node-platform';
+import { queueText } from '../chat/support';
 import {
   createOfflineNetwork,
   createTestForum,
@@ -39,6 +43,29 @@ const withDeviceName = (name) => ({ overridePlatform: () => ({ name }) });
 function signOutDevice(caller, device) {
   const { deviceId } = device.client.session.getRecord();
   return caller.client.api.call(signOutDeviceRoute, { params: { deviceId } });
+}
+
+/** A network whose sockets hold command frames back until `releaseCommands` is called. */
+function createHoldingNetwork() {
+  const network = createNodeNetwork(server.url);
+  const heldSends = [];
+  let isHolding = true;
+  return {
+    ...network,
+    heldSends,
+    openSocket(url, handlers) {
+      const socket = network.openSocket(url, handlers);
+      const isHeld = (text) => isHolding && JSON.parse(text).type === 'command';
+      return {
+        ...socket,
+        send: (text) => (isHeld(text) ? heldSends.push(() => socket.send(text)) : socket.send(text)),
+      };
+    },
+    releaseCommands() {
+      isHolding = false;
+      for (const send of heldSends) send();
+    },
+  };
 }
 
 describe('a new sign-in', () => {
@@ -78,6 +105,16 @@ describe('signing a device out', () => {
 
     await waitForPhase(await restartTestMember(server, offlinePhone), 'signed-out');
     expect(await ann.platform.storage.listKeys('')).toEqual([]);
+  });
+
+  it('closes its socket even if the revoking process sent no notification', async () => {
+    const [ann] = await createForum();
+
+    await server.db.pool.query('update devices set revoked_at = now() where id = $1', [
+      ann.client.session.getRecord().deviceId,
+    ]);
+
+    await waitForPhase(ann, 'signed-out');
   });
 
   it('is refused for another member’s device', async () => {
@@ -121,6 +158,22 @@ describe('replacing the keys of a stolen device', () => {
 
     expect(await listSharedTexts(ben)).toEqual(['Before', 'After']);
     expect(await decryptSharedTexts(server, ann.sync.forumId, stolenIdentities, [publicKey])).toEqual(['Before']);
+  });
+
+  it('has a direct message in flight sealed again for the new key', async () => {
+    const [ann, ben] = await createForum();
+    const network = createHoldingNetwork();
+    const sender = await restartTestMember(server, ann, { network });
+    const id = await queueText(sender, 'In flight', { recipientId: ben.memberId });
+    await expect.poll(() => network.heldSends).not.toHaveLength(0);
+
+    await replaceKeys(ben.client.session, PASSWORD_CHANGE);
+    network.releaseCommands();
+    await sender.sync.waitUntilSynced();
+
+    const [{ publicKey }] = await copyIdentities(ben);
+    const { rows } = await server.db.pool.query('select body from messages where id = $1', [id]);
+    expect(getKeyName(rows[0].body)).toContain(publicKey.slice(0, KEY_ID_LENGTH));
   });
 
   it.each(['account', 'pair'])('carries values under the %s key over', async (keyType) => {

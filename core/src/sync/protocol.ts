@@ -6,7 +6,10 @@ export const SYNC_PATH = '/api/sync';
 export const PROTOCOL_VERSION = 1;
 export const MAX_FRAME_BYTES = 16 * 1024 * 1024;
 
-/** A row's `sequence` is `version * MAX_CHANGES_PER_COMMIT + index of the change`. Part of the stored format. */
+/**
+ * A row's `sequence` is `version * MAX_CHANGES_PER_COMMIT + index among the commit's new rows`, so only changes that
+ * create a row count. Part of the stored format.
+ */
 export const MAX_CHANGES_PER_COMMIT = 65_536;
 
 /** A position in a forum's history. `commitId` tells a restored database from the one that issued the cursor. */
@@ -27,7 +30,14 @@ export const clientFrameSchema = z.discriminatedUnion('type', [
     /** The head of the outbox, whose receipt may have been lost. */
     pendingCommandId: idSchema.nullable(),
   }),
-  z.object({ type: z.literal('command'), id: idSchema, name: z.string().max(100), args: z.unknown() }),
+  z.object({
+    type: z.literal('command'),
+    id: idSchema,
+    name: z.string().max(100),
+    args: z.unknown(),
+    /** Sent with values under a pair key: the newest version among the device's `members` rows when it sealed them. */
+    membersVersion: z.int().min(0).optional(),
+  }),
   z.object({ type: z.literal('backfill'), table: z.string().max(100), before: z.int().min(0) }),
   /** With `flush`, the server sends everything committed so far before it answers. */
   z.object({ type: z.literal('ping'), id: z.int(), flush: z.boolean() }),

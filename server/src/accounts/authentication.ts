@@ -1,8 +1,10 @@
 import type { Membership } from '@forum/core/features/accounts/routes';
 import type { Access } from '@forum/core/http/route';
+import { sql } from 'kysely';
+import type { Database } from '../db/database';
 import { HttpError } from '../http/http-error';
 import type { ServerServices } from '../server-context';
-import type { SocketAuthentication } from '../sync/engine-types';
+import type { DeviceDisconnection, SocketAuthentication } from '../sync/engine-types';
 import { findDevice } from './devices';
 import { findActiveMembership } from './memberships';
 import { verifyToken, type TokenSubject } from './tokens';
@@ -33,6 +35,14 @@ async function authenticateToken(services: ServerServices, token: string): Promi
 export async function authenticateSocket(services: ServerServices, token: string): Promise<SocketAuthentication> {
   const authentication = await authenticateToken(services, token);
   return 'failure' in authentication || authentication.isUnlocked ? authentication : { failure: 'token-expired' };
+}
+
+/** Returns those of `deviceIds` that were revoked or had their tokens voided. */
+export async function findDisconnections(db: Database, deviceIds: string[]): Promise<DeviceDisconnection[]> {
+  const query = sql<DeviceDisconnection>`
+    select id as device_id, case when revoked_at is null then 'token-expired' else 'device-revoked' end as reason
+    from devices where id = any(${deviceIds}) and (revoked_at is not null or expired_at is not null)`;
+  return (await query.execute(db.kysely)).rows;
 }
 
 /** Rejects with `HttpError` unless the bearer token in `authorizationHeader` grants `access`. */

@@ -44,6 +44,11 @@ export class Connection implements Subscriber {
     });
   }
 
+  /** `undefined` until the socket is authenticated. */
+  get deviceId(): string | undefined {
+    return this.identity?.deviceId;
+  }
+
   deliverDelta(delta: Delta, receipt?: Receipt): void {
     if (!this.viewer) return;
     const viewer = advanceViewer(this.viewer, delta);

@@ -58,6 +58,8 @@ export interface SyncEngineOptions {
   clock: Clock;
   logger: FastifyBaseLogger;
   authenticate: (token: string) => Promise<SocketAuthentication>;
+  /** Returns those of `deviceIds` that `authenticate` would no longer accept, whatever their token. */
+  findDisconnections: (deviceIds: string[]) => Promise<DeviceDisconnection[]>;
   observeCommand?: (outcome: CommandOutcome, durationMs: number) => void;
 }
 

@@ -65,7 +65,14 @@ export async function createSyncEngine(options: SyncEngineOptions): Promise<Sync
   const channels = new ForumChannels(dependencies);
   await bus.listen();
 
+  /** Finds revocations whose notification was lost, as when a process dies between its update and its NOTIFY. */
+  async function pollDevices(): Promise<void> {
+    const deviceIds = [...connections].flatMap(({ deviceId }) => deviceId ?? []);
+    if (deviceIds.length > 0) (await options.findDisconnections(deviceIds)).forEach(closeDeviceSockets);
+  }
+
   const pollTimer = setInterval(() => {
+    pollDevices().catch((error: unknown) => logger.warn({ err: error }, 'Polling devices failed'));
     channels.pollHeads().catch((error: unknown) => logger.warn({ err: error }, 'Polling forum versions failed'));
   }, POLL_INTERVAL_MS);
   const livenessTimer = setInterval(() => {

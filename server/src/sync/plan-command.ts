@@ -38,14 +38,28 @@ function requireCurrentKeys({ sealedArgs }: ParsedArgs, { actor, forum }: Comman
   }
 }
 
+/** Every commit that changes a member's public key also writes their `members` row. */
+async function requireCurrentPairKeys(
+  { sealedArgs }: ParsedArgs,
+  { read, actor }: CommandContext,
+  membersVersion: number,
+): Promise<void> {
+  for (const sealedArg of sealedArgs) {
+    const scope = getKeyScope(sealedArg, actor.id);
+    const recipient = typeof scope === 'object' ? await read.getRow(members, scope.pairWith) : undefined;
+    if (recipient && recipient.version > membersVersion) throw new RetryError('stale-key');
+  }
+}
+
 async function runCommand(
   command: Command,
   effects: readonly CommandEffect[],
   context: CommandContext,
-  input: unknown,
+  { args, membersVersion }: CommandFrame,
 ): Promise<CommitPlan> {
-  const parsed = parseOrRefuse(command, input, context.actor.id);
+  const parsed = parseOrRefuse(command, args, context.actor.id);
   requireCurrentKeys(parsed, context);
+  if (membersVersion !== undefined) await requireCurrentPairKeys(parsed, context, membersVersion);
   const changes = await command.run(context, parsed.args);
 
   const plans: CommitPlan[] = [{ changes }];
@@ -71,7 +85,7 @@ export async function planCommand(
 
   const context = { read, actor, forum, now };
   try {
-    return await runCommand(command, effects, context, frame.args);
+    return await runCommand(command, effects, context, frame);
   } catch (error) {
     if (error instanceof RefusalError || error instanceof RetryError || error instanceof ReadFailureError) throw error;
     // Planning is deterministic, so a retry would block the device's outbox for ever. A refusal keeps the text.

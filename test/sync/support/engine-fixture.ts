@@ -22,8 +22,17 @@ const registry = createRegistry([fixtureFeature]);
 /** The engine on a bare WebSocket server. A token is the id of the user, the device and the member. */
 async function startEngine(db) {
   const authenticate = async (token) => ({ userId: token, deviceId: token });
+  const findDisconnections = async () => [];
   const logger = pino({ level: 'error' });
-  const engine = await createSyncEngine({ db, registry, effects: [], clock: Date, logger, authenticate });
+  const engine = await createSyncEngine({
+    db,
+    registry,
+    effects: [],
+    clock: Date,
+    logger,
+    authenticate,
+    findDisconnections,
+  });
   const server = new WebSocketServer({ host: '127.0.0.1', port: 0, maxPayload: MAX_FRAME_BYTES });
   server.on('connection', (socket) => engine.acceptSocket(socket.on('error', () => undefined)));
   await once(server, 'listening');

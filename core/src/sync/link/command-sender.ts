@@ -5,7 +5,7 @@ import { MAX_FRAME_BYTES, type CommandFrame, type Receipt } from '../protocol';
 import type { OutboxEntry } from '../replica/outbox';
 import type { Replica } from '../replica/replica';
 import type { SyncClientOptions } from '../sync-client-types';
-import { forums } from '../system-tables';
+import { forums, members } from '../system-tables';
 import { getBackoffDelay } from './backoff';
 import { findRetractingCall } from './retraction';
 
@@ -111,13 +111,19 @@ export class CommandSender {
     const { sealer, memberId } = this.options;
     refuseUnless(head.call, 'It was written in another version of the app.');
     const call = findRetractingCall(head.call, this.replica.outbox.entries.slice(1)) ?? head.call;
+    const hasRecipient = call.sealedArgs.some((sealedArg) => typeof getKeyScope(sealedArg, memberId) === 'object');
+    const membersVersion = hasRecipient ? this.getMembersVersion() : undefined;
     const args = await sealArgs(call, sealer, memberId).catch((cause: unknown) => {
-      const hasRecipient = call.sealedArgs.some((sealedArg) => typeof getKeyScope(sealedArg, memberId) === 'object');
       throw hasRecipient ? new RefusalError('That member can no longer be reached in the forum.', { cause }) : cause;
     });
-    const frame: CommandFrame = { type: 'command', id: head.stored.id, name: call.command.name, args };
+    const frame: CommandFrame = { type: 'command', id: head.stored.id, name: call.command.name, args, membersVersion };
     const frameBytes = new TextEncoder().encode(JSON.stringify(frame)).length;
     refuseUnless(frameBytes <= MAX_FRAME_BYTES, 'It is too large to send.');
     return frame;
+  }
+
+  /** Call before sealing: the views change only after the sealer has loaded the keys that came with them. */
+  private getMembersVersion(): number {
+    return Math.max(0, ...(this.replica.views.get(members) ?? []).map(({ version }) => version));
   }
 }

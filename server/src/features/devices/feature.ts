@@ -45,6 +45,8 @@ const replaceKeys = defineRouteHandler(replaceKeysRoute, async (context, { body,
       const changes = [
         ...(await planKeyRotation(forumContext, rotation, memberIds)),
         updateRow(forums, membership.forumId, { keyRotationRequired: true }),
+        // The row's new version makes a direct message in flight be sealed again, for the new public key.
+        updateRow(members, membership.memberId, {}),
       ];
       return { changes, inTransaction: replacement.storeKeys };
     });
