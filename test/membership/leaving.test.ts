@@ -2,9 +2,11 @@ import { invites } from '@forum/core/features/forum/tables';
 import { handOverOffice, updateForum } from '@forum/core/features/membership/commands';
 import { closeForum, leaveForum, removeMember } from '@forum/core/features/membership/operations';
 import { deleteAccount } from '@forum/core/features/my-data/account-deletion';
+import { MAX_CHANGES_PER_COMMIT } from '@forum/core/sync/protocol';
 import { auditEvents, forums, members } from '@forum/core/sync/system-tables';
 import { afterAll, describe, expect, it } from 'vitest';
 import { inviteAndJoin } from '../../dev/headless-forum';
+import { sendText } from '../chat/support';
 import { dumpDatabase } from '../support/database-dump';
 import { createTestForum, createTestUser, restartTestMember, TEST_PASSWORD } from '../support/forum';
 import { startTestServer } from '../support/server';
@@ -83,6 +85,21 @@ describe('leaving', () => {
 
     expect(getPhase(ben)).toBe('no-forum');
     await expect.poll(() => ann.sync.listRows(forums)).toMatchObject([{ epoch: 2, keyRotationRequired: false }]);
+  });
+
+  it('erases more rows than one commit may create', async () => {
+    const [ann, ben] = await createForum();
+    await ann.client.close();
+    await server.db.pool.query(
+      `insert into messages (forum_id, id, version, sequence, thread_id, sender_id, body, sent_at, reactor_ids)
+       select forum_id, gen_random_uuid(), version, sequence + copy_index, thread_id, sender_id, '', sent_at, reactor_ids
+       from messages, generate_series(1, $2) copy_index where id = $1`,
+      [await sendText(ben, 'Copied'), MAX_CHANGES_PER_COMMIT],
+    );
+
+    await leaveForum(ben.client.session, { erasesContent: true });
+
+    expect((await server.db.pool.query('select from messages where sender_id = $1', [ben.memberId])).rowCount).toBe(0);
   });
 
   it('is refused for the Moderator', async () => {

@@ -1,4 +1,5 @@
 import { applyChange, type Change } from '@forum/core/sync/changes';
+import { refuseUnless } from '@forum/core/sync/errors';
 import { MAX_CHANGES_PER_COMMIT, type Cursor } from '@forum/core/sync/protocol';
 import { getPartition, type AnyTable, type Audience, type RawRow } from '@forum/core/sync/table';
 import type { Pool } from 'pg';
@@ -36,14 +37,17 @@ async function readStoredRows(pool: Pool, forumId: string, changes: readonly Cha
 /** Reduces `changes` to one transition per row, because one SQL statement can write a row only once. */
 function foldChanges(changes: readonly Change[], storedRows: Map<string, RawRow>, version: number): RowTransition[] {
   const transitions = new Map<string, RowTransition>();
-  changes.forEach((change, index) => {
+  let newRowCount = 0;
+  for (const change of changes) {
     const key = getRowKey(change.table, change.id);
     const before = storedRows.get(key);
     const transition = transitions.get(key) ?? { table: change.table, before, after: before };
-    const sequence = before?.sequence ?? version * MAX_CHANGES_PER_COMMIT + index;
-    transition.after = applyChange(transition.after, change, { version, sequence });
-    transitions.set(key, transition);
-  });
+    const sequence = before?.sequence ?? version * MAX_CHANGES_PER_COMMIT + newRowCount;
+    const after = applyChange(transition.after, change, { version, sequence });
+    if (after && !transition.after) newRowCount += 1;
+    transitions.set(key, { ...transition, after });
+  }
+  refuseUnless(newRowCount <= MAX_CHANGES_PER_COMMIT, 'That adds too much at once.');
   return [...transitions.values()];
 }
 

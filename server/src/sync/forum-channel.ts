@@ -1,6 +1,6 @@
 import type { Reader } from '@forum/core/sync/command';
-import { RefusalError, refuseUnless } from '@forum/core/sync/errors';
-import { MAX_CHANGES_PER_COMMIT, type AccessEndReason, type Cursor, type Receipt } from '@forum/core/sync/protocol';
+import { RefusalError } from '@forum/core/sync/errors';
+import type { AccessEndReason, Cursor, Receipt } from '@forum/core/sync/protocol';
 import { isInvalidDataError } from '../db/errors';
 import { encodeAnnouncement, getAnnouncedDelta, type Announcement } from './announcement';
 import { buildCommit } from './build-commit';
@@ -94,7 +94,6 @@ export class ForumChannel {
     const { commitId, actorId, sender } = request;
     const plan = await request.createPlan({ read: this.read, now: new Date(clock.now()).toISOString() });
     if (!plan) return true;
-    refuseUnless(plan.changes.length <= MAX_CHANGES_PER_COMMIT, 'That changes too much at once.');
 
     const version = (this.head?.version ?? 0) + 1;
     const refusal = plan.refusal ?? null;

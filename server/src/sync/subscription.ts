@@ -11,6 +11,9 @@ import type { ForumHistory } from './history';
 /** A device further behind than this rebuilds, newest rows first, instead of catching up in one piece. */
 const MAX_CATCH_UP_VERSIONS = 25_000;
 
+/** Removals travel in one frame, which must not outlast the heartbeat on a slow link. Beyond this, a device rebuilds. */
+const MAX_CATCH_UP_REMOVALS = 10_000;
+
 export interface Viewer {
   actor: Member;
   forum: Forum;
@@ -71,7 +74,8 @@ export async function readCatchUp(
   } else if (cursor && isSameGeneration && channel.head.version - cursor.version <= MAX_CATCH_UP_VERSIONS) {
     const delta = await history.readChanges(forumId, cursor.version, getAudienceIds({ actor, forum }));
     const viewer = advanceViewer({ actor, forum }, delta);
-    if (viewer.actor.active && getGeneration(viewer) === generation) return { viewer, delta, isRebuild: false };
+    const canCatchUp = getGeneration(viewer) === generation && delta.removals.length <= MAX_CATCH_UP_REMOVALS;
+    if (viewer.actor.active && canCatchUp) return { viewer, delta, isRebuild: false };
   }
 
   const delta = await history.readSnapshot(forumId);
