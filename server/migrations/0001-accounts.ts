@@ -32,6 +32,13 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       expires_at timestamptz not null
     );
 
+    create table account_notices (
+      id uuid primary key,
+      encrypted_mail text not null,
+      created_at timestamptz not null,
+      last_attempt_at timestamptz not null
+    );
+
     create table rate_limits (
       key varchar(255) primary key,
       points integer not null default 0,

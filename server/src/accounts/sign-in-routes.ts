@@ -59,7 +59,12 @@ const signUp = defineRouteHandler(signUpRoute, async (context, { body, request }
 /** Returns the id of the new device, and tells the account's owner about it. */
 async function recordSignIn(services: ServerServices, user: User, deviceName: string): Promise<string> {
   const deviceId = await createDevice(services, user.id, deviceName);
-  sendAccountNotice(services, user, 'New sign-in to Private Forum', `Your account was signed in on: ${deviceName}.`);
+  await sendAccountNotice(
+    services,
+    user,
+    'New sign-in to Private Forum',
+    `Your account was signed in on: ${deviceName}.`,
+  );
   return deviceId;
 }
 

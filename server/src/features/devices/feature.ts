@@ -4,7 +4,8 @@ import { MEMBERSHIP_CHANGED_MESSAGE, planKeyRotation } from '@forum/core/feature
 import { updateRow } from '@forum/core/sync/changes';
 import { refuseUnless } from '@forum/core/sync/errors';
 import { forums, members } from '@forum/core/sync/system-tables';
-import { auditAccountAction, sendAccountNotice } from '../../accounts/account-notices';
+import { auditAccountAction } from '../../accounts/account-audit';
+import { sendAccountNotice } from '../../accounts/account-notices';
 import { findDevice, revokeDevice } from '../../accounts/devices';
 import { ACCOUNT_CHANGED_MESSAGE, prepareKeyReplacement } from '../../accounts/key-replacement';
 import { findActiveMembership } from '../../accounts/memberships';
@@ -55,7 +56,7 @@ const replaceKeys = defineRouteHandler(replaceKeysRoute, async (context, { body,
   }
 
   const event = 'A device was reported stolen. Your password was changed, and your other devices must sign in again.';
-  sendAccountNotice(context, user, 'A Private Forum device was reported stolen', event);
+  await sendAccountNotice(context, user, 'A Private Forum device was reported stolen', event);
   return replacement.completeReplacement();
 });
 

@@ -47,7 +47,7 @@ const deleteAccount = defineRouteHandler(deleteAccountRoute, async (context, { b
   if (membership) await endMembership(context, membership, { action: accountDeleted, erasesContent, handsOver: false });
   await unlinkFormerMemberships(context, userId);
   await deleteUser(context, userId);
-  sendAccountNotice(
+  await sendAccountNotice(
     context,
     user,
     'Your Private Forum account was deleted',

@@ -8,7 +8,8 @@ import {
 } from '@forum/core/features/recovery/routes';
 import { FieldError } from '@forum/core/http/errors';
 import { refuseUnless } from '@forum/core/sync/errors';
-import { auditAccountAction, sendAccountNotice } from '../../accounts/account-notices';
+import { auditAccountAction } from '../../accounts/account-audit';
+import { sendAccountNotice } from '../../accounts/account-notices';
 import { findDevice } from '../../accounts/devices';
 import { redeemEmailCode } from '../../accounts/email-codes';
 import { issueGrant } from '../../accounts/grants';
@@ -73,7 +74,7 @@ const setPassword = defineRouteHandler(setPasswordRoute, async (context, { body,
   }
   const values = { ...(await hashCredentials(body)), startOverAt: null };
   const user = await updateWraps(context.db, userId, body.keyVerifier, values);
-  sendAccountNotice(context, user, 'Your Private Forum password was changed', 'Your account has a new password.');
+  await sendAccountNotice(context, user, 'Your Private Forum password was changed', 'Your account has a new password.');
   await auditAccountAction(context, userId, passwordChanged);
   return issueGrant(context, user, deviceId);
 });
@@ -83,7 +84,7 @@ const setRecoveryCode = defineRouteHandler(setRecoveryCodeRoute, async (context,
   const values = { recoverySecretHash: hashVerifier(body.recoverySecret), recoveryWrap: body.recoveryWrap };
   const user = await updateWraps(context.db, userId, body.keyVerifier, values);
   const event = 'A recovery code was made for your account. Any earlier one no longer works.';
-  sendAccountNotice(context, user, 'New Private Forum recovery code', event);
+  await sendAccountNotice(context, user, 'New Private Forum recovery code', event);
   await auditAccountAction(context, userId, recoveryCodeCreated);
 });
 

@@ -55,7 +55,7 @@ const startOver = defineRouteHandler(startOverRoute, async (context, { body, cal
   const user = await getUser(context.db, userId);
   const replacement = await prepareLostKeyReplacement(context, user, deviceId, body);
   await context.db.kysely.transaction().execute(replacement.storeKeys);
-  sendAccountNotice(
+  await sendAccountNotice(
     context,
     user,
     'Your Private Forum account was started over',
@@ -74,7 +74,7 @@ async function endNoticePeriod(context: ServerContext, userId: string): Promise<
     await endMembership(context, membership, { action: memberStartedOver, erasesContent: false, handsOver: true });
   }
   await setStartOverTime(context.db, userId, null);
-  sendAccountNotice(
+  await sendAccountNotice(
     context,
     user,
     'You can now start over on Private Forum',

@@ -62,7 +62,7 @@ const redeemVouch = defineRouteHandler(redeemVouchRoute, async (context, { body,
     };
   });
 
-  sendAccountNotice(
+  await sendAccountNotice(
     context,
     user,
     'A member vouched for you on Private Forum',
