@@ -7,6 +7,7 @@ export default {
     '{bench,dev,test}/**': ['unlisted'],
     '**/*.test.{ts,tsx}': ['unlisted'],
     'jest.config.js': ['unlisted'],
+    'scripts/metro-transformer.cjs': ['unlisted'],
   },
   workspaces: {
     '.': {

@@ -6,6 +6,7 @@ const config: MetroConfig = {
   ...defaultConfig,
   transformer: {
     ...defaultConfig.transformer,
+    babelTransformerPath: require.resolve('../scripts/metro-transformer.cjs'),
     // With inline requires a module runs at its first use, so starting the app runs no code of an unopened screen.
     getTransformOptions: async () => ({ transform: { experimentalImportSupport: true, inlineRequires: true } }),
   },

@@ -33,6 +33,14 @@ const NO_LIBRARY_ROOT: ImportPattern = {
   regex: '^(lucide-react-native|@expo-google-fonts/[a-z-]+)$',
   message: 'Metro does not tree-shake: import a subpath.',
 };
+const NO_TOOLKIT_INDEX: ImportPattern = {
+  regex: '^es-toolkit(/[a-z]+)?$',
+  message: 'Metro does not tree-shake: import one function, as in es-toolkit/array/chunk.',
+};
+const NO_ZOD_PACKAGE: ImportPattern = {
+  regex: '^(zod($|/)|@hookform/resolvers/zod)',
+  message: 'This adds all of zod to the app. Import core/src/zod.ts, and add to its exports if needed.',
+};
 const NO_SCREEN: ImportPattern = {
   regex: '^@/features/',
   message:
@@ -40,9 +48,10 @@ const NO_SCREEN: ImportPattern = {
 };
 
 const SHIPPED = [NO_UNSHIPPED, NO_RELATIVE_WORKSPACE];
-const CORE = [...SHIPPED, NO_SERVER, NO_APP, NO_CIPHER_LIBRARY];
+const BUNDLED = [...SHIPPED, NO_SERVER, NO_TOOLKIT_INDEX, NO_ZOD_PACKAGE];
+const CORE = [...BUNDLED, NO_APP, NO_CIPHER_LIBRARY];
 const SERVER = [...SHIPPED, NO_APP, NO_CIPHER_LIBRARY];
-const APP = [...SHIPPED, NO_SERVER, NO_CIPHER_LIBRARY, { ...NO_LIBRARY_ROOT, allowTypeImports: true }];
+const APP = [...BUNDLED, NO_CIPHER_LIBRARY, { ...NO_LIBRARY_ROOT, allowTypeImports: true }];
 
 const NODE_CIPHERS = {
   name: 'node:crypto',
@@ -62,11 +71,12 @@ function restrictImports(files: string, patterns: ImportPattern[]): Linter.Confi
 export const importRules: Linter.Config[] = [
   restrictImports('core/**', CORE),
   restrictImports('core/src/sync/**', [...CORE, NO_FEATURE]),
+  restrictImports('core/src/zod.ts', SHIPPED),
   restrictImports('server/**', SERVER),
   restrictImports('server/src/sync/**', [...SERVER, NO_FEATURE]),
   restrictImports('app/**', APP),
   restrictImports('app/src/app/**', [...APP, NO_SCREEN]),
   restrictImports('app/src/app/(member)/(tabs)/index.tsx', APP),
   restrictImports('app/src/ui/**', [...APP, NO_FEATURE]),
-  restrictImports('app/src/device/crypto{,.web}.ts', [...SHIPPED, NO_SERVER]),
+  restrictImports('app/src/device/crypto{,.web}.ts', BUNDLED),
 ];

@@ -1,8 +1,8 @@
 import { AiError } from '@forum/core/features/assistant/ai-error';
 import { SignInUnavailableError } from '@forum/core/http/errors';
 import { ConnectionRequiredError, DeviceStorageError, RefusalError } from '@forum/core/sync/errors';
+import * as z from '@forum/core/zod';
 import { useCallback } from 'react';
-import { z } from 'zod';
 import { useDevice } from '@/device/device-context';
 
 /** A failure in the members' words. */

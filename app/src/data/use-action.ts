@@ -1,6 +1,6 @@
 import type { Command } from '@forum/core/sync/command';
+import type * as z from '@forum/core/zod';
 import { useCallback, useState } from 'react';
-import type { z } from 'zod';
 import { useToast } from '@/ui/toast';
 import { useDescribeError } from './failure';
 import { useSync } from './sync-context';

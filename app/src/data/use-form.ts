@@ -1,9 +1,9 @@
 import { FieldError } from '@forum/core/http/errors';
 import type { Command } from '@forum/core/sync/command';
-import { zodResolver } from '@hookform/resolvers/zod';
+import type * as z from '@forum/core/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
-import type { z } from 'zod';
 import { useDescribeError, type Failure } from './failure';
 import { useSync } from './sync-context';
 
@@ -35,7 +35,7 @@ export function useSchemaForm<Values extends FieldValues>(
   const [defaultValues] = useState(options.defaultValues as DefaultValues<Values>);
   const [savedValues, setSavedValues] = useState<Values | null>(null);
   const isSubmissionRunning = useRef(false);
-  const form = useForm<Values>({ defaultValues, resolver: zodResolver(schema, undefined, { raw: true }) });
+  const form = useForm<Values>({ defaultValues, resolver: standardSchemaResolver(schema, undefined, { raw: true }) });
   const { isDirty, isSubmitting } = form.formState;
 
   async function submitValues(values: Values): Promise<void> {

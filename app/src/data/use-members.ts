@@ -1,6 +1,6 @@
 import { getMemberName } from '@forum/core/features/forum/member-name';
 import { members, type Member } from '@forum/core/sync/system-tables';
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 import { useMemo } from 'react';
 import { useSync } from './sync-context';
 import { useForum } from './use-forum';

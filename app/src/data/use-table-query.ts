@@ -1,5 +1,5 @@
 import type { AnyTable } from '@forum/core/sync/table';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useEffect, useState } from 'react';
 import { useSync } from './sync-context';
 

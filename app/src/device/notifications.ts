@@ -6,7 +6,7 @@ import {
 } from '@forum/core/features/notifications/local-notification';
 import type { Notifications, PermissionState } from '@forum/core/features/notifications/notification-platform';
 import type { Unsubscribe } from '@forum/core/platform';
-import { difference } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
 import {
   addNotificationResponseReceivedListener,
   AndroidImportance,

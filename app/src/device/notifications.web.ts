@@ -5,7 +5,7 @@ import {
 } from '@forum/core/features/notifications/local-notification';
 import type { Notifications, PermissionState } from '@forum/core/features/notifications/notification-platform';
 import { MINUTE_MS } from '@forum/core/time/plain-date';
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 import { NOTIFICATION_TAP } from '../../service-worker/protocol';
 
 /** Reminders poll the wall clock, because a timeout does not advance while the computer sleeps. */

@@ -1,6 +1,6 @@
 import type { Bytes, KeyValueStorage } from '@forum/core/platform';
 import { Mutex } from 'async-mutex';
-import { chunk } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
 import { openDatabaseSync, type SQLiteDatabase } from 'expo-sqlite';
 
 /** Each row binds two parameters, of the 32,766 that SQLite allows in a statement. */

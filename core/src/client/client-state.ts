@@ -1,4 +1,4 @@
-import { isEqualWith } from 'es-toolkit/predicate';
+import { isEqualWith } from 'es-toolkit/predicate/isEqualWith';
 import type { Account } from '../features/accounts/routes';
 import type { SyncClient } from '../sync/sync-client-types';
 

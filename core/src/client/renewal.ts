@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { renewSessionRoute } from '../features/accounts/routes';
 import { isCurrentAccountKey } from '../keys/keyring';
 import type { Unsubscribe } from '../platform';

@@ -1,6 +1,6 @@
 import { base64urlnopad } from '@scure/base';
-import { z } from 'zod';
 import type { Bytes } from '../platform';
+import * as z from '../zod';
 
 const textEncoder = new TextEncoder();
 const textDecoder = new TextDecoder();

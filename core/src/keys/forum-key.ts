@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import type { CryptoProvider } from '../platform';
 import { idSchema } from '../sync/column-types';
+import * as z from '../zod';
 import { encodedKeySchema } from './encoding';
 import { deriveSealingKey, type SealingKey } from './sealing-key';
 

@@ -1,4 +1,5 @@
-import { maxBy, uniq } from 'es-toolkit/array';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { CryptoProvider, Platform } from '../platform';
 import { deriveForumSealingKey, openKeyCopy, type ForumKey, type Roster } from './forum-key';
 import { deriveAccountSealingKey, type Keyring } from './keyring';

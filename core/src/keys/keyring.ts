@@ -1,6 +1,6 @@
-import { uniqBy } from 'es-toolkit/array';
-import { z } from 'zod';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import type { CryptoProvider } from '../platform';
+import * as z from '../zod';
 import { deriveSubkey, generateKey } from './derivation';
 import { decodeBase64Url, encodeBase64Url, encodedKeySchema } from './encoding';
 import { deriveX25519PublicKey } from './primitives';

@@ -1,4 +1,5 @@
-import { isSubset, union } from 'es-toolkit/array';
+import { isSubset } from 'es-toolkit/array/isSubset';
+import { union } from 'es-toolkit/array/union';
 import type { Platform } from '../platform';
 import {
   EMPTY_TRUST,

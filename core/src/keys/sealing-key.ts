@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import type { CryptoProvider } from '../platform';
+import * as z from '../zod';
 import { deriveSubkey, type KeyPurpose } from './derivation';
 import { decodeBase64Url, decodeJson, encodeBase64Url, encodeJson } from './encoding';
 import { createCipher } from './primitives';

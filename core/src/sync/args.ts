@@ -1,5 +1,5 @@
-import { isPlainObject } from 'es-toolkit/predicate';
-import type { z } from 'zod';
+import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
+import type * as z from '../zod';
 import type { Command } from './command';
 import { deriveRowId } from './ids';
 import { SealedValue, type KeyScope, type WireCiphertext } from './sealed';

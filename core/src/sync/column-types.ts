@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '../zod';
 
 /** A lower-case UUID, so that ids compare equal in JavaScript whenever they do in PostgreSQL. */
 export const idSchema = z.uuid().lowercase();

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type * as z from '../zod';
 import type { Change } from './changes';
 import type { Forum, Member } from './system-tables';
 import type { AnyTable, ReadableRow, Where } from './table';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '../zod';
 
 /** The key that seals a value: the forum's, the actor's own, or the one shared with another member. */
 export type KeyScope = 'forum' | 'account' | { pairWith: string };

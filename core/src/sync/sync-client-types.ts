@@ -1,6 +1,6 @@
-import type { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 import type { KeyValueStorage, Platform, Unsubscribe } from '../platform';
+import type * as z from '../zod';
 import type { Command } from './command';
 import type { AccessEndReason } from './protocol';
 import type { Registry } from './registry';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '../zod';
 import { idSchema, instantSchema, timeZoneSchema } from './column-types';
 import { defineTable, MODERATOR_AUDIENCE_ID, type Row } from './table';
 

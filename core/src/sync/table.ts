@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '../zod';
 import { idSchema } from './column-types';
 import { createSealedArgSchema, SealedColumn, type SealedValue } from './sealed';
 

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 
 /** An ISO 8601 instant, or milliseconds since the Unix epoch. */
 export type Instant = string | number;

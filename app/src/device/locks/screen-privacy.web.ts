@@ -1,4 +1,4 @@
-import { asyncNoop } from 'es-toolkit/function';
+import { asyncNoop } from 'es-toolkit/function/asyncNoop';
 import type { ScreenPrivacy } from './lock-parts';
 
 export const screenPrivacy: ScreenPrivacy = {

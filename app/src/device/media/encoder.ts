@@ -1,6 +1,6 @@
 import type { Bytes } from '@forum/core/platform';
-import { clamp } from 'es-toolkit/math';
-import { withTimeout } from 'es-toolkit/promise';
+import { clamp } from 'es-toolkit/math/clamp';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import { createVideoPlayer, type VideoPlayer, type VideoThumbnail } from 'expo-video';

@@ -2,7 +2,7 @@ import { publishConstitution } from '@forum/core/features/constitution/commands'
 import { STARTING_ARTICLES } from '@forum/core/features/constitution/starting-text';
 import { constitutionVersions, MAX_ARTICLE_COUNT } from '@forum/core/features/constitution/tables';
 import { refuseUnless } from '@forum/core/sync/errors';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';

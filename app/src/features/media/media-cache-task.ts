@@ -1,6 +1,6 @@
 import { evictDeletedFiles } from '@forum/core/features/media/part-cache';
 import { mediaItems } from '@forum/core/features/media/tables';
-import { debounce } from 'es-toolkit/function';
+import { debounce } from 'es-toolkit/function/debounce';
 import { useEffect } from 'react';
 import { useClient } from '@/data/client-context';
 import { useSync } from '@/data/sync-context';

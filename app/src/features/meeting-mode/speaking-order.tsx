@@ -1,7 +1,7 @@
 import { forecastSpeakerStart } from '@forum/core/features/meeting-mode/forecast';
 import type { ItemStatus } from '@forum/core/features/meeting-mode/turns';
 import { formatTime } from '@forum/core/time/format';
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import type { ReactElement } from 'react';
 import { useSync } from '@/data/sync-context';
 import { useMemberName } from '@/data/use-members';

@@ -9,7 +9,7 @@ import {
 } from '@forum/core/features/meeting-mode/timer-commands';
 import { planInsertedTurn, planItemTurn, planNextTurn } from '@forum/core/features/meeting-mode/turns';
 import type { AgendaItem } from '@forum/core/features/meetings/agenda/tables';
-import { shuffle } from 'es-toolkit/array';
+import { shuffle } from 'es-toolkit/array/shuffle';
 import { useSync } from '@/data/sync-context';
 import { useExecute } from '@/data/use-action';
 import { useAttendees } from '@/features/attendance/use-attendees';

@@ -4,7 +4,7 @@ import { updateParkingItem } from '@forum/core/features/parking-lot/commands';
 import type { ParkingItem } from '@forum/core/features/parking-lot/tables';
 import { formatDate } from '@forum/core/time/format';
 import { getPlainDate } from '@forum/core/time/plain-date';
-import { union } from 'es-toolkit/array';
+import { union } from 'es-toolkit/array/union';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useExecute } from '@/data/use-action';

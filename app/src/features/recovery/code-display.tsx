@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
 import type { ReactElement } from 'react';
 import { Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';

@@ -1,7 +1,7 @@
 import type { SearchResult } from '@forum/core/features/search/kind-search';
 import { formatRelativeDate } from '@forum/core/time/format';
 import { getPlainDate } from '@forum/core/time/plain-date';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { memo, type ReactElement } from 'react';
 import { useTimeZone } from '@/data/use-now';
 import { useShortName } from '@/features/meetings/use-short-name';

@@ -1,6 +1,6 @@
 import type { MediaItem } from '@forum/core/features/media/tables';
 import type { Album } from '@forum/core/features/vault/tables';
-import { xor } from 'es-toolkit/array';
+import { xor } from 'es-toolkit/array/xor';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import Images from 'lucide-react-native/icons/images';
 import Plus from 'lucide-react-native/icons/plus';

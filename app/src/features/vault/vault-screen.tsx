@@ -1,5 +1,5 @@
 import { albums } from '@forum/core/features/vault/tables';
-import { groupBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { useMemo, type ReactElement } from 'react';
 import { useRows } from '@/data/use-rows';
 import { VaultGate } from '@/features/locks/vault-gate';

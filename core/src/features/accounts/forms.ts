@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { displayNameSchema } from '../../sync/system-tables';
+import * as z from '../../zod';
 
 export const EMAIL_CODE_LENGTH = 6;
 const MIN_PASSWORD_LENGTH = 10;

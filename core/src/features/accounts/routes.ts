@@ -1,9 +1,9 @@
-import { z } from 'zod';
 import { defineRoute } from '../../http/route';
 import { encodedKeySchema } from '../../keys/encoding';
 import { createCiphertextSchema, sealedKeySchema } from '../../keys/sealing-key';
 import { idSchema } from '../../sync/column-types';
 import { displayNameSchema } from '../../sync/system-tables';
+import * as z from '../../zod';
 import { codeSignInFormSchema, emailCodeSchema, emailSchema } from './forms';
 
 export const TOKEN_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '../../zod';
 import { TEXT_FIELDS } from '../updates/draft-fields';
 import { intentSchema, MAX_MESSAGE_LENGTH } from './intent';
 import { factSchema, MAX_FACT_COUNT } from './tables';

@@ -1,8 +1,8 @@
-import { z } from 'zod';
 import { deleteRow, insertRow, updateRow, upsertRow } from '../../sync/changes';
 import { defineCommand } from '../../sync/command';
 import { refuseUnless } from '../../sync/errors';
 import { requireRow } from '../../sync/guards';
+import * as z from '../../zod';
 import { mediaItems } from '../media/tables';
 import { listExchangeDeletions } from './erasure';
 import { aiConsents, assistantExchanges, assistantMemories, videoRequests } from './tables';

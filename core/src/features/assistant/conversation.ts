@@ -1,4 +1,4 @@
-import { withTimeout } from 'es-toolkit/promise';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import type { Session } from '../../client/session';
 import { requireForumConnection } from '../../client/session-guards';
 import { ConnectionRequiredError, refuseUnless } from '../../sync/errors';

@@ -1,4 +1,4 @@
-import { trim } from 'es-toolkit/string';
+import { trim } from 'es-toolkit/string/trim';
 import { capitalizeFirstWord } from '../../text/capitalize-first-word';
 import type { Intent } from './intent';
 import { parsePriority, PRIORITY_PHRASE } from './parse-priority';

@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { defineRoute } from '../../http/route';
 import { encodedKeySchema } from '../../keys/encoding';
 import { idSchema } from '../../sync/column-types';
+import * as z from '../../zod';
 import { BYTES_PER_MEGABYTE } from '../media/limits';
 import { AI_FAILURE_REASONS, type AiFailureReason } from './ai-error';
 import { providerReplySchema, replyRequestSchema, updateTextsSchema } from './ai-schemas';

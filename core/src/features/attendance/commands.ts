@@ -1,10 +1,10 @@
-import { z } from 'zod';
 import { upsertRow } from '../../sync/changes';
 import { idSchema, instantSchema } from '../../sync/column-types';
 import { defineCommand } from '../../sync/command';
 import { refuseUnless } from '../../sync/errors';
 import { requireRow } from '../../sync/guards';
 import { members } from '../../sync/system-tables';
+import * as z from '../../zod';
 import { requireEditableMeeting } from '../meetings/guards';
 import { requireRolePermission, type RolePermission } from '../meetings/roles/permissions';
 import { appendRoleReassignments } from '../meetings/roles/reassignment';

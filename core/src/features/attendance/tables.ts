@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { idSchema } from '../../sync/column-types';
 import { defineTable, type Row } from '../../sync/table';
+import * as z from '../../zod';
 
 export const ATTENDANCE_STATUSES = ['present', 'late', 'absent'] as const;
 

@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { getPlainDate } from '../../time/plain-date';
 import type { ReadableMeeting } from '../meetings/tables';
 import type { AttendanceMark, AttendanceStatus } from './tables';

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { Registry } from '../../sync/registry';
 
 /** Returns the target type of `action`: "code" for "code.revoked". */

@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit/array';
+import { union } from 'es-toolkit/array/union';
 import { insertRow, updateRow, upsertRow } from '../../sync/changes';
 import { idSchema } from '../../sync/column-types';
 import { defineCommand, type CommandContext } from '../../sync/command';

@@ -1,5 +1,5 @@
-import type { z } from 'zod';
 import type { RefusedCommand, SyncClient } from '../../sync/sync-client-types';
+import type * as z from '../../zod';
 import { sendMessage } from './commands';
 import { getThreadId } from './threads';
 

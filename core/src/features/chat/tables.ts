@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { idSchema, instantSchema } from '../../sync/column-types';
 import { defineSealed, type KeyScope } from '../../sync/sealed';
 import { defineTable, type Row } from '../../sync/table';
+import * as z from '../../zod';
 
 // In every table, `recipientId` is the author's peer in a direct thread, or `null` in the forum channel.
 

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import type { SyncClient } from '../../sync/sync-client-types';
 import { mediaItems, type MediaItem } from '../media/tables';
 import { messageReactions, messages, type Message, type MessageReaction } from './tables';

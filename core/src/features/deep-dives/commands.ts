@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { deleteRow, insertRow, updateRow, type Change } from '../../sync/changes';
 import { idSchema } from '../../sync/column-types';
 import { defineCommand, type CommandContext } from '../../sync/command';
@@ -6,6 +5,7 @@ import { refuseUnless } from '../../sync/errors';
 import { requireActiveMember, requireRow } from '../../sync/guards';
 import { deriveRowId } from '../../sync/ids';
 import { members } from '../../sync/system-tables';
+import * as z from '../../zod';
 import { agendaItemArgs, appendAgendaItems, editAgendaItem, removeAgendaItem } from '../meetings/agenda/commands';
 import { agendaItems } from '../meetings/agenda/tables';
 import { requireEditableMeeting } from '../meetings/guards';

@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import type { SyncClient } from '../../sync/sync-client-types';
+import * as z from '../../zod';
 import { agendaItems } from '../meetings/agenda/tables';
 import { DEEP_DIVE } from '../meetings/templates/core-exercises';
 import { getAgendaItemId } from '../parking-lot/item-rules';

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import type { SyncClient } from '../../sync/sync-client-types';
 import { changeCoach } from './commands';
 import { saveNote } from './sheet-commands';

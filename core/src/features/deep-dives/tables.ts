@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { idSchema } from '../../sync/column-types';
 import { defineSealed, type KeyScope } from '../../sync/sealed';
 import { defineTable, type ReadableRow, type Row } from '../../sync/table';
+import * as z from '../../zod';
 
 /** From the least to the most restrictive. */
 export const CONFIDENTIALITY_LEVELS = ['forum', 'presenter', 'meeting'] as const;

@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { defineRoute } from '../../http/route';
 import { encodedKeySchema } from '../../keys/encoding';
 import { idSchema, instantSchema } from '../../sync/column-types';
+import * as z from '../../zod';
 import { accountKeysSchema, grantSchema, sealedKeyringSchema } from '../accounts/routes';
 import { keyRotationSchema } from '../forum/key-rotation';
 

@@ -1,10 +1,10 @@
-import { isSubset } from 'es-toolkit/array';
-import { z } from 'zod';
+import { isSubset } from 'es-toolkit/array/isSubset';
 import { deleteRow, insertRow, updateRow, type Change } from '../../sync/changes';
 import { idSchema } from '../../sync/column-types';
 import { defineCommand, type Command, type CommandContext } from '../../sync/command';
 import { refuseUnless } from '../../sync/errors';
 import { requireRow } from '../../sync/guards';
+import * as z from '../../zod';
 import { insertMediaItem, uploadedMediaSchema } from '../media/attachment';
 import { mediaItems } from '../media/tables';
 import { canRecordPayment, isKittyCharge, listEntryPartyIds, MAX_IMPORT_PEOPLE, MAX_IMPORT_ROWS } from './entry-rules';

@@ -1,4 +1,5 @@
-import { groupBy, union } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { union } from 'es-toolkit/array/union';
 import { formatDate } from '../../time/format';
 import { formatMoney } from './money/format-money';
 import type { EntryContent, LedgerEntry } from './tables';

@@ -1,6 +1,6 @@
-import { mapValues } from 'es-toolkit/object';
-import { isEqual } from 'es-toolkit/predicate';
-import { z } from 'zod';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import * as z from '../../zod';
 import type { UploadedMedia } from '../media/attachment';
 import { createEntryFormSchema, entryFieldsSchema, type FieldProblem } from './forms';
 import type { MinorUnits } from './money/minor-units';

@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { dateSchema } from '../../sync/column-types';
+import * as z from '../../zod';
 
 /** Both dates are included. `null` leaves that end open. */
 export interface ExportPeriod {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '../../zod';
 import { findAmountProblem } from './money/amount-limits';
 import { toMinorUnits, type MinorUnits } from './money/minor-units';
 import { parseAmount } from './money/parse-amount';

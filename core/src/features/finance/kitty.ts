@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { addToBalances, getBalance, getNet, type Balances } from './balances';
 import { involvesParty, isKittyCharge, listEntryPartyIds } from './entry-rules';
 import { toMinorUnits, type MinorUnits } from './money/minor-units';

@@ -1,4 +1,4 @@
-import { countBy } from 'es-toolkit/array';
+import { countBy } from 'es-toolkit/array/countBy';
 import { computeBalances, type Balances } from './balances';
 import { suggestTransfers, type Transfer } from './settle-up';
 import type { EntryAmounts } from './tables';

@@ -1,4 +1,5 @@
-import { maxBy, minBy } from 'es-toolkit/array';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { minBy } from 'es-toolkit/array/minBy';
 import type { Balances } from './balances';
 import { toMinorUnits, type MinorUnits } from './money/minor-units';
 import type { EntryAmounts } from './tables';

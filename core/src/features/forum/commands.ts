@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { encodedKeySchema } from '../../keys/encoding';
 import { sealedKeySchema } from '../../keys/sealing-key';
 import { insertRow, updateRow } from '../../sync/changes';
@@ -7,6 +6,7 @@ import { refuseUnless } from '../../sync/errors';
 import { requireModerator, requireRow } from '../../sync/guards';
 import { displayNameSchema, members } from '../../sync/system-tables';
 import { DAY_MS } from '../../time/plain-date';
+import * as z from '../../zod';
 import { inviteFormSchema } from './forms';
 import { keyRotationSchema, MEMBERSHIP_CHANGED_MESSAGE, planKeyRotation } from './key-rotation';
 import { inviteCodes, invites } from './tables';

@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { forums } from '../../sync/system-tables';
+import * as z from '../../zod';
 import { inviteCodeSchema } from './invite-code';
 
 const VALID_DAYS_MESSAGE = 'Choose 1 to 30 days.';

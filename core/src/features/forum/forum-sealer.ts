@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
-import { union } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { union } from 'es-toolkit/array/union';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createNextEpoch } from '../../keys/epochs';
 import type { ForumKey } from '../../keys/forum-key';

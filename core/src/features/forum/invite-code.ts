@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { formatCode, generateCode, getCodePattern, normalizeCode } from '../../keys/typed-code';
 import type { CryptoProvider } from '../../platform';
+import * as z from '../../zod';
 
 const CODE_LENGTH = 8;
 

@@ -1,9 +1,9 @@
-import { isEqual } from 'es-toolkit/predicate';
-import { z } from 'zod';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { insertRow, updateRow, type Change } from '../../sync/changes';
 import type { CommandContext } from '../../sync/command';
 import { refuseUnless } from '../../sync/errors';
 import { forums } from '../../sync/system-tables';
+import * as z from '../../zod';
 import { getInviteStatus } from './invite-status';
 import { forumKeyCopies, forumRosters, invites, memberCards } from './tables';
 

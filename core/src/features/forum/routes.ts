@@ -1,8 +1,8 @@
-import { z } from 'zod';
 import { defineRoute } from '../../http/route';
 import { encodedKeySchema } from '../../keys/encoding';
 import { sealedKeySchema } from '../../keys/sealing-key';
 import { idSchema } from '../../sync/column-types';
+import * as z from '../../zod';
 import { membershipSchema } from '../accounts/routes';
 import { createForumFormSchema } from './forms';
 import { epochSchema, forumRosters } from './tables';

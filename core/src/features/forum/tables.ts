@@ -1,9 +1,9 @@
-import { z } from 'zod';
 import { createCiphertextSchema, sealedKeySchema } from '../../keys/sealing-key';
 import { idSchema, instantSchema } from '../../sync/column-types';
 import { deriveId } from '../../sync/ids';
 import { defineSealed } from '../../sync/sealed';
 import { defineTable, type Row } from '../../sync/table';
+import * as z from '../../zod';
 import { inviteCodeSchema } from './invite-code';
 
 export const epochSchema = z.int32().min(1);

@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { insertRow, type Change } from '../../sync/changes';
 import type { CommandContext } from '../../sync/command';
 import { refuseUnless } from '../../sync/errors';
+import * as z from '../../zod';
 import { mediaItems, type MediaItem } from './tables';
 
 /** The command argument for a finished upload. For a direct thread, pass `{ ...uploadedMedia, recipientId }`. */

@@ -1,4 +1,4 @@
-import { mapAsync } from 'es-toolkit/array';
+import { mapAsync } from 'es-toolkit/array/mapAsync';
 import type { Session } from '../../client/session';
 import { buildRoutePath } from '../../http/api';
 import { CHUNK_BYTES, createFileCipher, listChunkIndexes, type FilePart } from '../../keys/file-cipher';

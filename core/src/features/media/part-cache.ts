@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 import type { Session } from '../../client/session';
 import type { FilePart } from '../../keys/file-cipher';
 import type { Bytes } from '../../platform';

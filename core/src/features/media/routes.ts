@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { defineRoute } from '../../http/route';
 import { CHUNK_BYTES, PART_OVERHEAD_BYTES } from '../../keys/file-cipher';
 import { idSchema } from '../../sync/column-types';
+import * as z from '../../zod';
 
 export const SEALED_PART_CONTENT_TYPE = 'application/octet-stream';
 

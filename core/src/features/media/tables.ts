@@ -1,8 +1,8 @@
-import { z } from 'zod';
 import { encodedKeySchema } from '../../keys/encoding';
 import { idSchema, instantSchema } from '../../sync/column-types';
 import { defineSealed } from '../../sync/sealed';
 import { defineTable, type Row } from '../../sync/table';
+import * as z from '../../zod';
 
 const pixelCountSchema = z.int().min(1).max(65_535);
 

@@ -1,5 +1,5 @@
-import { forEachAsync } from 'es-toolkit/array';
-import { retry } from 'es-toolkit/function';
+import { forEachAsync } from 'es-toolkit/array/forEachAsync';
+import { retry } from 'es-toolkit/function/retry';
 import type { Session } from '../../client/session';
 import { generateKey } from '../../keys/derivation';
 import { createFileCipher, getChunkRange, listFileParts, type FilePart } from '../../keys/file-cipher';

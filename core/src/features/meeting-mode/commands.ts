@@ -1,9 +1,9 @@
-import { z } from 'zod';
 import { deleteRow, updateRow, upsertRow } from '../../sync/changes';
 import { idSchema, instantSchema } from '../../sync/column-types';
 import { defineCommand } from '../../sync/command';
 import { refuseUnless } from '../../sync/errors';
 import { requireRow } from '../../sync/guards';
+import * as z from '../../zod';
 import { attendanceMarks } from '../attendance/tables';
 import { requireRolePermission } from '../meetings/roles/permissions';
 import { appendRoleReassignments } from '../meetings/roles/reassignment';

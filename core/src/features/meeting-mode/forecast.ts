@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { formatDuration } from '../../time/format';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../time/plain-date';
 import type { AgendaItem } from '../meetings/agenda/tables';

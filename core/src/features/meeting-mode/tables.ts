@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { idSchema, instantSchema } from '../../sync/column-types';
 import { deriveRowId } from '../../sync/ids';
 import { defineTable, type Row } from '../../sync/table';
+import * as z from '../../zod';
 
 const MAX_SPEAKER_COUNT = 500;
 const MAX_TURN_SECONDS = 24 * 60 * 60;

@@ -1,7 +1,7 @@
-import type { z } from 'zod';
 import { updateRow } from '../../sync/changes';
 import { instantSchema } from '../../sync/column-types';
 import { defineCommand, type Command, type CommandContext } from '../../sync/command';
+import type * as z from '../../zod';
 import { requireRolePermission } from '../meetings/roles/permissions';
 import { meetings } from '../meetings/tables';
 import { extendCountdown, pauseCountdown, resumeCountdown, startCountdown, type Countdown } from './countdown';

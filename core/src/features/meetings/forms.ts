@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { dateSchema, timeZoneSchema } from '../../sync/column-types';
 import { formatDate } from '../../time/format';
+import * as z from '../../zod';
 import { toLocalTimes, toMeetingTimes, type LocalTimes } from './local-times';
 import { findDurationError } from './schedule';
 import { meetings } from './tables';

@@ -1,7 +1,7 @@
-import type { z } from 'zod';
 import type { CommandContext } from '../../sync/command';
 import { isModerator } from '../../sync/guards';
 import { getPlainDate, MINUTE_MS } from '../../time/plain-date';
+import type * as z from '../../zod';
 import type { ReadableMeeting } from './tables';
 
 const MAX_DURATION_MINUTES = 14 * 24 * 60;

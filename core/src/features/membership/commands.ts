@@ -1,9 +1,9 @@
-import { z } from 'zod';
 import { updateRow } from '../../sync/changes';
 import { defineCommand, defineServerAction } from '../../sync/command';
 import { refuseUnless } from '../../sync/errors';
 import { isModerator, requireActiveMember, requireModerator } from '../../sync/guards';
 import { forums, members } from '../../sync/system-tables';
+import * as z from '../../zod';
 import { planOpenInviteRevocation } from '../forum/key-rotation';
 import { planDeparture } from './departure';
 

@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { deriveLoginSecret } from '../../client/account-keys';
 import type { Session } from '../../client/session';
 import { requireForumConnection } from '../../client/session-guards';
+import * as z from '../../zod';
 import { currentPasswordSchema } from '../accounts/forms';
 import { recordDeparture } from './commands';
 import { closeForumRoute, removeMemberRoute } from './routes';

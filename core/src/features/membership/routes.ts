@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { defineRoute } from '../../http/route';
 import { encodedKeySchema } from '../../keys/encoding';
 import { idSchema } from '../../sync/column-types';
+import * as z from '../../zod';
 import { keyRotationSchema } from '../forum/key-rotation';
 
 /** A route and not a command, so that it never waits behind queued writes that the member must not read. */

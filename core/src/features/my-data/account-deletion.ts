@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { deriveLoginSecret } from '../../client/account-keys';
 import type { Session } from '../../client/session';
+import * as z from '../../zod';
 import { currentPasswordSchema } from '../accounts/forms';
 import { deleteAccountRoute } from './routes';
 

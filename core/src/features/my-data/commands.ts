@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { defineCommand, defineServerAction } from '../../sync/command';
+import * as z from '../../zod';
 
 export const accountDeleted = defineServerAction('account.deleted', 'left the forum and deleted their account');
 

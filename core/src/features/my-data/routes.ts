@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { defineRoute } from '../../http/route';
 import { encodedKeySchema } from '../../keys/encoding';
+import * as z from '../../zod';
 
 export const deleteAccountRoute = defineRoute({
   method: 'POST',

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import type { Unsubscribe } from '../../platform';
 import type { SyncClient } from '../../sync/sync-client-types';
 import { getPlainDate } from '../../time/plain-date';

@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { idSchema } from '../../sync/column-types';
 import { defineTable, type Row } from '../../sync/table';
+import * as z from '../../zod';
 import { monthSchema } from '../updates/tables';
 
 /** A kind of email without a row is enabled. */

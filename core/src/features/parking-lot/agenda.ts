@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type * as z from '../../zod';
 import type { scheduleParkingItem } from './commands';
 import { getAgendaItemId } from './item-rules';
 import type { ParkingItem } from './tables';

@@ -1,10 +1,10 @@
-import { z } from 'zod';
 import { deleteRow, insertRow, updateRow } from '../../sync/changes';
 import { idSchema } from '../../sync/column-types';
 import { defineCommand } from '../../sync/command';
 import { refuseUnless } from '../../sync/errors';
 import { requireActiveMember, requireRow } from '../../sync/guards';
 import { members } from '../../sync/system-tables';
+import * as z from '../../zod';
 import { agendaItemArgs, appendAgendaItems } from '../meetings/agenda/commands';
 import { agendaItems } from '../meetings/agenda/tables';
 import { requireEditableMeeting } from '../meetings/guards';

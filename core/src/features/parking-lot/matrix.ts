@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { addDays } from '../../time/plain-date';
 import { sortByDueDate } from '../meetings/actions/follow-up';
 import { isUnresolved } from './item-rules';

@@ -1,9 +1,9 @@
-import { z } from 'zod';
 import { insertRow, updateRow, upsertRow, type Change } from '../../sync/changes';
 import { idSchema } from '../../sync/column-types';
 import { defineCommand, type CommandContext } from '../../sync/command';
 import { refuseUnless } from '../../sync/errors';
 import { requireRow } from '../../sync/guards';
+import * as z from '../../zod';
 import { meetingRsvps } from '../attendance/tables';
 import { insertMeeting, reviseMeeting } from '../meetings/changes';
 import { requireEditableMeeting } from '../meetings/guards';

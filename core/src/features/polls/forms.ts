@@ -1,8 +1,8 @@
-import { sortBy } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
-import { z } from 'zod';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { timeZoneSchema } from '../../sync/column-types';
 import { addDays } from '../../time/plain-date';
+import * as z from '../../zod';
 import { listTimeIssues, localTimesSchema, meetingDateSchema, type TimeIssue } from '../meetings/forms';
 import { DAYS_PER_WEEK, toMeetingTimes, type LocalTimes } from '../meetings/local-times';
 import { datePolls, MAX_OPTION_COUNT, MIN_OPTION_COUNT, type PollOption } from './tables';

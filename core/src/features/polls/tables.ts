@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { idSchema, instantSchema, timeZoneSchema } from '../../sync/column-types';
 import { defineTable, type ReadableRow, type Row } from '../../sync/table';
+import * as z from '../../zod';
 import { validateDuration } from '../meetings/schedule';
 import { meetings } from '../meetings/tables';
 

@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { getCodePattern, normalizeCode } from '../../keys/typed-code';
+import * as z from '../../zod';
 import { currentPasswordSchema, emailCodeSchema, newPasswordSchema } from '../accounts/forms';
 import { inviteCodeSchema } from '../forum/invite-code';
 

@@ -1,8 +1,8 @@
-import { z } from 'zod';
 import { defineRoute } from '../../http/route';
 import { encodedKeySchema } from '../../keys/encoding';
 import { sealedKeySchema } from '../../keys/sealing-key';
 import { idSchema, instantSchema } from '../../sync/column-types';
+import * as z from '../../zod';
 import { emailCodeSchema } from '../accounts/forms';
 import {
   accountKeysSchema,

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import type { Vouch } from '../../keys/forum-trust';
 import { DAY_MS } from '../../time/plain-date';
 import type { Invite } from '../forum/tables';

@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import type { SyncClient } from '../../sync/sync-client-types';
 import { actionItems } from '../meetings/actions/tables';
 import { meetingMinutes, minutesAddenda } from '../meetings/minutes/tables';

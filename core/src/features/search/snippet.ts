@@ -1,4 +1,4 @@
-import { escapeRegExp } from 'es-toolkit/string';
+import { escapeRegExp } from 'es-toolkit/string/escapeRegExp';
 import { foldText } from './matching';
 
 const LEADING_CONTEXT_LENGTH = 36;

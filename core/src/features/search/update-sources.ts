@@ -1,4 +1,4 @@
-import { difference } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
 import type { SyncClient } from '../../sync/sync-client-types';
 import { formatDate } from '../../time/format';
 import { listUpdateTexts } from '../updates/content';

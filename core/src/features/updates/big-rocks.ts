@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit/array';
+import { union } from 'es-toolkit/array/union';
 import type { RockOutcome, RockReview, Section } from './content';
 import { listRockFields, type DraftValues, type RockField } from './draft-fields';
 

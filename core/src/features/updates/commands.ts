@@ -1,10 +1,11 @@
-import { difference, union } from 'es-toolkit/array';
-import { z } from 'zod';
+import { difference } from 'es-toolkit/array/difference';
+import { union } from 'es-toolkit/array/union';
 import { deleteRow, insertRow, updateRow, type Change } from '../../sync/changes';
 import { idSchema } from '../../sync/column-types';
 import { defineCommand, type CommandContext, type QueuedCall } from '../../sync/command';
 import { refuseUnless } from '../../sync/errors';
 import { deriveRowId } from '../../sync/ids';
+import * as z from '../../zod';
 import { draftRevisions, monthSchema, sharedUpdates } from './tables';
 
 const MAX_REVISION_COUNT = 1000;

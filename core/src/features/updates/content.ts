@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '../../zod';
 
 export const SECTIONS = ['business', 'family', 'personal'] as const;
 export type Section = (typeof SECTIONS)[number];

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { formatDate } from '../../time/format';
 import type { SectionExporter } from '../my-data/data-export';
 import { isSectionEmpty, MAX_RATING, SECTIONS, type Section, type SectionContent, type UpdateContent } from './content';

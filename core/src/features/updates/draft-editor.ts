@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
-import { sortBy } from 'es-toolkit/array';
-import { omit } from 'es-toolkit/object';
-import { isEqual } from 'es-toolkit/predicate';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { omit } from 'es-toolkit/object/omit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { createStore } from 'zustand/vanilla';
 import type { Unsubscribe } from '../../platform';
 import type { SyncClient } from '../../sync/sync-client-types';

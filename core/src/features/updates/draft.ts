@@ -1,5 +1,7 @@
-import { groupBy, uniq, uniqWith } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { uniq } from 'es-toolkit/array/uniq';
+import { uniqWith } from 'es-toolkit/array/uniqWith';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { SyncClient } from '../../sync/sync-client-types';
 import { getSharedUpdateId } from './commands';
 import { isUpdateEmpty, type UpdateContent } from './content';

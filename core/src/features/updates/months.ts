@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 
 /** Returns the plain month of a plain date. */
 export function getMonth(date: string): string {

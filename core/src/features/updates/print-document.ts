@@ -1,4 +1,4 @@
-import { escape as escapeHtml } from 'es-toolkit/string';
+import { escape as escapeHtml } from 'es-toolkit/string/escape';
 import { formatDate } from '../../time/format';
 import { isSectionEmpty, MAX_RATING, SECTIONS, type Section, type SectionContent, type UpdateContent } from './content';
 import { FIELD_LABELS, OUTCOME_LABELS, SECTION_LABELS } from './labels';

@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { idSchema, instantSchema } from '../../sync/column-types';
 import { defineSealed } from '../../sync/sealed';
 import { defineTable, type Row } from '../../sync/table';
+import * as z from '../../zod';
 import { listUpdateTexts, updateContentSchema } from './content';
 import { fieldEntrySchema } from './draft-fields';
 

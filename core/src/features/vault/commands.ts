@@ -1,10 +1,10 @@
-import { z } from 'zod';
 import { deleteRow, insertRow, updateRow } from '../../sync/changes';
 import { idSchema } from '../../sync/column-types';
 import { defineCommand, type CommandContext } from '../../sync/command';
 import { refuseUnless } from '../../sync/errors';
 import { isModerator, requireRow } from '../../sync/guards';
 import type { ReadableRow } from '../../sync/table';
+import * as z from '../../zod';
 import { insertMediaItem, uploadedMediaSchema } from '../media/attachment';
 import { mediaItems } from '../media/tables';
 import { listMediaDeletions } from './deletion';

@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { idSchema } from '../../sync/column-types';
 import { defineSealed } from '../../sync/sealed';
 import { defineTable, type Row } from '../../sync/table';
+import * as z from '../../zod';
 
 export const MAX_TAG_LENGTH = 30;
 

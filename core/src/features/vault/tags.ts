@@ -1,5 +1,7 @@
-import { difference, orderBy, uniqBy } from 'es-toolkit/array';
-import { z } from 'zod';
+import { difference } from 'es-toolkit/array/difference';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import * as z from '../../zod';
 import { MAX_TAG_LENGTH, type MediaTag } from './tables';
 
 export interface TagGroup {

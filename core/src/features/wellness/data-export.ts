@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { formatDate } from '../../time/format';
 import type { SectionExporter } from '../my-data/data-export';
 import { describeScores } from './scores';

@@ -1,5 +1,5 @@
-import { difference } from 'es-toolkit/array';
-import { meanBy } from 'es-toolkit/math';
+import { difference } from 'es-toolkit/array/difference';
+import { meanBy } from 'es-toolkit/math/meanBy';
 import { mapDimensions, type Scores } from './scores';
 
 const MIN_NEW_MEMBER_COUNT = 3;

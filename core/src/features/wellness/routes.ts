@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { defineRoute } from '../../http/route';
 import { dateSchema } from '../../sync/column-types';
+import * as z from '../../zod';
 import { MAX_PERIOD_DAYS } from './days';
 import { averagesSchema } from './tables';
 

@@ -1,5 +1,5 @@
-import { zipObject } from 'es-toolkit/array';
-import { z } from 'zod';
+import { zipObject } from 'es-toolkit/array/zipObject';
+import * as z from '../../zod';
 
 export const MIN_SCORE = 1;
 export const MAX_SCORE = 10;

@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { dateSchema, idSchema } from '../../sync/column-types';
 import { defineSealed } from '../../sync/sealed';
 import { defineTable } from '../../sync/table';
+import * as z from '../../zod';
 import { mapDimensions, MAX_SCORE, MIN_SCORE, scoresSchema } from './scores';
 
 export const MAX_NOTE_LENGTH = 500;

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import { DIMENSIONS, MAX_SCORE, MIN_SCORE, type Dimension } from './scores';
 
 /** Relative to the wheel's centre, in units where the rim is at `RIM_RADIUS`. `y` increases downwards. */

@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
 import type { ListKeyRows } from '../sealer';
 import type { PageOrder, RowVisitor, SyncClientOptions } from '../sync-client-types';
 import type { AnyTable, RawRow } from '../table';

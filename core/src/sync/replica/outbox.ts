@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { getPlaintext, parseArgs, type ParsedArgs } from '../args';
 import type { Command } from '../command';
 import type { Receipt } from '../protocol';

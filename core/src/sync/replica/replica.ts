@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { DeviceStorageError, RefusalError } from '../errors';
 import type { BackfillFrame, ChangesFrame } from '../protocol';
 import type { SyncClientOptions } from '../sync-client-types';

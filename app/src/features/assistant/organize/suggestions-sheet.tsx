@@ -1,6 +1,6 @@
 import type { Suggestion } from '@forum/core/features/assistant/organize-update';
 import type { TextField } from '@forum/core/features/updates/draft-fields';
-import { without } from 'es-toolkit/array';
+import { without } from 'es-toolkit/array/without';
 import { useState, type ReactElement } from 'react';
 import type { UpdateEditor } from '@/features/updates/editor/use-update-editor';
 import { Button } from '@/ui/button';

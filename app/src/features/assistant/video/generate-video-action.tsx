@@ -1,7 +1,7 @@
 import { MAX_VIDEO_SOURCE_COUNT } from '@forum/core/features/assistant/tables';
 import { isVideoSource } from '@forum/core/features/assistant/video-sources';
 import { refuseUnless } from '@forum/core/sync/errors';
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactElement } from 'react';
 import { useSync } from '@/data/sync-context';

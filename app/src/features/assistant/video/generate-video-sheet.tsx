@@ -1,9 +1,9 @@
 import { generateVideo } from '@forum/core/features/assistant/generate-video';
 import { MAX_VIDEO_PROMPT_LENGTH, videoPromptSchema } from '@forum/core/features/assistant/tables';
 import type { MediaItem } from '@forum/core/features/media/tables';
+import * as z from '@forum/core/zod';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { z } from 'zod';
 import { useClient } from '@/data/client-context';
 import { FormTextField } from '@/data/form-fields';
 import { FormSheet } from '@/data/form-sheet';

@@ -1,7 +1,7 @@
 import { editMessage } from '@forum/core/features/chat/commands';
 import { messageBodySchema, type Message } from '@forum/core/features/chat/tables';
+import * as z from '@forum/core/zod';
 import type { ReactElement } from 'react';
-import { z } from 'zod';
 import { FormTextField } from '@/data/form-fields';
 import { FormSheet } from '@/data/form-sheet';
 import { useSync } from '@/data/sync-context';

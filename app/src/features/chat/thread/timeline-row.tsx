@@ -1,7 +1,7 @@
 import type { ThreadSettings } from '@forum/core/features/chat/tables';
 import type { TimelineItem } from '@forum/core/features/chat/timeline';
 import { formatRelativeDate } from '@forum/core/time/format';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import Timer from 'lucide-react-native/icons/timer';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';

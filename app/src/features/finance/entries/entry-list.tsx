@@ -1,7 +1,7 @@
 import type { LedgerEntry } from '@forum/core/features/finance/tables';
 import { formatDate } from '@forum/core/time/format';
 import { FlashList } from '@shopify/flash-list';
-import { groupBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { useMemo, type ReactElement } from 'react';
 import { useToday } from '@/data/use-now';
 import { Divider } from '@/ui/divider';

@@ -1,7 +1,7 @@
 import type { EntryFields } from '@forum/core/features/finance/forms';
 import { saveEntry } from '@forum/core/features/finance/save-entry';
 import type { EntryContent } from '@forum/core/features/finance/tables';
-import type { z } from 'zod';
+import type * as z from '@forum/core/zod';
 import { useSync } from '@/data/sync-context';
 import { useSchemaForm, type Form } from '@/data/use-form';
 import { useDevice } from '@/device/device-context';

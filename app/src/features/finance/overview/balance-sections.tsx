@@ -1,7 +1,7 @@
 import { getBalance } from '@forum/core/features/finance/balances';
 import type { CurrencySummary } from '@forum/core/features/finance/ledger-summary';
 import type { Party } from '@forum/core/features/finance/parties';
-import { chunk } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSync } from '@/data/sync-context';

@@ -2,7 +2,7 @@ import { canRecordPayment } from '@forum/core/features/finance/entry-rules';
 import { formatAmount } from '@forum/core/features/finance/money/format-money';
 import { saveEntry } from '@forum/core/features/finance/save-entry';
 import { toPaymentAmounts, type Transfer } from '@forum/core/features/finance/settle-up';
-import { delay } from 'es-toolkit/promise';
+import { delay } from 'es-toolkit/promise/delay';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactElement } from 'react';
 import { useSync } from '@/data/sync-context';

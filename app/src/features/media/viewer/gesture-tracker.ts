@@ -1,4 +1,4 @@
-import { meanBy } from 'es-toolkit/math';
+import { meanBy } from 'es-toolkit/math/meanBy';
 import { NO_ZOOM, scaleAroundPoint, type Point, type Zoom } from './zoom-geometry';
 
 const SWIPE_DISTANCE = 60;

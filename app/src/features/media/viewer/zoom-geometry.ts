@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import type { PixelSize } from '@/device/media/device-media';
 
 /** Relative to the centre of the viewport. */

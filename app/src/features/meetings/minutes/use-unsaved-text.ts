@@ -1,6 +1,6 @@
 import { saveMinutes } from '@forum/core/features/meetings/minutes/commands';
 import { findUnsavedText, type MinutesRevision } from '@forum/core/features/meetings/minutes/unsaved-text';
-import { unionBy } from 'es-toolkit/array';
+import { unionBy } from 'es-toolkit/array/unionBy';
 import { useEffect } from 'react';
 import { useSync, useSyncStatus } from '@/data/sync-context';
 import { useMinutes } from './use-minutes';

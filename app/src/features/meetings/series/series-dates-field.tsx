@@ -2,7 +2,7 @@ import type { SeriesForm } from '@forum/core/features/meetings/series/forms';
 import { meetings } from '@forum/core/features/meetings/tables';
 import { formatDate } from '@forum/core/time/format';
 import { getPlainDate } from '@forum/core/time/plain-date';
-import { xor } from 'es-toolkit/array';
+import { xor } from 'es-toolkit/array/xor';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import type { Form } from '@/data/use-form';

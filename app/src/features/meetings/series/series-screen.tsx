@@ -3,7 +3,7 @@ import { MAX_SERIES_LENGTH, scheduleSeries } from '@forum/core/features/meetings
 import { buildSeriesMeetings, seriesFormSchema, type SeriesForm } from '@forum/core/features/meetings/series/forms';
 import { listOccurrenceDates } from '@forum/core/features/meetings/series/recurrence';
 import { meetings } from '@forum/core/features/meetings/tables';
-import { difference } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormSelect, FormStepper, FormTextField } from '@/data/form-fields';

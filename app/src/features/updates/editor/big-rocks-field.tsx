@@ -3,7 +3,8 @@ import { MAX_ROCK_COUNT, type Section } from '@forum/core/features/updates/conte
 import type { DraftEditor } from '@forum/core/features/updates/draft-editor';
 import { listRockFields, type RockField } from '@forum/core/features/updates/draft-fields';
 import { FIELD_LABELS } from '@forum/core/features/updates/labels';
-import { union, without } from 'es-toolkit/array';
+import { union } from 'es-toolkit/array/union';
+import { without } from 'es-toolkit/array/without';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';

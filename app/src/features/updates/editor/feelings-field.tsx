@@ -1,6 +1,6 @@
 import { MAX_FEELING_COUNT } from '@forum/core/features/updates/content';
 import { FIELD_LABELS } from '@forum/core/features/updates/labels';
-import { xor } from 'es-toolkit/array';
+import { xor } from 'es-toolkit/array/xor';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';

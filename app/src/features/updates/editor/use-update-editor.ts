@@ -1,7 +1,7 @@
 import type { UpdateContent } from '@forum/core/features/updates/content';
 import { DraftEditor, type DraftEditorState } from '@forum/core/features/updates/draft-editor';
 import { toUpdateContent } from '@forum/core/features/updates/draft-fields';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useSync } from '@/data/sync-context';

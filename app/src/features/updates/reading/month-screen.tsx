@@ -1,5 +1,6 @@
 import { formatDate } from '@forum/core/time/format';
-import { difference, sortBy } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useSync, useSyncStatus } from '@/data/sync-context';

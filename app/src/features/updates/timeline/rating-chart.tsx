@@ -3,7 +3,7 @@ import type { OwnUpdate } from '@forum/core/features/updates/draft';
 import { SECTION_LABELS } from '@forum/core/features/updates/labels';
 import { addMonths } from '@forum/core/features/updates/months';
 import { formatDate } from '@forum/core/time/format';
-import { rangeRight } from 'es-toolkit/math';
+import { rangeRight } from 'es-toolkit/math/rangeRight';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/ui/card';

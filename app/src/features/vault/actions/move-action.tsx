@@ -1,6 +1,6 @@
 import { moveVaultItems } from '@forum/core/features/vault/commands';
 import { albums } from '@forum/core/features/vault/tables';
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';

@@ -1,7 +1,7 @@
 import { addTags, removeTags } from '@forum/core/features/vault/commands';
 import { mediaTags } from '@forum/core/features/vault/tables';
 import { groupTags, parseTagNames, planTagChanges, tagFormSchema } from '@forum/core/features/vault/tags';
-import { xor } from 'es-toolkit/array';
+import { xor } from 'es-toolkit/array/xor';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { FormTextField } from '@/data/form-fields';

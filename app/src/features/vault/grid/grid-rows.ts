@@ -1,5 +1,6 @@
 import type { MediaItem } from '@forum/core/features/media/tables';
-import { chunk, groupBy } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import type { AlbumSummary } from '../albums/album-tile';
 
 const MIN_ALBUM_WIDTH = 200;

@@ -1,5 +1,5 @@
 import { DIMENSION_LABELS, DIMENSIONS, type Dimension } from '@forum/core/features/wellness/scores';
-import { xor } from 'es-toolkit/array';
+import { xor } from 'es-toolkit/array/xor';
 import { useState, type ReactElement } from 'react';
 import { Card } from '@/ui/card';
 import { Chip } from '@/ui/chip';

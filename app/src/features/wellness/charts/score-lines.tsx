@@ -1,7 +1,7 @@
 import { getPlottedScore } from '@forum/core/features/wellness/plotted-score';
 import { MAX_SCORE, type Dimension } from '@forum/core/features/wellness/scores';
 import { formatDate } from '@forum/core/time/format';
-import { minBy } from 'es-toolkit/array';
+import { minBy } from 'es-toolkit/array/minBy';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { LineChart, type DataSet } from 'react-native-gifted-charts';

@@ -5,7 +5,7 @@ import {
   type Dimension,
   type Scores,
 } from '@forum/core/features/wellness/scores';
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, type LayoutChangeEvent, type TextStyle } from 'react-native';
 import { Row, Stack } from '@/ui/layout';

@@ -1,5 +1,5 @@
 import * as currencies from 'dinero.js/currencies';
-import { z } from 'zod';
+import * as z from '../../../zod';
 
 /** Dinero models MGA and MRU in fifths. ISO 4217 gives both two decimals. */
 const DECIMAL_COUNTS = new Map<string, number>(

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 import { getDecimalCount } from './currency';
 import { toMinorUnits, type MinorUnits } from './minor-units';
 

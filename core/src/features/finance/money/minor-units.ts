@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '../../../zod';
 
 export const MAX_AMOUNT_MINOR = 10_000_000;
 

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 import { findAmountProblem } from './amount-limits';
 import { getDecimalCount, isCurrency } from './currency';
 import {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '../../../zod';
 import { normalizeName } from '../../meetings/minutes/mentions';
 import type { Party } from '../parties';
 

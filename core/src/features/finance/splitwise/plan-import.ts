@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { deriveId } from '../../../sync/ids';
 import { toMinorUnits } from '../money/minor-units';
 import { splitEqually } from '../split';

@@ -1,4 +1,4 @@
-import { sum } from 'es-toolkit/math';
+import { sum } from 'es-toolkit/math/sum';
 import { getDecimalCount, isCurrency } from '../money/currency';
 import {
   isAmbiguousDecimal,

@@ -1,5 +1,6 @@
-import { groupBy, sortBy } from 'es-toolkit/array';
-import { sum } from 'es-toolkit/math';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { sum } from 'es-toolkit/math/sum';
 import { findAmountProblem } from '../money/amount-limits';
 import { getDecimalCount } from '../money/currency';
 import type { DecimalMark } from '../money/decimal-text';

@@ -1,6 +1,6 @@
 // The default build needs Node's Buffer, which neither browsers nor Hermes have.
 import { CsvError, parse } from 'csv-parse/browser/esm/sync';
-import { maxBy } from 'es-toolkit/array';
+import { maxBy } from 'es-toolkit/array/maxBy';
 import { MAX_IMPORT_PEOPLE, MAX_IMPORT_ROWS } from '../entry-rules';
 import { CURRENCY_CODES } from '../money/currency';
 import { MAX_GUEST_NAME_LENGTH } from '../tables';

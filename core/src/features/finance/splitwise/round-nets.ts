@@ -1,4 +1,4 @@
-import { sum } from 'es-toolkit/math';
+import { sum } from 'es-toolkit/math/sum';
 
 export function addVectors(first: readonly number[], second: readonly number[]): number[] {
   return first.map((value, index) => value + (second[index] ?? 0));

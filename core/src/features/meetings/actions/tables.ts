@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { dateSchema, idSchema, instantSchema } from '../../../sync/column-types';
 import { defineSealed } from '../../../sync/sealed';
 import { defineTable, type Row } from '../../../sync/table';
+import * as z from '../../../zod';
 
 /** Created once, by locking the minutes of `meetingId`. */
 export const actionItems = defineTable('action_items', {

@@ -1,9 +1,9 @@
-import { z } from 'zod';
 import { deleteRow, insertRow, updateRow, type Change } from '../../../sync/changes';
 import { idSchema } from '../../../sync/column-types';
 import { defineCommand, type CommandContext } from '../../../sync/command';
 import { refuseUnless } from '../../../sync/errors';
 import { requireActiveMember, requireModerator, requireRow } from '../../../sync/guards';
+import * as z from '../../../zod';
 import { requireDeepDivePresenter, unlinkAgendaItemDeepDive } from '../../deep-dives/release';
 import { requireEditableMeeting } from '../guards';
 import { meetings, type ReadableMeeting } from '../tables';

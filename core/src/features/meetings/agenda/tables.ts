@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { idSchema } from '../../../sync/column-types';
 import { defineTable, type Row } from '../../../sync/table';
+import * as z from '../../../zod';
 import { exerciseColumns } from '../templates/tables';
 
 export const agendaItems = defineTable('agenda_items', {

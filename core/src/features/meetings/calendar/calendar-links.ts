@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { Meeting } from '../tables';
 import { createCalendarEntry, type CalendarEntry } from './calendar-entry';
 

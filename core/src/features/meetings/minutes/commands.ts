@@ -1,10 +1,10 @@
-import { z } from 'zod';
 import { insertRow, updateRow, upsertRow } from '../../../sync/changes';
 import { idSchema } from '../../../sync/column-types';
 import { defineCommand } from '../../../sync/command';
 import { refuseUnless } from '../../../sync/errors';
 import { requireActiveMember, requireModerator, requireRow } from '../../../sync/guards';
 import { deriveRowId } from '../../../sync/ids';
+import * as z from '../../../zod';
 import { actionItems } from '../actions/tables';
 import { requireEditableMeeting } from '../guards';
 import { meetings } from '../tables';

@@ -1,4 +1,5 @@
-import { trimEnd, trimStart } from 'es-toolkit/string';
+import { trimEnd } from 'es-toolkit/string/trimEnd';
+import { trimStart } from 'es-toolkit/string/trimStart';
 import { buildNameIndex, findMentions, type Mention, type NamedMember, type NameIndex } from './mentions';
 
 export interface ParsedAction {

@@ -1,5 +1,6 @@
-import { difference, uniq } from 'es-toolkit/array';
-import type { z } from 'zod';
+import { difference } from 'es-toolkit/array/difference';
+import { uniq } from 'es-toolkit/array/uniq';
+import type * as z from '../../../zod';
 import type { saveMinutes } from './commands';
 import { splitLines } from './find-actions';
 

@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { applyChange, deleteRow, upsertRow, type Change } from '../../../sync/changes';
 import type { CommandContext, Reader } from '../../../sync/command';
 import { members } from '../../../sync/system-tables';

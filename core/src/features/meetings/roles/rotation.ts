@@ -1,4 +1,4 @@
-import { pickBy } from 'es-toolkit/object';
+import { pickBy } from 'es-toolkit/object/pickBy';
 import { RoleHistory } from './role-history';
 import { ROLES, type Role, type RoleSetting } from './tables';
 

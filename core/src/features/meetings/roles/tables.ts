@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { idSchema, instantSchema } from '../../../sync/column-types';
 import { defineTable, type Row } from '../../../sync/table';
+import * as z from '../../../zod';
 
 /** In the order in which the rotation fills them. */
 export const ROLES = ['moderator_of_meeting', 'timekeeper', 'scribe', 'treasurer'] as const;

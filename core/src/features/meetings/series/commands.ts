@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { defineCommand } from '../../../sync/command';
+import * as z from '../../../zod';
 import { insertMeeting } from '../changes';
 import { scheduleMeeting } from '../commands';
 import { appendRoleReassignments } from '../roles/reassignment';

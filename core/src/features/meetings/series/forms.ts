@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { dateSchema } from '../../../sync/column-types';
+import * as z from '../../../zod';
 import { calendarFields, listTimeIssues, localTimesSchema, meetingDateSchema, suggestTitle } from '../forms';
 import { toMeetingTimes, type LocalTimes } from '../local-times';
 import { meetings, type Meeting } from '../tables';

@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { idSchema } from '../../../sync/column-types';
 import { defineSealed } from '../../../sync/sealed';
 import { defineTable, type Row } from '../../../sync/table';
+import * as z from '../../../zod';
 
 /** The columns that an agenda item copies from a template, so that editing a template never rewrites an agenda. */
 export const exerciseColumns = {
