@@ -8,11 +8,18 @@ import { expect, test } from './support/fixtures';
 import { captureScreens, VIEWPORTS } from './support/screens';
 
 test.describe('search', { tag: '@year' }, () => {
-  test('one query finds every kind of text, and each result opens its screen', async ({ createForum, openAs }) => {
+  test('one query finds every kind of text, and each result opens at its match', async ({ createForum, openAs }) => {
     const [nora, idris] = await createForum(['Nora Ashdown', 'Idris Okonta']);
     const meeting = await createMeeting(nora);
-    await lockWithAction(nora, meeting.id, { text: 'book the hotel in Genève', ownerId: idris.memberId });
-    await writeAndShare(idris, { 'business.peak': 'We opened the GENEVE office.' }, '2020-03');
+    const actionId = await lockWithAction(nora, meeting.id, {
+      text: 'book the hotel in Genève',
+      ownerId: idris.memberId,
+    });
+    await writeAndShare(
+      idris,
+      { 'business.peak': 'A good month.\n'.repeat(40), 'personal.peak': 'We opened the GENEVE office.' },
+      '2020-03',
+    );
     const item = await parkItem(idris, 'Should we move to Genève?');
     const messageId = await sendText(idris, 'Genève 的晚餐 is at eight.');
     const page = await openAs(nora, { viewport: VIEWPORTS.laptop });
@@ -27,9 +34,9 @@ test.describe('search', { tag: '@year' }, () => {
     await captureScreens(page, 'search-results');
 
     const expectedPaths = [
-      [/^Action: book/, `/meetings/${meeting.id}`],
-      [/^book the hotel/, `/meetings/${meeting.id}`],
-      [/^We opened/, `/updates/2020-03/${idris.memberId}`],
+      [/^Action: book/, `/meetings/${meeting.id}?match=line-0`],
+      [/^book the hotel/, `/meetings/${meeting.id}?match=${actionId}`],
+      [/We opened/, `/updates/2020-03/${idris.memberId}?match=personal`],
       [/^Should we move/, `/parking-lot/${item.id}`],
       [/is at eight/, `/chat/forum?message=${messageId}`],
     ] as const;
@@ -42,7 +49,7 @@ test.describe('search', { tag: '@year' }, () => {
           .getByText(/gen[eè]ve/i)
           .filter({ visible: true })
           .first(),
-      ).toBeVisible();
+      ).toBeInViewport();
       await page.goBack();
     }
 

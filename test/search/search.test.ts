@@ -6,7 +6,7 @@ import { DAY_MS } from '@forum/core/time/plain-date';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { executeAndSync, queueText, sendNumberedTexts, sendText } from '../chat/support';
 import { createForum, server, setNetworkMode } from '../meetings/support/forum-fixture';
-import { createMeeting, lockWithAction, syncMembers } from '../meetings/support/meeting-builders';
+import { createMeeting, lockWithAction, syncMembers, writeMinutes } from '../meetings/support/meeting-builders';
 import { parkItem } from '../parking-lot/support';
 import { MONTH, writeAndShare, writeDraft } from '../updates/support';
 
@@ -28,17 +28,32 @@ async function runSearch({ sync }, kind, term) {
 
 const findPaths = async (member, kind, term) => (await runSearch(member, kind, term)).listPaths();
 
-test.each([
-  ['minutes', 'deck'],
-  ['minutes', 'correction'],
-  ['actions', 'deck'],
-])('a search of %s for "%s" leads to the meeting', async (kind, term) => {
-  const [moderator] = await createForum();
-  const { id: meetingId } = await createMeeting(moderator);
-  await lockWithAction(moderator, meetingId, { text: 'send deck', ownerId: null });
-  await moderator.sync.execute(addAddendum, { id: moderator.sync.generateId(), meetingId, text: 'A correction' });
+describe('meetings', () => {
+  test('a match in the minutes leads to its line', async () => {
+    const [moderator] = await createForum();
+    const { id: meetingId } = await createMeeting(moderator);
+    await writeMinutes(moderator, meetingId, 'Opening\n\nThe deck is late\nA second deck');
 
-  expect(await findPaths(moderator, kind, term)).toEqual([`/meetings/${meetingId}`]);
+    expect(await findPaths(moderator, 'minutes', 'deck')).toEqual([`/meetings/${meetingId}?match=line-2`]);
+  });
+
+  test('a match in an addendum leads to the addendum', async () => {
+    const [moderator] = await createForum();
+    const { id: meetingId } = await createMeeting(moderator);
+    await lockWithAction(moderator, meetingId, { text: 'send deck', ownerId: null });
+    const id = moderator.sync.generateId();
+    await moderator.sync.execute(addAddendum, { id, meetingId, text: 'A correction' });
+
+    expect(await findPaths(moderator, 'minutes', 'correction')).toEqual([`/meetings/${meetingId}?match=${id}`]);
+  });
+
+  test('a match in an action item leads to the item', async () => {
+    const [moderator] = await createForum();
+    const { id: meetingId } = await createMeeting(moderator);
+    const id = await lockWithAction(moderator, meetingId, { text: 'send deck', ownerId: null });
+
+    expect(await findPaths(moderator, 'actions', 'deck')).toEqual([`/meetings/${meetingId}?match=${id}`]);
+  });
 });
 
 test('a deleted parking item leaves the results', async () => {
@@ -66,7 +81,7 @@ describe('updates', () => {
     const [author] = await createForum();
     await writeAndShare(author, { topic: 'Selling' });
 
-    expect(await findPaths(author, 'updates', 'selling')).toEqual([`/updates/${MONTH}/${author.memberId}`]);
+    expect(await findPaths(author, 'updates', 'selling')).toEqual([`/updates/${MONTH}/${author.memberId}?match=topic`]);
   });
 
   test('an unshared update leaves another member’s results', async () => {

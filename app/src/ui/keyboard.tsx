@@ -1,5 +1,5 @@
-import { use, type ReactElement } from 'react';
-import type { ScrollViewProps, ViewProps } from 'react-native';
+import { use, type ReactElement, type RefCallback } from 'react';
+import type { ScrollView, ScrollViewProps, ViewProps } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TabBarHeightContext } from './tab-bar-height';
@@ -15,7 +15,7 @@ export function KeyboardAvoidingArea(props: ViewProps): ReactElement {
 const FOCUSED_FIELD_OFFSET = 112;
 
 /** Scrolls the focused field clear of the keyboard. */
-export function KeyboardScrollView(props: ScrollViewProps): ReactElement {
+export function KeyboardScrollView(props: ScrollViewProps & { ref?: RefCallback<ScrollView> }): ReactElement {
   return (
     <KeyboardAwareScrollView
       bottomOffset={FOCUSED_FIELD_OFFSET}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { KeyboardAvoidingArea, KeyboardScrollView, KeyboardStickyFooter } from './keyboard';
+import { KeyboardAvoidingArea, KeyboardStickyFooter } from './keyboard';
 import { Stack } from './layout';
 import { LoadingBoundary } from './loading-boundary';
 import { LoadingState } from './loading-state';
@@ -12,6 +12,7 @@ import {
   useVisibleBackTarget,
   type ScreenHeaderProps,
 } from './screen-header';
+import { ScreenScrollView } from './scroll-target';
 import { usePane } from './split-view';
 import { contentWidths, spacing, type SpacingName } from './tokens';
 import { useDocumentTitle } from './use-document-title';
@@ -106,12 +107,9 @@ export function Screen({
       </Stack>
       {scroll ? (
         <>
-          <KeyboardScrollView
-            style={isLaptop && footerContent ? styles.fitContent : styles.fill}
-            contentContainerStyle={styles.scrollContainer}
-          >
+          <ScreenScrollView style={isLaptop && footerContent ? styles.fitContent : styles.fill}>
             {content}
-          </KeyboardScrollView>
+          </ScreenScrollView>
           <KeyboardStickyFooter>{footerContent}</KeyboardStickyFooter>
         </>
       ) : (
@@ -128,6 +126,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   // In a tall window the footer follows short content instead of sitting far below it.
   fitContent: { flexGrow: 0 },
-  scrollContainer: { flexGrow: 1 },
   scrollingContent: { flexGrow: 1, paddingTop: spacing.xs, paddingBottom: spacing.xxl },
 });

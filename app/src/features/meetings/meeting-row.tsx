@@ -60,7 +60,7 @@ export function MeetingRow({ meeting, isNext, isSelected }: MeetingRowProps): Re
   const parameterName = usePane().isPrimary ? 'selectedId' : 'id';
   // On a laptop, changing a parameter of the route keeps the list mounted at its scroll position.
   const target = isLaptop
-    ? { onPress: () => router.setParams({ [parameterName]: meeting.id }) }
+    ? { onPress: () => router.setParams({ [parameterName]: meeting.id, match: undefined }) }
     : { href: `/meetings/${meeting.id}` };
   return (
     <PendingMarker pending={meeting.pending}>

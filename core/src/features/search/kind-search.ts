@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import type { Unsubscribe } from '../../platform';
 import type { SyncClient } from '../../sync/sync-client-types';
 import { SOURCES_BY_KIND, type SearchKind } from './kinds';
-import { containsAllTerms } from './matching';
+import { containsAllTerms, containsAnyTerm } from './matching';
 import { buildSnippet, type SnippetPart } from './snippet';
 import type { SearchDocument, SearchSource } from './source';
 
@@ -11,7 +11,7 @@ export const PAGE_SIZE = 20;
 /** How long matching may hold the main thread before it yields: half a frame. */
 const TIME_SLICE_MS = 8;
 
-export interface SearchResult extends Omit<SearchDocument, 'text'> {
+export interface SearchResult extends Omit<SearchDocument, 'text' | 'passages'> {
   source: SearchSource;
   snippet: SnippetPart[];
 }
@@ -86,8 +86,10 @@ export class KindSearch {
   private matchDocument(source: SearchSource, candidate: SearchDocument): SearchResult | undefined {
     const { terms } = this.options;
     if (!containsAllTerms(candidate.text, terms)) return undefined;
-    const { text, ...details } = candidate;
-    return { ...details, source, snippet: buildSnippet(text, terms) };
+    const { text, passages, ...details } = candidate;
+    const anchor = passages?.find((passage) => containsAnyTerm(passage.text, terms))?.anchor;
+    const path = anchor ? `${details.path}?match=${anchor}` : details.path;
+    return { ...details, path, source, snippet: buildSnippet(text, terms) };
   }
 
   private async scanSources(): Promise<void> {

@@ -47,3 +47,8 @@ export function containsAllTerms(text: string, terms: readonly string[]): boolea
   const foldedText = foldText(text);
   return terms.every((term) => foldedText.includes(term));
 }
+
+export function containsAnyTerm(text: string, terms: readonly string[]): boolean {
+  const foldedText = foldText(text);
+  return terms.some((term) => foldedText.includes(term));
+}

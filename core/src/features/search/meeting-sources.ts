@@ -1,10 +1,12 @@
 import { groupBy } from 'es-toolkit/array/groupBy';
 import type { SyncClient } from '../../sync/sync-client-types';
 import { actionItems } from '../meetings/actions/tables';
+import { splitLines } from '../meetings/minutes/find-actions';
 import { meetingMinutes, minutesAddenda } from '../meetings/minutes/tables';
 import { sortByStart } from '../meetings/schedule';
 import { meetings, type Meeting } from '../meetings/tables';
-import { defineListSource, type SearchDocument } from './source';
+import { formatLineAnchor } from './anchors';
+import { defineListSource, joinPassages, type SearchDocument } from './source';
 
 /** Returns each meeting that has any of `rows`, with those rows, the latest meeting first. */
 async function groupByMeeting<MeetingRow extends { meetingId: string }>(
@@ -24,12 +26,15 @@ function describeMeeting({ id, title, startsAt }: Meeting): Pick<SearchDocument,
 
 /** One document per meeting: its minutes followed by their addenda. */
 export const minutesSource = defineListSource([meetings, meetingMinutes, minutesAddenda], async (sync) => {
-  const bodies = (await sync.listRows(meetingMinutes)).map(({ meetingId, body }) => ({ meetingId, text: body }));
-  const groups = await groupByMeeting(sync, [...bodies, ...(await sync.listRows(minutesAddenda))]);
+  const lines = (await sync.listRows(meetingMinutes)).flatMap(({ meetingId, body }) =>
+    splitLines(body).map((text, lineIndex) => ({ meetingId, text, anchor: formatLineAnchor(lineIndex) })),
+  );
+  const addenda = (await sync.listRows(minutesAddenda)).map((addendum) => ({ ...addendum, anchor: addendum.id }));
+  const groups = await groupByMeeting(sync, [...lines, ...addenda]);
   return groups.map(({ meeting, rows }) => ({
     ...describeMeeting(meeting),
+    ...joinPassages(rows),
     id: meeting.id,
-    text: rows.map(({ text }) => text).join('\n'),
     memberId: null,
   }));
 });
@@ -37,6 +42,11 @@ export const minutesSource = defineListSource([meetings, meetingMinutes, minutes
 export const actionSource = defineListSource([meetings, actionItems], async (sync) => {
   const groups = await groupByMeeting(sync, await sync.listRows(actionItems));
   return groups.flatMap(({ meeting, rows }) =>
-    rows.map(({ id, text, ownerId }) => ({ ...describeMeeting(meeting), id, text, memberId: ownerId })),
+    rows.map(({ id, text, ownerId }) => ({
+      ...describeMeeting(meeting),
+      ...joinPassages([{ anchor: id, text }]),
+      id,
+      memberId: ownerId,
+    })),
   );
 });

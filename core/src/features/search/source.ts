@@ -2,12 +2,20 @@ import type { SyncClient } from '../../sync/sync-client-types';
 import type { AnyTable, Row } from '../../sync/table';
 import type { Message } from '../chat/tables';
 
+/** A part of a document that its screen can scroll to. */
+export interface Passage {
+  anchor: string;
+  text: string;
+}
+
 /** One searchable text, and the screen that shows it. */
 export interface SearchDocument {
   /** Unique among the sources of one kind. */
   id: string;
   text: string;
   path: string;
+  /** The parts of `text`, in order. Without them, a result opens at `path`. */
+  passages?: readonly Passage[];
   /** Where the text is, such as a meeting's title. */
   label: string;
   /** The text's author or owner. */
@@ -27,6 +35,10 @@ export interface SearchSource {
   scanDocuments: (sync: SyncClient, visit: DocumentVisitor) => Promise<unknown>;
   /** Returns the current state of those documents among `ids` that still exist. */
   readDocuments: (sync: SyncClient, ids: readonly string[]) => Promise<SearchDocument[]>;
+}
+
+export function joinPassages(passages: readonly Passage[]): Pick<SearchDocument, 'text' | 'passages'> {
+  return { passages, text: passages.map(({ text }) => text).join('\n') };
 }
 
 /** A source for eager and lazy tables. `listDocuments` returns the newest first. */

@@ -1,14 +1,17 @@
 import { difference } from 'es-toolkit/array/difference';
 import type { SyncClient } from '../../sync/sync-client-types';
 import { formatDate } from '../../time/format';
-import { listUpdateTexts } from '../updates/content';
+import { listSectionTexts, listUpdateTexts, SECTIONS } from '../updates/content';
 import { readOwnUpdates } from '../updates/draft';
 import { draftRevisions, sharedUpdates } from '../updates/tables';
-import { definePagedSource, type SearchDocument, type SearchSource } from './source';
+import { definePagedSource, joinPassages, type SearchDocument, type SearchSource } from './source';
 
 export const sharedUpdateSource = definePagedSource(sharedUpdates, ({ id, content, month, memberId }) => ({
   id,
-  text: listUpdateTexts(content).join('\n'),
+  ...joinPassages([
+    ...SECTIONS.flatMap((anchor) => listSectionTexts(content.sections[anchor]).map((text) => ({ anchor, text }))),
+    { anchor: 'topic', text: content.topic },
+  ]),
   path: `/updates/${month}/${memberId}`,
   label: formatDate(month, 'monthYear'),
   memberId,

@@ -50,7 +50,7 @@ export type UpdateContent = z.output<typeof updateContentSchema>;
 export type SectionContent = z.output<typeof sectionSchema>;
 export type RockReview = SectionContent['rockReviews'][number];
 
-function listSectionTexts({ peak, valley, significance, bigRocks }: SectionContent): string[] {
+export function listSectionTexts({ peak, valley, significance, bigRocks }: SectionContent): string[] {
   return [peak, valley, significance, ...bigRocks].filter((text) => text !== '');
 }
 

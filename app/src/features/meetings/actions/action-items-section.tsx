@@ -1,5 +1,6 @@
 import type { ActionItem } from '@forum/core/features/meetings/actions/tables';
 import type { ComponentProps, ReactElement } from 'react';
+import { SearchMatch } from '@/features/search/search-match';
 import { Group } from '@/ui/group';
 import { Section } from '@/ui/section';
 import { ActionItemRow } from './action-item-row';
@@ -17,7 +18,9 @@ export function ActionItemsSection({ title, items, rowDetail }: ActionItemsSecti
     <Section title={title} detail={openCount > 0 ? `${openCount} open` : 'All done'}>
       <Group plain>
         {items.map((item) => (
-          <ActionItemRow key={item.id} item={item} detail={rowDetail} />
+          <SearchMatch key={item.id} anchor={item.id}>
+            <ActionItemRow item={item} detail={rowDetail} />
+          </SearchMatch>
         ))}
       </Group>
     </Section>

@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useMemberName } from '@/data/use-members';
 import { useNow, useTimeZone } from '@/data/use-now';
 import { useRows } from '@/data/use-rows';
+import { SearchMatch } from '@/features/search/search-match';
 import { Card } from '@/ui/card';
 import { PendingMarker } from '@/ui/pending-marker';
 import { Section } from '@/ui/section';
@@ -28,7 +29,9 @@ export function AddendaSection({ meeting }: { meeting: Meeting }): ReactElement 
       {addenda.map(({ id, text, authorId, createdAt, pending }) => (
         <PendingMarker key={id} pending={pending}>
           <Card gap="xs">
-            <Text selectable>{text}</Text>
+            <SearchMatch anchor={id}>
+              <Text selectable>{text}</Text>
+            </SearchMatch>
             <Text variant="small" tone="muted">
               {getMemberName(authorId)} · {formatRelativeDateTime(createdAt, now, timeZone)}
             </Text>

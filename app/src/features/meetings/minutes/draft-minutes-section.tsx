@@ -4,10 +4,12 @@ import { capitalizeFirstWord } from '@forum/core/text/capitalize-first-word';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactElement } from 'react';
+import { useMatchAnchor } from '@/features/search/search-match';
 import { Button } from '@/ui/button';
 import { Divider } from '@/ui/divider';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/layout';
+import { ScrollTarget } from '@/ui/scroll-target';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { useIsLaptop } from '@/ui/use-is-laptop';
@@ -68,7 +70,9 @@ function MinutesPreview({ meeting }: { meeting: Meeting }): ReactElement {
 
 function InlineMinutesEditor({ meeting }: { meeting: Meeting }): ReactElement {
   const editor = useMinutesEditor(meeting.id);
-  return <MinutesWorkspace meeting={meeting} editor={editor} />;
+  const workspace = <MinutesWorkspace meeting={meeting} editor={editor} />;
+  // A line inside a text input cannot be measured, so a search result opens at the input's top.
+  return useMatchAnchor() && editor.canWrite ? <ScrollTarget>{workspace}</ScrollTarget> : workspace;
 }
 
 /** A laptop edits the minutes in place. A phone previews them, and edits them on their own screen. */

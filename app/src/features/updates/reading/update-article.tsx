@@ -7,6 +7,7 @@ import {
 } from '@forum/core/features/updates/content';
 import { FIELD_LABELS, SECTION_LABELS } from '@forum/core/features/updates/labels';
 import type { ReactElement } from 'react';
+import { SearchMatch } from '@/features/search/search-match';
 import { Card } from '@/ui/card';
 import { Divider } from '@/ui/divider';
 import { Field } from '@/ui/field';
@@ -96,12 +97,16 @@ export function UpdateArticle({
     // Focusable, so that the keyboard can scroll a page that holds only text.
     <Stack role="article" tabIndex={0} gap="xxl">
       {SECTIONS.filter((section) => !isSectionEmpty(content.sections[section])).map((section) => (
-        <SectionArticle key={section} section={section} content={content.sections[section]} canPark={canPark} />
+        <SearchMatch key={section} anchor={section}>
+          <SectionArticle section={section} content={content.sections[section]} canPark={canPark} />
+        </SearchMatch>
       ))}
       {content.topic !== '' && (
-        <Card tone="accent">
-          <Passage label={FIELD_LABELS.topic} text={content.topic} parkingSubject={canPark && 'topic'} />
-        </Card>
+        <SearchMatch anchor="topic">
+          <Card tone="accent">
+            <Passage label={FIELD_LABELS.topic} text={content.topic} parkingSubject={canPark && 'topic'} />
+          </Card>
+        </SearchMatch>
       )}
     </Stack>
   );
