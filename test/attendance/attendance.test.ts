@@ -81,3 +81,19 @@ test('attendance cannot be marked before the meeting starts', async () => {
   const { c, e, markMember } = await createForumWithMeeting();
   await expect(markMember(c, e, 'present')).rejects.toThrow('once a meeting has started');
 });
+
+test('postponing a meeting clears its attendance marks', async () => {
+  const { a, e, meeting, markMember } = await createForumWithMeeting(-2);
+  await markMember(a, e, 'absent');
+  await a.sync.execute(editMeeting, { ...buildMeeting(a, 7), id: meeting.id });
+  await syncMembers(a);
+  expect(await a.sync.listRows(attendanceMarks)).toEqual([]);
+});
+
+test('correcting the date of a past meeting keeps its attendance marks', async () => {
+  const { a, e, meeting, markMember } = await createForumWithMeeting(-2);
+  await markMember(a, e, 'absent');
+  await a.sync.execute(editMeeting, { ...buildMeeting(a, -3), id: meeting.id });
+  await syncMembers(a);
+  expect(await a.sync.listRows(attendanceMarks)).toHaveLength(1);
+});

@@ -4,7 +4,7 @@ import { defineCommand } from '../../sync/command';
 import { refuseUnless } from '../../sync/errors';
 import { requireRow } from '../../sync/guards';
 import * as z from '../../zod';
-import { attendanceMarks } from '../attendance/tables';
+import { deleteAttendanceMarks } from '../attendance/release';
 import { requireRolePermission } from '../meetings/roles/permissions';
 import { appendRoleReassignments } from '../meetings/roles/reassignment';
 import { meetings } from '../meetings/tables';
@@ -44,11 +44,10 @@ export const endMeeting = defineCommand('meeting.ended', {
     await requireRolePermission(context, meetingId, LEAD_MEETING);
     if (status !== 'in_progress') return [];
     if (issuedAt >= startsAt) return [updateRow(meetings, meetingId, { status: 'ended' })];
-    const marks = await context.read.listRows(attendanceMarks, { meetingId });
     return appendRoleReassignments(context, [
       updateRow(meetings, meetingId, { status: 'scheduled' }),
       deleteRow(meetingTimers, getTimerId(meetingId)),
-      ...marks.map(({ id }) => deleteRow(attendanceMarks, id)),
+      ...(await deleteAttendanceMarks(context.read, meetingId)),
     ]);
   },
 });

@@ -1,7 +1,7 @@
-import { deleteRow, insertRow, updateRow, type Change } from '../../sync/changes';
+import { insertRow, updateRow, type Change } from '../../sync/changes';
 import type { CommandContext } from '../../sync/command';
 import type { WritableValues } from '../../sync/table';
-import { meetingRsvps } from '../attendance/tables';
+import { deleteAttendanceMarks, deleteRsvps } from '../attendance/release';
 import { getEffectiveStatus, isOnMeetingDate } from './schedule';
 import { meetings, type ReadableMeeting } from './tables';
 
@@ -28,8 +28,8 @@ function isPostponed(meeting: ReadableMeeting, startsAt: string, now: string): b
 }
 
 /**
- * A move to another date deletes the RSVPs, which were given for the previous one. A started or ended meeting that
- * is postponed becomes scheduled again.
+ * A postponed meeting becomes scheduled again. A move to another date deletes the RSVPs, and a move to a future date
+ * the attendance marks too, because both belong to the previous date.
  */
 export async function reviseMeeting(
   { read, now }: CommandContext,
@@ -39,6 +39,6 @@ export async function reviseMeeting(
   const status = isPostponed(meeting, details.startsAt, now) ? 'scheduled' : meeting.status;
   const update = updateRow(meetings, meeting.id, { ...details, status, revision: meeting.revision + 1 });
   if (isOnMeetingDate(meeting, details.startsAt)) return [update];
-  const rsvps = await read.listRows(meetingRsvps, { meetingId: meeting.id });
-  return [update, ...rsvps.map(({ id }) => deleteRow(meetingRsvps, id))];
+  const markDeletions = details.startsAt > now ? await deleteAttendanceMarks(read, meeting.id) : [];
+  return [update, ...(await deleteRsvps(read, meeting.id)), ...markDeletions];
 }
