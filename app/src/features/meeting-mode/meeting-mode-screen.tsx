@@ -10,6 +10,7 @@ import { useRow } from '@/data/use-row';
 import { useRows } from '@/data/use-rows';
 import { useDevice } from '@/device/device-context';
 import { MissingMeetingScreen } from '@/features/meetings/missing-meeting-screen';
+import { useCurrentInstant } from '@/features/meetings/use-current-instant';
 import { AddItemSheet } from '@/features/parking-lot/add-item-sheet';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
@@ -38,7 +39,7 @@ function CurrentStage({ meeting, timer, onParkTopic }: CurrentStageProps): React
 function InactiveScreen({ meeting }: { meeting: Meeting }): ReactElement {
   const href = `/meetings/${meeting.id}` as const;
   const text =
-    meeting.status === 'scheduled'
+    getEffectiveStatus(meeting, useCurrentInstant()) === 'scheduled'
       ? { title: 'The meeting has not started', message: 'This screen follows along once its moderator starts it.' }
       : { title: 'The meeting has ended', message: 'What was said in the room stays in the room.' };
   return (

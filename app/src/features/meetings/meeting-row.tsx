@@ -28,14 +28,13 @@ function LockedSubtitle({ meeting }: { meeting: Meeting }): ReactElement {
   );
 }
 
-function ScheduledSubtitle({ meeting }: { meeting: Meeting }): ReactElement {
+function EditableSubtitle({ meeting }: { meeting: Meeting }): ReactElement {
   const myRoles = useMyRoles(meeting.id).map((role) => ROLE_LABELS[role]);
   const startTime = formatTime(meeting.startsAt, meeting.timeZone) + formatZoneSuffix(meeting, useTimeZone());
-  const isInProgress = getEffectiveStatus(meeting, useCurrentInstant()) === 'in_progress';
-  const parts = [
-    isInProgress ? 'In progress' : startTime,
-    myRoles.length > 0 ? `You are ${myRoles.join(', ')}` : meeting.location,
-  ];
+  const status = getEffectiveStatus(meeting, useCurrentInstant());
+  const detail = myRoles.length > 0 ? `You are ${myRoles.join(', ')}` : meeting.location;
+  const parts =
+    status === 'ended' ? ['Minutes not locked yet'] : [status === 'in_progress' ? 'In progress' : startTime, detail];
   return (
     <Text variant="small" tone="muted" numberOfLines={1}>
       {parts.filter(Boolean).join(' · ')}
@@ -46,7 +45,7 @@ function ScheduledSubtitle({ meeting }: { meeting: Meeting }): ReactElement {
 function renderSubtitle(meeting: Meeting): ReactElement | string {
   if (meeting.status === 'cancelled') return 'Cancelled';
   if (meeting.status === 'minutes_locked') return <LockedSubtitle meeting={meeting} />;
-  return <ScheduledSubtitle meeting={meeting} />;
+  return <EditableSubtitle meeting={meeting} />;
 }
 
 interface MeetingRowProps {

@@ -57,9 +57,9 @@ export function isStartable(meeting: ScheduleEntry, now: string): boolean {
   return meeting.status === 'scheduled' && !isOverrunExceeded(meeting, now);
 }
 
-/** Returns the status to show: a meeting that nobody ended does not stay in progress. */
+/** Returns the status to show: a meeting that nobody started or ended in meeting mode still ends. */
 export function getEffectiveStatus(meeting: ScheduleEntry, now: string): ScheduleEntry['status'] {
-  return meeting.status === 'in_progress' && isOverrunExceeded(meeting, now) ? 'ended' : meeting.status;
+  return isEditable(meeting) && isOverrunExceeded(meeting, now) ? 'ended' : meeting.status;
 }
 
 function isPast(meeting: ScheduleEntry, now: string): boolean {
