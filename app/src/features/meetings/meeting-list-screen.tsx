@@ -2,7 +2,7 @@ import { findNextMeeting, partitionSchedule } from '@forum/core/features/meeting
 import { meetings, type Meeting } from '@forum/core/features/meetings/tables';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useRows } from '@/data/use-rows';
 import { PermissionPrompt } from '@/features/notifications/permission-prompt';
 import { PollCards } from '@/features/polls/poll-cards';
@@ -14,21 +14,15 @@ import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { useAddAllAction } from './calendar/use-add-all-action';
 import { MeetingRow } from './meeting-row';
+import { PastMeetings } from './past-meetings';
 import { PlanningLinks } from './planning-links';
 import { useCurrentInstant } from './use-current-instant';
-
-const PAST_PAGE_SIZE = 24;
-
-/** The rows that the first frame shows. The rest of the page is rendered in the background. */
-const FIRST_FRAME_PAST_COUNT = 5;
 
 export function MeetingListScreen({ selectedId }: { selectedId?: string }): ReactElement {
   const allMeetings = useRows(meetings);
   const now = useCurrentInstant();
   const { upcoming, past } = partitionSchedule(allMeetings, now);
   const nextMeeting = findNextMeeting(allMeetings, now);
-  const [pastLimit, setPastLimit] = useState(past.findIndex(({ id }) => id === selectedId) + 1 + PAST_PAGE_SIZE);
-  const renderedPastCount = useDeferredValue(pastLimit, FIRST_FRAME_PAST_COUNT);
   const addAllAction = useAddAllAction(upcoming);
 
   if (allMeetings.length === 0) {
@@ -78,18 +72,7 @@ export function MeetingListScreen({ selectedId }: { selectedId?: string }): Reac
         )}
       </Section>
       {upcoming.length > 0 && <PermissionPrompt topic="meetings" />}
-      {past.length > 0 && (
-        <Section title="Past">
-          <Group plain>{past.slice(0, renderedPastCount).map(renderRow)}</Group>
-          {past.length > pastLimit && (
-            <Button
-              variant="text"
-              label="Show earlier meetings"
-              onPress={() => setPastLimit(pastLimit + PAST_PAGE_SIZE)}
-            />
-          )}
-        </Section>
-      )}
+      <PastMeetings meetings={past} selectedId={selectedId} />
     </Screen>
   );
 }
