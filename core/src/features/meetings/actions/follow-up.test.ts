@@ -27,6 +27,11 @@ test('a completed item is carried only if it was completed during the meeting', 
   expect(listCarriedItems([doneBefore, doneDuring], MEETINGS, '03', '2027-03-10T15:00:00.000Z')).toEqual([doneDuring]);
 });
 
+test('an item completed a moment ago stays carried before the meeting', () => {
+  const item = { dueDate: null, doneAt: '2027-03-01T09:00:00.000Z' };
+  expect(listCarriedItems([item], MEETINGS, '03', '2027-03-01T09:01:00.000Z')).toEqual([item]);
+});
+
 test('an item is overdue from the day after its due date', () => {
   const item = { dueDate: '2027-02-12', doneAt: null };
   expect([isOverdue(item, '2027-02-12'), isOverdue(item, '2027-02-13')]).toEqual([false, true]);

@@ -1,4 +1,5 @@
 import { sortBy } from 'es-toolkit/array/sortBy';
+import { MINUTE_MS } from '../../../time/plain-date';
 import { findNextMeeting, type ScheduleEntry } from '../schedule';
 import type { ActionItem } from './tables';
 
@@ -6,6 +7,13 @@ type TrackedItem = Pick<ActionItem, 'dueDate' | 'doneAt'>;
 
 /** Sorts after every real due date. */
 const NO_DUE_DATE = '9999-99-99';
+
+/** A completed item stays in view this long, so that a mistaken tap can be undone. */
+const UNDO_WINDOW_MS = 2 * MINUTE_MS;
+
+export function isOpenOrJustDone({ doneAt }: TrackedItem, now: string): boolean {
+  return doneAt === null || Date.parse(now) - Date.parse(doneAt) < UNDO_WINDOW_MS;
+}
 
 export function isOverdue({ dueDate, doneAt }: TrackedItem, today: string): boolean {
   return doneAt === null && dueDate !== null && dueDate < today;
@@ -28,5 +36,6 @@ export function listCarriedItems<Item extends TrackedItem>(
 ): Item[] {
   const nextMeeting = findNextMeeting(meetings, now);
   if (nextMeeting?.id !== meetingId) return [];
-  return sortByDueDate(items.filter(({ doneAt }) => doneAt === null || doneAt >= nextMeeting.startsAt));
+  const isDoneInMeeting = ({ doneAt }: Item): boolean => doneAt !== null && doneAt >= nextMeeting.startsAt;
+  return sortByDueDate(items.filter((item) => isOpenOrJustDone(item, now) || isDoneInMeeting(item)));
 }
