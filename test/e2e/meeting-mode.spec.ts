@@ -2,15 +2,18 @@ import { getRemainingSeconds, formatCountdown } from '@forum/core/features/meeti
 import { addAgendaItems } from '@forum/core/features/meetings/agenda/commands';
 import { meetings } from '@forum/core/features/meetings/tables';
 import {
+  ACTION_REVIEW,
   CONFIDENTIALITY_REMINDER,
   DEEP_DIVE,
   MONTHLY_UPDATES,
+  PARKING_LOT_REVIEW,
 } from '@forum/core/features/meetings/templates/core-exercises';
 import { parkingItems } from '@forum/core/features/parking-lot/tables';
 import { MINUTE_MS } from '@forum/core/time/plain-date';
 import type { Page } from '@playwright/test';
 import { createCurrentMeeting, getTimer, startMeetingNow, startTurnNow } from '../meeting-mode/support/timer-builders';
-import { addAgendaItem } from '../meetings/support/meeting-builders';
+import { addAgendaItem, createMeeting, lockWithAction } from '../meetings/support/meeting-builders';
+import { parkItem } from '../parking-lot/support';
 import type { TestMember } from '../support/forum';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
@@ -206,4 +209,32 @@ test('a browser asks for a wake lock, and chimes twice at zero @year', async ({ 
   await expect(page.getByRole('status', { name: 'Current turn' })).toContainText('Time is up');
   await expect.poll(() => calls.jsonValue()).toEqual(['request', 'start', 'start']);
   await captureScreens(page, 'meeting-mode-overtime');
+});
+
+test('the reviews update open actions and parked topics without leaving meeting mode @year', async ({
+  createForum,
+  openAs,
+}) => {
+  const [nora] = await createForum(['Nora Ashdown']);
+  await lockWithAction(nora, (await createMeeting(nora, -30)).id, { text: 'send deck', ownerId: null });
+  const topic = await parkItem(nora, 'Succession');
+  const { id: meetingId } = await createCurrentMeeting(nora);
+  const items = [ACTION_REVIEW, PARKING_LOT_REVIEW].map((exercise) => ({
+    ...exercise,
+    id: nora.sync.generateId(),
+    presenterId: null,
+  }));
+  await nora.sync.execute(addAgendaItems, { meetingId, items });
+  await startMeetingNow(nora, meetingId);
+  const page = await openAs(nora);
+  await page.goto(`/meetings/${meetingId}/live`);
+
+  await page.getByRole('button', { name: 'Everyone agrees' }).click();
+  await page.getByRole('checkbox', { name: 'Send deck' }).click();
+  await expect(page.getByText('All done')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Next', exact: true }).click();
+  await page.getByRole('button', { name: 'Succession' }).click();
+  await page.getByRole('radio', { name: 'Dropped' }).click();
+  await expect.poll(() => nora.sync.getRow(parkingItems, topic.id)).toMatchObject({ status: 'dropped' });
 });

@@ -1,8 +1,11 @@
 import { describeDelay, forecastDelayMinutes, isBehind } from '@forum/core/features/meeting-mode/forecast';
+import { ACTION_REVIEW, PARKING_LOT_REVIEW } from '@forum/core/features/meetings/templates/core-exercises';
 import type { ReactElement } from 'react';
 import { AttendanceRow } from '@/features/attendance/attendance-row';
 import { ConfidentialityNotice } from '@/features/deep-dives/confidentiality-notice';
+import { CarriedActionsSection } from '@/features/meetings/actions/carried-actions-section';
 import { InstructionSteps } from '@/features/meetings/templates/instruction-steps';
+import { ParkingReviewSection } from '@/features/parking-lot/review-section';
 import { Columns, Stack } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
@@ -48,6 +51,8 @@ export function AgendaStage(props: StageProps): ReactElement {
           <Stack gap="xxl">
             {live.currentItem && <ConfidentialityNotice agendaItemId={live.currentItem.id} />}
             <SpeakingOrder live={live} />
+            {live.currentItem?.title === ACTION_REVIEW.title && <CarriedActionsSection meeting={live.meeting} />}
+            {live.currentItem?.title === PARKING_LOT_REVIEW.title && <ParkingReviewSection />}
             {instructions !== '' && (
               <Section title="How it goes">
                 <InstructionSteps instructions={instructions} />

@@ -9,7 +9,8 @@ import { Text } from '@/ui/text';
 import { ItemCaption } from './item-caption';
 import { QUADRANT_LABELS } from './labels';
 
-export function ItemRow({ item }: { item: ParkingItem }): ReactElement {
+/** Links to the item's screen unless `onPress` is given. */
+export function ItemRow({ item, onPress }: { item: ParkingItem; onPress?: () => void }): ReactElement {
   const quadrant = getQuadrant(item);
   const quadrantPill = (
     <Pill label={QUADRANT_LABELS[quadrant].label} tone={quadrant === 'discuss' ? 'accent' : 'muted'} />
@@ -17,7 +18,8 @@ export function ItemRow({ item }: { item: ParkingItem }): ReactElement {
   return (
     <PendingMarker pending={item.pending}>
       <ListRow
-        href={`/parking-lot/${item.id}`}
+        href={onPress ? undefined : `/parking-lot/${item.id}`}
+        onPress={onPress}
         title={
           <Text tone={isUnresolved(item) ? 'text' : 'muted'} numberOfLines={2}>
             {item.text}

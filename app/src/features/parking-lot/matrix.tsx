@@ -55,7 +55,11 @@ function QuadrantCell({ quadrant, items }: { quadrant: Quadrant; items: readonly
           {description}
         </Text>
       </Stack>
-      <ItemGroup items={quadrantItems} pageSize={QUADRANT_PAGE_SIZE} RowComponent={MatrixItem} />
+      <ItemGroup
+        items={quadrantItems}
+        pageSize={QUADRANT_PAGE_SIZE}
+        renderItem={(item) => <MatrixItem item={item} />}
+      />
     </Stack>
   );
 }
