@@ -1,5 +1,6 @@
 import { renameProfile } from '@forum/core/features/forum/commands';
 import { formatInviteCode } from '@forum/core/features/forum/invite-code';
+import { createMeeting } from '../meetings/support/meeting-builders';
 import { expect, test } from './support/fixtures';
 
 test('a revoked code appears in the audit trail', { tag: '@check12' }, async ({ createForum, openAs }) => {
@@ -31,11 +32,20 @@ test.describe('audit trail', { tag: '@meetings' }, () => {
     await page.getByRole('button', { name: 'Member: All members' }).click();
     await page.getByRole('radio', { name: 'Nora Quillon' }).click();
     await page.getByRole('button', { name: 'Kind: All kinds' }).click();
-    await page.getByRole('radio', { name: 'Member', exact: true }).click();
+    await page.getByRole('radio', { name: 'Membership' }).click();
 
     await expect(page.getByRole('main').getByText(/joined the forum|changed their name/)).toHaveText([
       'Nora Quillon joined the forum',
     ]);
+  });
+
+  test('names the meeting that an event is about', async ({ createForum, openAs }) => {
+    const [moderator] = await createForum(['Idris Okonta']);
+    const { title } = await createMeeting(moderator);
+    const page = await openAs(moderator);
+    await page.goto('/audit');
+
+    await expect(page.getByRole('main')).toContainText(`Idris Okonta scheduled a meeting${title}`);
   });
 
   test('scrolls back to the first event', async ({ createForum, openAs }) => {

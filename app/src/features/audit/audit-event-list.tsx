@@ -3,6 +3,7 @@ import { registry } from '@forum/core/registry';
 import { auditEvents } from '@forum/core/sync/system-tables';
 import type { Row } from '@forum/core/sync/table';
 import { formatRelativeDateTime } from '@forum/core/time/format';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
@@ -13,16 +14,52 @@ import { MemberAvatar } from '@/features/forum/member-avatar';
 import { Button } from '@/ui/button';
 import { Divider } from '@/ui/divider';
 import { EmptyState } from '@/ui/empty-state';
+import { IconText } from '@/ui/icon-text';
 import { ListRow } from '@/ui/list-row';
 import { LoadingState } from '@/ui/loading-state';
-import { Pill } from '@/ui/pill';
-import { Text } from '@/ui/text';
+import { Text, TextSlot } from '@/ui/text';
+import { useTargetName } from './use-target-name';
 
 export type AuditEvent = Row<typeof auditEvents>;
+
+interface AuditEventRowProps {
+  event: AuditEvent;
+  actorName: string;
+  targetName: string | undefined;
+  time: string;
+}
+
+function AuditEventRow({ event, actorName, targetName, time }: AuditEventRowProps): ReactElement {
+  return (
+    <ListRow
+      leading={<MemberAvatar memberId={event.actorId} size="sm" />}
+      title={
+        <Text>
+          <Text weight="semibold">{actorName}</Text> {getActionSummary(registry, event.action)}
+        </Text>
+      }
+      subtitle={
+        <>
+          <TextSlot variant="small" numberOfLines={2}>
+            {targetName}
+          </TextSlot>
+          {event.isPrivate ? (
+            <IconText icon={LockKeyhole}>Only you · {time}</IconText>
+          ) : (
+            <Text variant="small" tone="muted">
+              {targetName ? time : `${formatActionLabel(event.action)} · ${time}`}
+            </Text>
+          )}
+        </>
+      }
+    />
+  );
+}
 
 export function AuditEventList({ filter }: { filter: (event: AuditEvent) => boolean }): ReactElement {
   const { rows, hasMore, isLoading, loadMore } = usePagedRows(auditEvents, { filter });
   const getMemberName = useMemberName();
+  const getTargetName = useTargetName();
   const now = useNow();
   const timeZone = useTimeZone();
 
@@ -36,15 +73,11 @@ export function AuditEventList({ filter }: { filter: (event: AuditEvent) => bool
       tabIndex={0}
       data={rows}
       renderItem={({ item: event }) => (
-        <ListRow
-          leading={<MemberAvatar memberId={event.actorId} size="sm" />}
-          title={
-            <Text>
-              <Text weight="semibold">{getMemberName(event.actorId)}</Text> {getActionSummary(registry, event.action)}
-            </Text>
-          }
-          subtitle={`${formatActionLabel(event.action)} · ${formatRelativeDateTime(event.at, now, timeZone)}`}
-          trailing={event.isPrivate && <Pill tone="muted" label="Only you" />}
+        <AuditEventRow
+          event={event}
+          actorName={getMemberName(event.actorId)}
+          targetName={event.targetId === event.actorId ? undefined : getTargetName(event.targetId)}
+          time={formatRelativeDateTime(event.at, now, timeZone)}
         />
       )}
       ItemSeparatorComponent={Divider}

@@ -1,4 +1,4 @@
-import { formatActionLabel, getActionKind, listActionKinds } from '@forum/core/features/audit/event-description';
+import { getActionCategory, listActionCategories, PRIVATE_CATEGORIES } from '@forum/core/features/audit/categories';
 import { registry } from '@forum/core/registry';
 import { members } from '@forum/core/sync/system-tables';
 import { useCallback, useState, type ReactElement } from 'react';
@@ -11,24 +11,26 @@ import { Screen } from '@/ui/screen';
 import { Select } from '@/ui/select';
 import { AuditEventList, type AuditEvent } from './audit-event-list';
 
-const KIND_OPTIONS = [
-  { value: null, label: 'All kinds' },
-  ...listActionKinds(registry).map((kind) => ({ value: kind, label: formatActionLabel(kind) })),
-];
+const ALL_KINDS_OPTION = { value: null, label: 'All kinds' };
+const CATEGORY_OPTIONS = listActionCategories(registry).map((category) => ({ value: category, label: category }));
+const SHARED_CATEGORY_OPTIONS = CATEGORY_OPTIONS.filter(({ value }) => !PRIVATE_CATEGORIES.includes(value));
 
 /** A `null` condition matches every event. */
-function matchesEvent(event: AuditEvent, actorId: string | null, kind: string | null): boolean {
-  return (actorId === null || event.actorId === actorId) && (kind === null || getActionKind(event.action) === kind);
+function matchesEvent(event: AuditEvent, actorId: string | null, category: string | null): boolean {
+  return (
+    (actorId === null || event.actorId === actorId) &&
+    (category === null || getActionCategory(event.action) === category)
+  );
 }
 
 export function AuditTrailScreen(): ReactElement {
   const getMemberName = useMemberName();
   const memberOptions = useRows(members).map(({ id }) => ({ value: id, label: getMemberName(id) }));
   const [actorId, setActorId] = useState<string | null>(null);
-  const [kind, setKind] = useState<string | null>(null);
+  const [category, setCategory] = useState<string | null>(null);
   const filter = useCallback(
-    (event: AuditEvent) => !event.isPrivate && matchesEvent(event, actorId, kind),
-    [actorId, kind],
+    (event: AuditEvent) => !event.isPrivate && matchesEvent(event, actorId, category),
+    [actorId, category],
   );
   return (
     <Screen
@@ -47,9 +49,15 @@ export function AuditTrailScreen(): ReactElement {
             value={actorId}
             onChange={setActorId}
           />
-          <Select variant="chip" label="Kind" options={KIND_OPTIONS} value={kind} onChange={setKind} />
+          <Select
+            variant="chip"
+            label="Kind"
+            options={[ALL_KINDS_OPTION, ...SHARED_CATEGORY_OPTIONS]}
+            value={category}
+            onChange={setCategory}
+          />
         </Row>
-        <AuditEventList key={`${actorId}/${kind}`} filter={filter} />
+        <AuditEventList key={`${actorId}/${category}`} filter={filter} />
       </ModeratorOnly>
     </Screen>
   );
@@ -57,8 +65,8 @@ export function AuditTrailScreen(): ReactElement {
 
 export function MyActivityScreen(): ReactElement {
   const { memberId } = useSync();
-  const [kind, setKind] = useState<string | null>(null);
-  const filter = useCallback((event: AuditEvent) => matchesEvent(event, memberId, kind), [memberId, kind]);
+  const [category, setCategory] = useState<string | null>(null);
+  const filter = useCallback((event: AuditEvent) => matchesEvent(event, memberId, category), [memberId, category]);
   return (
     <Screen
       title="My activity"
@@ -68,9 +76,15 @@ export function MyActivityScreen(): ReactElement {
       gap="sm"
     >
       <Row>
-        <Select variant="chip" label="Kind" options={KIND_OPTIONS} value={kind} onChange={setKind} />
+        <Select
+          variant="chip"
+          label="Kind"
+          options={[ALL_KINDS_OPTION, ...CATEGORY_OPTIONS]}
+          value={category}
+          onChange={setCategory}
+        />
       </Row>
-      <AuditEventList key={kind} filter={filter} />
+      <AuditEventList key={category} filter={filter} />
     </Screen>
   );
 }
