@@ -52,7 +52,7 @@ export function TimerDial({ live }: { live: LiveMeeting }): ReactElement {
         remainingFraction={phase === 'expired' ? 0 : remainingSeconds / timer.durationSeconds}
         isPaused={timer.pausedAt !== null}
       />
-      <Stack role="status" aria-label="Current turn" aria-live="polite" gap="md" paddingX="xxxl" style={styles.status}>
+      <Stack role="status" aria-label="Current turn" aria-live="polite" gap="md" style={styles.status}>
         <Text variant="overline" tone={phase === 'expired' ? 'negative' : 'accent'} align="center">
           {describeTurn(live, phase)}
         </Text>
@@ -78,7 +78,8 @@ export function TimerDial({ live }: { live: LiveMeeting }): ReactElement {
 
 const styles = StyleSheet.create({
   dial: { alignSelf: 'center' },
-  status: { alignSelf: 'stretch' },
+  // A long name stays inside the ring's ticks.
+  status: { width: '70%' },
   // Newsreader sits high in its line box.
   digits: { paddingTop: spacing.md, marginBottom: -spacing.md },
 });

@@ -20,18 +20,23 @@ const STATUS_PILLS: Record<Meeting['status'], ReactElement> = {
   cancelled: <Pill label="Cancelled" tone="negative" />,
 };
 
+/** On a phone, a longer title needs the whole width, so the status moves below it. */
+const MAX_TITLE_LENGTH_BESIDE_STATUS = 20;
+
 export function MeetingDetailScreen({ meeting }: { meeting: Meeting }): ReactElement {
   const isLaptop = useIsLaptop();
   const now = useCurrentInstant();
   const mainAction = useMeetingModeAction(meeting);
+  const status = STATUS_PILLS[getEffectiveStatus(meeting, now)];
+  const isStatusBelowTitle = !isLaptop && meeting.title.length > MAX_TITLE_LENGTH_BESIDE_STATUS;
   return (
     <Screen
       // Remounting scrolls to the top, where the summary appears when the minutes are locked.
       key={isEditable(meeting) ? 'editable' : 'final'}
       title={meeting.title}
       documentTitle="Meeting"
-      subtitle={<MeetingFacts meeting={meeting} />}
-      status={STATUS_PILLS[getEffectiveStatus(meeting, now)]}
+      subtitle={<MeetingFacts meeting={meeting} status={isStatusBelowTitle && status} />}
+      status={!isStatusBelowTitle && status}
       back={{ label: 'Meetings', href: '/meetings' }}
       actions={
         <>

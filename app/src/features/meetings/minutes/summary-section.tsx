@@ -33,7 +33,7 @@ export function SummarySection({ meeting }: { meeting: Meeting }): ReactElement 
       <Card tone="soft" gap="lg">
         <Columns>
           <SummaryCount count={agendaItemCount} label={agendaItemCount === 1 ? 'agenda item' : 'agenda items'} />
-          <SummaryCount count={actions.length} label={actions.length === 1 ? 'action agreed' : 'actions agreed'} />
+          <SummaryCount count={actions.length} label={actions.length === 1 ? 'action' : 'actions'} />
           <SummaryCount count={actions.filter(({ doneAt }) => doneAt !== null).length} label="done so far" />
         </Columns>
         {lockedAt && (

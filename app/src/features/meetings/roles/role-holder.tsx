@@ -6,9 +6,13 @@ import { MemberAvatar } from '@/features/forum/member-avatar';
 import { Row, Stack } from '@/ui/layout';
 import { Pressable } from '@/ui/pressable';
 import { Text } from '@/ui/text';
+import { sizes } from '@/ui/tokens';
 import { useIsLaptop } from '@/ui/use-is-laptop';
 import { useShortName } from '../use-short-name';
 import { ROLE_LABELS } from './role-labels';
+
+/** Fits an avatar and the longest role label. In a narrower pane the holders wrap. */
+const LAPTOP_MIN_WIDTH = 164;
 
 export function RoleHolder({ assignment, onPress }: { assignment: RoleAssignment; onPress: () => void }): ReactElement {
   const isLaptop = useIsLaptop();
@@ -23,7 +27,7 @@ export function RoleHolder({ assignment, onPress }: { assignment: RoleAssignment
       aria-label={`${roleLabel}: ${name}`}
       onPress={onPress}
       outset={isLaptop}
-      style={isLaptop ? { flexShrink: 1 } : { flex: 1 }}
+      style={{ flex: 1, minWidth: isLaptop ? LAPTOP_MIN_WIDTH : sizes.touchTarget }}
     >
       {isLaptop ? (
         <Row gap="md" paddingY="md">

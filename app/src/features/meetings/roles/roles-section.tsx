@@ -18,7 +18,7 @@ export function RolesSection({ meeting }: { meeting: Meeting }): ReactElement | 
   return (
     <Stack gap="sm">
       {isLaptop && <Divider />}
-      <Row role="group" aria-label="Roles" justify="between" align="start" gap={isLaptop ? 'lg' : 'xs'}>
+      <Row role="group" aria-label="Roles" align="start" wrap={isLaptop} gap={isLaptop ? 'sm' : 'xs'}>
         {assignments.map((assignment) => (
           <RoleHolder key={assignment.role} assignment={assignment} onPress={() => setOpenRole(assignment.role)} />
         ))}

@@ -20,7 +20,12 @@ export function ExerciseFields<Values extends Exercise>({ form, children }: Exer
   const getPath = (name: keyof Exercise): Path<Values> => name as Path<Values>;
   return (
     <>
-      <FormTextField form={form} name={getPath('title')} label="Title" />
+      <FormTextField
+        form={form}
+        name={getPath('title')}
+        label="Title"
+        autoFocus={form.formState.defaultValues?.title === ''}
+      />
       <Columns>
         <DurationField form={form} name={getPath('durationMinutes')} />
         {children}
