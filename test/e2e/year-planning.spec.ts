@@ -17,8 +17,9 @@ test('a date poll creates the meeting @year', async ({ createForum, openAs }) =>
 
   await page.goto('/meetings');
   await page.getByRole('link', { name: 'Find a date' }).click();
-  await page.getByLabel('Title').fill('Dinner with partners');
   await page.getByLabel('Date 1').fill('2099-03-10');
+  await expect(page.getByLabel('Title')).toHaveValue('March forum');
+  await page.getByLabel('Title').fill('Dinner with partners');
   await page.getByLabel('Date 2').fill('2099-03-12');
   await page.getByRole('button', { name: 'Add another time' }).click();
   await captureScreens(page, 'poll-form');

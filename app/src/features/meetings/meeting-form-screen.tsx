@@ -1,13 +1,13 @@
 import type { scheduleMeeting } from '@forum/core/features/meetings/commands';
-import { meetingFormSchema, suggestTitle, type MeetingForm } from '@forum/core/features/meetings/forms';
+import { meetingFormSchema, type MeetingForm } from '@forum/core/features/meetings/forms';
 import { toMeetingTimes } from '@forum/core/features/meetings/local-times';
 import { meetings } from '@forum/core/features/meetings/tables';
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormDateField, FormSelect, FormTextField } from '@/data/form-fields';
 import { FormScreen } from '@/data/form-screen';
 import { useSync } from '@/data/sync-context';
-import { useSchemaForm, type Form } from '@/data/use-form';
+import { useSchemaForm } from '@/data/use-form';
 import { useTimeZone } from '@/data/use-now';
 import { Checkbox } from '@/ui/checkbox';
 import { Stack } from '@/ui/layout';
@@ -16,22 +16,13 @@ import { CalendarFields } from './calendar/calendar-fields';
 import { useMeetingCalendar } from './calendar/use-meeting-calendar';
 import { DateTimeFields } from './date-time-fields';
 import { listTimeZoneOptions } from './time-zone-options';
+import { useSuggestedTitle } from './use-suggested-title';
 
 interface MeetingFormScreenProps extends Pick<ScreenProps, 'title' | 'back'> {
   meetingId: string;
   command: typeof scheduleMeeting;
   defaultValues: Omit<MeetingForm, 'isInCalendar' | 'isTitleInCalendar'>;
   onSaved: () => void;
-}
-
-/** Keeps a suggested title in step with the date. A title that the member typed stays. */
-function useSuggestedTitle({ getValues, setValue }: Form<MeetingForm>, startDate: string): void {
-  const suggestion = suggestTitle(startDate);
-  const previousSuggestion = useRef(suggestion);
-  useEffect(() => {
-    if (getValues('title') === previousSuggestion.current) setValue('title', suggestion);
-    previousSuggestion.current = suggestion;
-  }, [getValues, setValue, suggestion]);
 }
 
 export function MeetingFormScreen({

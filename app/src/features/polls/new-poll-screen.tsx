@@ -12,6 +12,7 @@ import {
 import { countDaysBetween } from '@forum/core/time/plain-date';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { FormSelect, FormStepper, FormTextField } from '@/data/form-fields';
 import { FormScreen } from '@/data/form-screen';
 import { useSync } from '@/data/sync-context';
@@ -21,6 +22,7 @@ import { useRow } from '@/data/use-row';
 import { listTimeZoneOptions } from '@/features/meetings/time-zone-options';
 import { useCurrentInstant } from '@/features/meetings/use-current-instant';
 import { useSuggestedTimes } from '@/features/meetings/use-suggested-times';
+import { useSuggestedTitle } from '@/features/meetings/use-suggested-title';
 import { Columns } from '@/ui/layout';
 import { OptionsField } from './options-field';
 
@@ -55,6 +57,8 @@ export function NewPollScreen(): ReactElement {
     onSubmit: savePoll,
     onSuccess: () => router.replace(`/meetings/polls/${id}`),
   });
+  const firstDate = useWatch({ control: form.control, name: 'options.0.startDate' });
+  useSuggestedTitle(form, meeting ? toLocalTimes(meeting).startDate : firstDate);
 
   return (
     <FormScreen
