@@ -55,7 +55,7 @@ export class Connection implements Subscriber {
     if (!viewer.actor.active) {
       if (receipt) this.sendReceipt(receipt);
       this.endAccess('membership-ended');
-    } else if (getGeneration(viewer) !== getGeneration(this.viewer)) {
+    } else if (viewer !== this.viewer && getGeneration(viewer) !== getGeneration(this.viewer)) {
       this.viewer = undefined;
       const pendingCommandId = receipt?.commandId ?? null;
       const request = { forumId: viewer.forum.id, cursor: null, generation: null, pendingCommandId };

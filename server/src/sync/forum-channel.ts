@@ -44,6 +44,8 @@ export class ForumChannel {
   readonly read: ForumReader;
   /** `undefined` before the first `refresh` and for a forum that does not exist. */
   head: Cursor | undefined;
+  /** The `performance.now()` at which a delta last advanced `head`. */
+  lastPublishTime = -Infinity;
 
   constructor(
     readonly forumId: string,
@@ -108,6 +110,7 @@ export class ForumChannel {
 
   private publishDelta(delta: Delta, sender?: Subscriber, receipt?: Receipt): void {
     this.head = delta.cursor;
+    this.lastPublishTime = performance.now();
     this.read.invalidateTables([...delta.rows, ...delta.removals].map((entry) => entry.table));
     for (const subscriber of this.subscribers) {
       subscriber.deliverDelta(delta, subscriber === sender ? receipt : undefined);

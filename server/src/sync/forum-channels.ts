@@ -2,6 +2,9 @@ import { Mutex } from 'async-mutex';
 import type { Announcement } from './announcement';
 import { ForumChannel, type ChannelDependencies } from './forum-channel';
 
+/** A forum that advanced this recently is not polled: its head would differ only by the commits in flight. */
+const MIN_POLLED_IDLE_MS = 1000;
+
 interface ChannelEntry {
   channel: ForumChannel;
   mutex: Mutex;
@@ -51,7 +54,9 @@ export class ForumChannels {
 
   /** Finds commits whose notification was lost, as when a process dies between its commit and its NOTIFY. */
   async pollHeads(): Promise<void> {
-    const forumIds = [...this.entries.keys()];
+    const forumIds = [...this.entries.values()]
+      .filter(({ channel }) => performance.now() - channel.lastPublishTime >= MIN_POLLED_IDLE_MS)
+      .map(({ channel }) => channel.forumId);
     if (forumIds.length === 0) return;
     const heads = await this.dependencies.history.readHeads(forumIds);
     for (const forumId of forumIds) {

@@ -23,26 +23,29 @@ export class ForumReader implements Reader {
     private readonly forumId: string,
   ) {}
 
-  getRow = async <T extends AnyTable>(table: T, id: string): Promise<ReadableRow<T> | undefined> =>
-    (await this.listRows(table, { id }))[0];
+  getRow = async <T extends AnyTable>(table: T, id: string): Promise<ReadableRow<T> | undefined> => {
+    const cacheKey = `id=${id}`;
+    const rows = this.cache.get(table)?.get(cacheKey) ?? (await this.loadRows(table, { id }, cacheKey));
+    return rows[0] as ReadableRow<T> | undefined;
+  };
 
   listRows = async <T extends AnyTable>(table: T, where: object = {}): Promise<readonly ReadableRow<T>[]> => {
-    const conditions: [string, unknown][] = Object.entries(where);
-    const cacheKey = JSON.stringify(conditions);
-    const queries = this.cache.get(table) ?? new Map<string, readonly RawRow[]>();
-    this.cache.set(table, queries);
-
-    let rows = queries.get(cacheKey);
-    if (!rows) {
-      rows = await this.queryRows(table, conditions);
-      if (queries.size >= MAX_CACHED_QUERIES_PER_TABLE) queries.clear();
-      if (rows.length <= MAX_CACHED_ROWS_PER_QUERY) queries.set(cacheKey, rows);
-    }
+    const cacheKey = JSON.stringify(Object.entries(where));
+    const rows = this.cache.get(table)?.get(cacheKey) ?? (await this.loadRows(table, where, cacheKey));
     return rows as readonly ReadableRow<T>[];
   };
 
   invalidateTables(tables: Iterable<AnyTable>): void {
     for (const table of tables) this.cache.delete(table);
+  }
+
+  private async loadRows(table: AnyTable, where: object, cacheKey: string): Promise<readonly RawRow[]> {
+    const queries = this.cache.get(table) ?? new Map<string, readonly RawRow[]>();
+    this.cache.set(table, queries);
+    const rows = await this.queryRows(table, Object.entries(where));
+    if (queries.size >= MAX_CACHED_QUERIES_PER_TABLE) queries.clear();
+    if (rows.length <= MAX_CACHED_ROWS_PER_QUERY) queries.set(cacheKey, rows);
+    return rows;
   }
 
   private async queryRows(table: AnyTable, conditions: [string, unknown][]): Promise<RawRow[]> {

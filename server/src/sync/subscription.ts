@@ -24,14 +24,14 @@ export function getGeneration(viewer: Viewer): string {
   return `${viewer.actor.syncGeneration}-${isModerator(viewer) ? 'moderator' : 'member'}`;
 }
 
-/** Returns the viewer as of the end of `delta`. */
+/** Returns the viewer as of the end of `delta`: the same object if `delta` does not change it. */
 export function advanceViewer(viewer: Viewer, delta: Delta): Viewer {
   let { actor, forum } = viewer;
   for (const { table, row } of delta.rows) {
     if (table === forums) forum = { ...forum, ...row };
     if (table === members && row.id === actor.id) actor = { ...actor, ...row };
   }
-  return { actor, forum };
+  return actor === viewer.actor && forum === viewer.forum ? viewer : { actor, forum };
 }
 
 /**
