@@ -3,6 +3,8 @@ import type { Bytes } from '../../platform';
 import { ConnectionRequiredError } from '../../sync/errors';
 
 const PART_TIMEOUT_MS = 120_000;
+/** With any other `redirect` and `window`, the Fetch standard clones the body in case it must be sent again. */
+const SINGLE_SEND_OPTIONS = { redirect: 'error', window: null } as const;
 
 /** Sends one binary request and returns the response's body. Rejects like `api.call`, also if `init.signal` aborts. */
 export async function requestPart(api: Api, path: string, init: Parameters<Api['fetchRaw']>[1] = {}): Promise<Bytes> {
@@ -12,7 +14,7 @@ export async function requestPart(api: Api, path: string, init: Parameters<Api['
   if (init.signal?.aborted) abortRequest();
   init.signal?.addEventListener('abort', abortRequest);
   try {
-    const response = await api.fetchRaw(path, { ...init, signal: controller.signal });
+    const response = await api.fetchRaw(path, { ...init, ...SINGLE_SEND_OPTIONS, signal: controller.signal });
     const body = await response.arrayBuffer().catch((cause: unknown) => {
       throw new ConnectionRequiredError({ cause });
     });

@@ -7,7 +7,14 @@ import { refuseUnless } from '@forum/core/sync/errors';
 import { HttpError } from '../../http/http-error';
 import { defineRouteHandler } from '../../http/route-handler';
 import type { ServerServices } from '../../server-context';
-import { findBlob, getBlobKey, reserveBlob, updateUploadState } from './blob-records';
+import {
+  findBlob,
+  getBlobKey,
+  reserveBlob,
+  updateUploadState,
+  type BlobDescription,
+  type BlobRecord,
+} from './blob-records';
 import { discardUpload } from './erase-blobs';
 import { storePart } from './store-part';
 
@@ -40,11 +47,17 @@ function hasExpectedSize(payload: Uint8Array, part: FilePart, fileByteCount: num
   return plaintextBytes > 0 && plaintextBytes === end - start;
 }
 
+async function findOrReserveBlob(services: ServerServices, blob: BlobDescription): Promise<BlobRecord | undefined> {
+  const storedBlob = await findBlob(services.db.kysely, blob);
+  if (storedBlob) return storedBlob;
+  await reserveBlob(services, blob);
+  return findBlob(services.db.kysely, blob);
+}
+
 export const continueUpload = defineRouteHandler(continueUploadRoute, async (context, { caller, params, body }) => {
   const { forumId, memberId } = caller;
   const address = { forumId, id: params.id };
-  await reserveBlob(context, { ...address, ...body, uploaderId: memberId });
-  const blob = await findBlob(context.db.kysely, address);
+  const blob = await findOrReserveBlob(context, { ...address, ...body, uploaderId: memberId });
   const isSameUpload = blob?.uploaderId === memberId && blob.kind === body.kind && blob.byteCount === body.byteCount;
   refuseUnless(isSameUpload && blob.state !== 'deleted', UPLOAD_ENDED_MESSAGE);
 
