@@ -2,54 +2,51 @@ import type { ChangesFrame, Cursor } from '@forum/core/sync/protocol';
 import type { Registry } from '@forum/core/sync/registry';
 import { createRowEntry, type Delta } from './delta';
 
-/** A NOTIFY payload holds under 8,000 bytes, which include the message around its announcements. */
-const MAX_BATCH_BYTES = 7800;
+/** A NOTIFY payload holds under 8,000 bytes, which include the sender's process id. */
+const MAX_ANNOUNCEMENT_BYTES = 7900;
+/** `JSON.stringify` escapes every tab and line break. */
+const FIELD_SEPARATOR = '\t';
+
+interface AnnouncementHeader {
+  forumId: string;
+  commit?: { previous: Cursor; cursor: Cursor };
+}
 
 /** Tells other processes that a forum changed. A small commit travels with it, so that they need not read it. */
 export interface Announcement {
-  forumId: string;
-  commit?: { previous: Cursor; cursor: Cursor; rows: ChangesFrame['rows'] };
+  header: AnnouncementHeader;
+  /** Each row of the commit, as the JSON that devices receive. */
+  encodedRows: string[];
 }
 
-/** Returns an `Announcement` as JSON. `delta` is one commit, and `previous` is the forum's head before it. */
+/** `delta` is one commit, and `previous` is the forum's head before it. The result has no line break. */
 export function encodeAnnouncement(forumId: string, previous?: Cursor, delta?: Delta): string {
   if (previous && delta?.removals.length === 0) {
-    const cursors = JSON.stringify({ previous, cursor: delta.cursor }).slice(1, -1);
-    const rows = delta.rows.map((entry) => entry.json).join();
-    const json = `{"forumId":"${forumId}","commit":{${cursors},"rows":[${rows}]}}`;
-    if (Buffer.byteLength(json) < MAX_BATCH_BYTES) return json;
+    const header: AnnouncementHeader = { forumId, commit: { previous, cursor: delta.cursor } };
+    const text = [JSON.stringify(header), ...delta.rows.map((entry) => entry.json)].join(FIELD_SEPARATOR);
+    if (Buffer.byteLength(text) < MAX_ANNOUNCEMENT_BYTES) return text;
   }
   return JSON.stringify({ forumId });
 }
 
+export function parseAnnouncement(text: string): Announcement {
+  const [encodedHeader = '', ...encodedRows] = text.split(FIELD_SEPARATOR);
+  return { header: JSON.parse(encodedHeader) as AnnouncementHeader, encodedRows };
+}
+
 /** Returns the announced commit if it directly follows `head`. Otherwise the changes must be read from PostgreSQL. */
 export function getAnnouncedDelta(
-  { commit }: Announcement,
+  { header: { commit }, encodedRows }: Announcement,
   head: Cursor | undefined,
   registry: Registry,
 ): Delta | undefined {
   if (!commit || commit.previous.commitId !== head?.commitId || commit.previous.version !== head.version)
     return undefined;
   const delta: Delta = { cursor: commit.cursor, rows: [], removals: [] };
-  for (const [tableName, row] of commit.rows) {
+  for (const json of encodedRows) {
+    const [tableName, row] = JSON.parse(json) as ChangesFrame['rows'][number];
     const table = registry.tables.get(tableName);
-    if (table) delta.rows.push(createRowEntry(table, row));
+    if (table) delta.rows.push(createRowEntry(table, row, json));
   }
   return delta;
-}
-
-/** Splits encoded announcements, in order, into batches that each fit one NOTIFY. */
-export function batchAnnouncements(announcements: readonly string[]): string[][] {
-  const batches: string[][] = [];
-  let freeBytes = 0;
-  for (const announcement of announcements) {
-    const byteCount = Buffer.byteLength(announcement) + ','.length;
-    if (byteCount > freeBytes) {
-      batches.push([]);
-      freeBytes = MAX_BATCH_BYTES;
-    }
-    batches.at(-1)?.push(announcement);
-    freeBytes -= byteCount;
-  }
-  return batches;
 }

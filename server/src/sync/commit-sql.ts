@@ -1,10 +1,13 @@
 import { groupBy } from 'es-toolkit/array';
 import type { RecordWrite } from './build-commit';
+import { ANNOUNCEMENT_CHANNEL } from './process-bus';
 
 export interface Commit {
   /** The `receipts` row. The commit takes effect only if the forum is at `version - 1`. */
   receipt: { forum_id: string; id: string; version: number; actor_id: string | null; refusal: string | null };
   writes: RecordWrite[];
+  /** The NOTIFY payload that announces the commit. It has no line break. */
+  notification: string;
 }
 
 // Forums are locked in id order, so that the groups of two processes cannot deadlock.
@@ -17,6 +20,12 @@ const ADVANCE_VERSIONS_SQL = `
       and head.forum_id = receipt.forum_id and head.version = receipt.version - 1
     returning receipt.*),
   stored_receipts as (insert into receipts select * from advanced)`;
+
+// The driver would escape every quote of a `text[]` parameter, so the payloads come as lines.
+const NOTIFY_SQL = `
+  select forum_id as id, pg_notify('${ANNOUNCEMENT_CHANNEL}', payload)
+  from unnest($1, string_to_array($3, chr(10))) as notification (forum_id, payload)
+  where forum_id = any(array(select forum_id from advanced))`;
 
 function buildWriteSql({ tableName, operation, record }: RecordWrite, parameter: string): string {
   const source = `(select * from json_populate_recordset(null::"${tableName}", ${parameter})
@@ -34,10 +43,11 @@ function buildWriteSql({ tableName, operation, record }: RecordWrite, parameter:
   }
 }
 
-/** Builds one statement that stores commits of distinct forums and returns the `id` of each forum that advanced. */
+/** Builds one statement that stores and announces commits of distinct forums, and returns each advanced forum's `id`. */
 export function buildCommitQuery(commits: readonly Commit[]): { text: string; values: unknown[] } {
   const receipts = commits.map((commit) => commit.receipt);
-  const values: unknown[] = [receipts.map((receipt) => receipt.forum_id), JSON.stringify(receipts)];
+  const notifications = commits.map((commit) => commit.notification).join('\n');
+  const values: unknown[] = [receipts.map((receipt) => receipt.forum_id), JSON.stringify(receipts), notifications];
   const clauses = [ADVANCE_VERSIONS_SQL];
 
   const writesByClause = groupBy(
@@ -49,5 +59,5 @@ export function buildCommitQuery(commits: readonly Commit[]): { text: string; va
     values.push(JSON.stringify(writes.map((write) => write.record)));
     clauses.push(`${clauseName} as (${buildWriteSql(writes[0], `$${values.length}`)})`);
   }
-  return { text: `with ${clauses.join(',\n')} select forum_id as id from advanced`, values };
+  return { text: `with ${clauses.join(',\n')} ${NOTIFY_SQL}`, values };
 }

@@ -1,11 +1,13 @@
 import { createHash } from 'node:crypto';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 import { CompiledQuery } from 'kysely';
 import pg from 'pg';
 import type { Database } from '../db/database';
 import { buildCommitQuery, type Commit } from './commit-sql';
 import type { CommitPlan } from './engine-types';
 
-const MAX_CONCURRENT_GROUPS = 2;
+/** A group that takes longer, such as one with a large erasure, no longer delays the next. */
+const SLOW_GROUP_MS = 50;
 const MAX_GROUP_SIZE = 200;
 /** Bounds the memory that prepared statements take in each PostgreSQL connection. */
 const MAX_PREPARED_STATEMENTS = 200;
@@ -18,11 +20,14 @@ interface QueuedCommit {
 
 class VersionConflictError extends Error {}
 
-/** Stores commits. Those that arrive while PostgreSQL is busy share one statement and one disk flush. */
+/**
+ * Stores commits. Those that arrive while PostgreSQL is busy share one statement and one disk flush. Groups are sent one
+ * at a time, because PostgreSQL commits transactions that NOTIFY one at a time anyway.
+ */
 export class CommitWriter {
   private readonly queue: QueuedCommit[] = [];
   private readonly statementNames = new Map<string, string>();
-  private activeGroupCount = 0;
+  private isDraining = false;
 
   constructor(private readonly db: Database) {}
 
@@ -31,15 +36,18 @@ export class CommitWriter {
     if (inTransaction) return this.writeInTransaction(commit, inTransaction);
     return new Promise((resolve, reject) => {
       this.queue.push({ commit, resolve, reject });
-      if (this.queue.length === 1) setImmediate(() => void this.drainQueue());
+      if (!this.isDraining) void this.drainQueue();
     });
   }
 
   private async drainQueue(): Promise<void> {
-    if (this.activeGroupCount >= MAX_CONCURRENT_GROUPS) return;
-    this.activeGroupCount += 1;
-    while (this.queue.length > 0) await this.writeGroup(this.queue.splice(0, MAX_GROUP_SIZE));
-    this.activeGroupCount -= 1;
+    this.isDraining = true;
+    while (this.queue.length > 0) {
+      // Lets the commands that are ready on other sockets join the group.
+      await setImmediate();
+      await Promise.race([this.writeGroup(this.queue.splice(0, MAX_GROUP_SIZE)), setTimeout(SLOW_GROUP_MS)]);
+    }
+    this.isDraining = false;
   }
 
   private async writeGroup(group: QueuedCommit[]): Promise<void> {

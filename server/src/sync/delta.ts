@@ -21,8 +21,12 @@ export interface Delta {
   commonFrames?: Buffer[];
 }
 
-export function createRowEntry(table: AnyTable, row: RawRow): Delta['rows'][number] {
-  return { table, row, audience: table.getAudience(row), json: JSON.stringify([table.name, row]) };
+export function createRowEntry(
+  table: AnyTable,
+  row: RawRow,
+  json = JSON.stringify([table.name, row]),
+): Delta['rows'][number] {
+  return { table, row, audience: table.getAudience(row), json };
 }
 
 export function createRemovalEntry(table: AnyTable, locator: RowLocator, audience: Audience): DeltaEntry {

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { refuseUnless } from '@forum/core/sync/errors';
 import { sql } from 'kysely';
-import { encodeAnnouncement } from './announcement';
 import { auditServerAction } from './audit';
 import { CommitWriter } from './commit-writer';
 import { Connection } from './connection';
@@ -49,10 +48,8 @@ export async function createSyncEngine(options: SyncEngineOptions): Promise<Sync
     connections.forEach((connection) => connection.handleDeviceDisconnection(disconnection));
 
   const bus: ProcessBus = new ProcessBus(db, logger, {
-    onMessage({ announcements = [], disconnection }) {
-      if (disconnection) closeDeviceSockets(disconnection);
-      for (const announcement of announcements) channels.handleAnnouncement(announcement);
-    },
+    onAnnouncement: (announcement) => channels.handleAnnouncement(announcement),
+    onDisconnection: closeDeviceSockets,
     // A revocation may have been missed, so every device authenticates again.
     onResumed: disconnectAll,
   });
@@ -60,7 +57,7 @@ export async function createSyncEngine(options: SyncEngineOptions): Promise<Sync
     ...options,
     history: new ForumHistory(db.pool, registry),
     writer: new CommitWriter(db),
-    announceChange: (announcement) => bus.announceChange(announcement),
+    bus,
   };
   const channels = new ForumChannels(dependencies);
   await bus.listen();
@@ -108,12 +105,12 @@ export async function createSyncEngine(options: SyncEngineOptions): Promise<Sync
         const { rowCount } = await db.pool.query(text, [forumId, channel.head?.version]);
         refuseUnless(rowCount === 1, 'The forum changed just now. Try again.');
         for (const subscriber of channel.subscribers) subscriber.endAccess('membership-ended');
-        bus.announceChange(encodeAnnouncement(forumId));
+        await bus.announceChange(forumId);
       }),
 
     async disconnectDevice(deviceId, reason = 'device-revoked') {
       closeDeviceSockets({ deviceId, reason });
-      await bus.publishMessage({ disconnection: { deviceId, reason } });
+      await bus.announceDisconnection({ deviceId, reason });
     },
 
     getSocketCount: () => connections.size,

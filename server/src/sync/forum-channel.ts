@@ -9,6 +9,7 @@ import type { Delta } from './delta';
 import type { CommitPlan, SyncEngineOptions } from './engine-types';
 import { ForumReader } from './forum-reader';
 import { CONFLICT_REFUSAL, type ForumHistory } from './history';
+import type { ProcessBus } from './process-bus';
 
 export interface Subscriber {
   deliverDelta: (delta: Delta, receipt?: Receipt) => void;
@@ -20,8 +21,7 @@ export interface Subscriber {
 export interface ChannelDependencies extends SyncEngineOptions {
   history: ForumHistory;
   writer: CommitWriter;
-  /** Sends an encoded `Announcement` to the other processes. */
-  announceChange: (announcement: string) => void;
+  bus: ProcessBus;
 }
 
 interface CommitRequest<Plan> {
@@ -92,7 +92,7 @@ export class ForumChannel {
 
   /** Returns `false` on a version conflict. */
   private async attemptCommit(request: CommitRequest<CommitPlan & { refusal?: string }>): Promise<boolean> {
-    const { db, clock, writer, announceChange } = this.dependencies;
+    const { db, clock, writer, bus } = this.dependencies;
     const { commitId, actorId, sender } = request;
     const plan = await request.createPlan({ read: this.read, now: new Date(clock.now()).toISOString() });
     if (!plan) return true;
@@ -101,9 +101,9 @@ export class ForumChannel {
     const refusal = plan.refusal ?? null;
     const { writes, delta } = await buildCommit(db.pool, this.forumId, { version, commitId }, plan.changes);
     const receipt = { forum_id: this.forumId, id: commitId, version, actor_id: actorId, refusal };
-    if (!(await writer.writeCommit({ receipt, writes }, plan.inTransaction))) return false;
+    const notification = bus.createPayload(encodeAnnouncement(this.forumId, this.head, delta));
+    if (!(await writer.writeCommit({ receipt, writes, notification }, plan.inTransaction))) return false;
 
-    announceChange(encodeAnnouncement(this.forumId, this.head, delta));
     this.publishDelta(delta, sender, { commandId: commitId, refusal });
     return true;
   }

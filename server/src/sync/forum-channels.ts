@@ -34,7 +34,7 @@ export class ForumChannels {
   }
 
   handleAnnouncement(announcement: Announcement): void {
-    const { forumId } = announcement;
+    const { forumId } = announcement.header;
     if (!this.entries.has(forumId)) return;
     this.runExclusive(forumId, (channel) => {
       if (!channel.deliverAnnouncement(announcement)) this.requestRefresh(forumId);
@@ -52,7 +52,7 @@ export class ForumChannels {
     }).catch((error: unknown) => this.dependencies.logger.warn({ err: error, forumId }, 'Forum refresh failed'));
   }
 
-  /** Finds commits whose notification was lost, as when a process dies between its commit and its NOTIFY. */
+  /** Finds commits whose notification was lost, as when the listening connection stalls. */
   async pollHeads(): Promise<void> {
     const forumIds = [...this.entries.values()]
       .filter(({ channel }) => performance.now() - channel.lastPublishTime >= MIN_POLLED_IDLE_MS)

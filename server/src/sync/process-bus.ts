@@ -1,31 +1,25 @@
 import { randomUUID } from 'node:crypto';
-import { setImmediate } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
 import { CONNECTION_OPTIONS, type Database } from '../db/database';
-import { batchAnnouncements, type Announcement } from './announcement';
+import { encodeAnnouncement, parseAnnouncement, type Announcement } from './announcement';
 import type { DeviceDisconnection } from './engine-types';
 
-const CHANNEL = 'forum_sync';
+export const ANNOUNCEMENT_CHANNEL = 'forum_announcements';
+const DISCONNECTION_CHANNEL = 'device_disconnections';
 const RECONNECT_DELAY_MS = 500;
 
-interface BusMessage {
-  announcements?: Announcement[];
-  disconnection?: DeviceDisconnection;
-}
-
 interface BusHandlers {
-  onMessage: (message: BusMessage) => void;
+  onAnnouncement: (announcement: Announcement) => void;
+  onDisconnection: (disconnection: DeviceDisconnection) => void;
   /** Called when listening resumes after an interruption, during which messages were lost. */
   onResumed: () => void;
 }
 
-/** Wakes the other server processes through LISTEN/NOTIFY, after the commit: NOTIFY inside it serializes writers. */
+/** Wakes the other server processes through LISTEN/NOTIFY. */
 export class ProcessBus {
   private readonly processId = randomUUID();
-  private readonly queuedAnnouncements: string[] = [];
   private listener: pg.Client | undefined;
-  private activeFlush: Promise<void> | undefined;
   private reconnectTimer: NodeJS.Timeout | undefined;
   private isClosed = false;
 
@@ -40,49 +34,40 @@ export class ProcessBus {
     this.listener = listener;
     listener.on('error', (error) => this.logger.warn({ err: error }, 'LISTEN connection failed'));
     listener.once('end', () => this.scheduleReconnect());
-    listener.on('notification', ({ payload = '' }) => {
-      if (payload.startsWith(this.processId)) return;
-      this.handlers.onMessage(JSON.parse(payload.slice(this.processId.length)) as BusMessage);
-    });
+    listener.on('notification', (notification) => this.handleNotification(notification));
     await listener.connect();
-    await listener.query(`listen ${CHANNEL}`);
+    await listener.query(`listen ${ANNOUNCEMENT_CHANNEL}; listen ${DISCONNECTION_CHANNEL}`);
   }
 
-  /** `announcement` comes from `encodeAnnouncement`. */
-  announceChange(announcement: string): void {
-    this.queuedAnnouncements.push(announcement);
-    this.activeFlush ??= this.flushAnnouncements();
+  /** Returns the NOTIFY payload for `text`. It starts with this process's id, so that the process ignores it. */
+  createPayload(text: string): string {
+    return this.processId + text;
   }
 
-  publishMessage(message: BusMessage): Promise<void> {
-    return this.sendNotifications([JSON.stringify(message)]);
+  /** For a change that is not a commit. A commit's own statement sends its announcement. */
+  announceChange(forumId: string): Promise<void> {
+    return this.sendNotification(ANNOUNCEMENT_CHANNEL, encodeAnnouncement(forumId));
+  }
+
+  announceDisconnection(disconnection: DeviceDisconnection): Promise<void> {
+    return this.sendNotification(DISCONNECTION_CHANNEL, JSON.stringify(disconnection));
   }
 
   async close(): Promise<void> {
     this.isClosed = true;
     clearTimeout(this.reconnectTimer);
-    await this.activeFlush;
     await this.listener?.end();
   }
 
-  /** A payload is the sender's `processId`, then a `BusMessage` as JSON, which never contains a line break. */
-  private async sendNotifications(messages: readonly string[]): Promise<void> {
-    const text = `select pg_notify('${CHANNEL}', $1 || message) from unnest(string_to_array($2, chr(10))) message`;
-    await this.db.pool.query({ name: 'notify', text, values: [this.processId, messages.join('\n')] });
+  private async sendNotification(channel: string, text: string): Promise<void> {
+    await this.db.pool.query('select pg_notify($1, $2)', [channel, this.createPayload(text)]);
   }
 
-  /** Runs one statement at a time, which keeps the announcements in order and batches them under load. */
-  private async flushAnnouncements(): Promise<void> {
-    await setImmediate();
-    while (this.queuedAnnouncements.length > 0) {
-      const batches = batchAnnouncements(this.queuedAnnouncements.splice(0));
-      try {
-        await this.sendNotifications(batches.map((batch) => `{"announcements":[${batch.join()}]}`));
-      } catch (error) {
-        this.logger.warn({ err: error }, 'NOTIFY failed; other processes will find the commits by polling');
-      }
-    }
-    this.activeFlush = undefined;
+  private handleNotification({ channel, payload = '' }: pg.Notification): void {
+    if (payload.startsWith(this.processId)) return;
+    const text = payload.slice(this.processId.length);
+    if (channel === ANNOUNCEMENT_CHANNEL) this.handlers.onAnnouncement(parseAnnouncement(text));
+    else this.handlers.onDisconnection(JSON.parse(text) as DeviceDisconnection);
   }
 
   private scheduleReconnect(): void {
