@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { forums } from '@forum/core/sync/system-tables';
 import { range } from 'es-toolkit/math';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { addNote, listNoteTexts, startEngineFixture } from './support/engine-fixture';
 import { addNotes, notes } from './support/fixture-feature';
 
@@ -44,6 +44,21 @@ test('an oldest-first page starts at its lower bound, across segments', async ()
   const page = await ann.sync.readPage(notes, { after: oldest.sequence, limit: 2, order: 'oldest-first' });
 
   expect(page).toMatchObject({ rows: [{ text: '1' }, { text: '2' }], hasMore: true });
+});
+
+test('concurrent page reads share one read of the storage', async () => {
+  const [ann] = (await createForum(1)).devices;
+  const topics = ['a', 'b', 'c'];
+  for (const topic of topics) await addNote(ann, { topic });
+  await ann.sync.waitUntilSynced();
+  await ann.restart();
+  await ann.sync.waitUntilSynced();
+  const getMany = vi.spyOn(ann.storage, 'getMany');
+
+  const pages = await Promise.all(topics.map((partition) => ann.sync.readPage(notes, { partition, limit: 1 })));
+
+  expect(pages.map(({ rows }) => rows[0].topic)).toEqual(topics);
+  expect(getMany).toHaveBeenCalledOnce();
 });
 
 test('a paged row is found by id after a restart', async () => {

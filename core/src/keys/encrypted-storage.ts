@@ -24,11 +24,14 @@ function loadDeviceCipher({ crypto, keyStore, tabs }: Platform): Promise<Cipher>
 
 /** Each value's storage key is its associated data, so a value cannot be moved to another key. */
 export function createEncryptedStorage(platform: Platform): EncryptedStorage {
-  let cachedCipher: Cipher | undefined;
+  let cachedCipher: Promise<Cipher> | undefined;
   let lastWrite = Promise.resolve();
 
-  async function getCipher(): Promise<Cipher> {
-    cachedCipher ??= await loadDeviceCipher(platform);
+  function getCipher(): Promise<Cipher> {
+    cachedCipher ??= loadDeviceCipher(platform).catch((error: unknown) => {
+      cachedCipher = undefined;
+      throw error;
+    });
     return cachedCipher;
   }
 
@@ -42,8 +45,7 @@ export function createEncryptedStorage(platform: Platform): EncryptedStorage {
   return {
     async getMany(keys) {
       await lastWrite;
-      const payloads = await platform.storage.getMany(keys);
-      const cipher = await getCipher();
+      const [payloads, cipher] = await Promise.all([platform.storage.getMany(keys), getCipher()]);
       const values = keys.map(async (key, index) => {
         const payload = payloads[index];
         return payload && decodeJson(await cipher.decrypt(payload, encodeUtf8(key)));

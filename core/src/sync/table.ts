@@ -62,6 +62,8 @@ interface TableOptions<C extends Columns> {
   loading?: 'eager' | 'lazy' | 'paged';
   /** For a paged table: the immutable column whose value selects a list, such as a thread's id. */
   partitionBy?: keyof ReadableValues<NoInfer<C>> & string;
+  /** For a paged table that Home reads: a new device requests its newest rows before those of other paged tables. */
+  backfillFirst?: boolean;
   /** The columns that identify a row. Its id is `deriveRowId(table, values)`. */
   naturalKey?: readonly (keyof ReadableValues<NoInfer<C>> & string)[];
 }
@@ -77,6 +79,7 @@ export class AnyTable {
     readonly loading: 'eager' | 'lazy' | 'paged' | 'never',
     readonly partitionBy: string | undefined,
     readonly naturalKey: readonly string[] | undefined,
+    readonly backfillFirst: boolean,
   ) {
     this.columnNames = Object.keys(columns);
     this.sealedColumns = Object.entries(columns).filter(
@@ -98,11 +101,11 @@ function resolveAudience(option: AudienceOption): Audience {
 }
 
 export function defineTable<C extends Columns>(name: string, options: TableOptions<C>): Table<C> {
-  const { audience, columns, partitionBy, naturalKey } = options;
+  const { audience, columns, partitionBy, naturalKey, backfillFirst = false } = options;
   const getAudience = (row: RawRow): Audience =>
     resolveAudience(typeof audience === 'function' ? audience(row as ReadableValues<C>) : audience);
   const loading = audience === 'server' ? 'never' : (options.loading ?? 'eager');
-  const table = new AnyTable(name, columns, getAudience, loading, partitionBy, naturalKey);
+  const table = new AnyTable(name, columns, getAudience, loading, partitionBy, naturalKey, backfillFirst);
 
   const argShape: Record<string, z.ZodType> = { id: idSchema };
   for (const [columnName, column] of Object.entries(columns)) {

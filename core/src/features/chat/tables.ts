@@ -24,6 +24,7 @@ function getThreadAudience(authorId: string, recipientId: string | null): 'forum
 export const messages = defineTable('messages', {
   audience: ({ senderId, recipientId }) => getThreadAudience(senderId, recipientId),
   loading: 'paged',
+  backfillFirst: true,
   partitionBy: 'threadId',
   columns: {
     threadId: z.string(),

@@ -1,3 +1,4 @@
+import { sum } from 'es-toolkit/math/sum';
 import type { PageQuery, SyncClient } from '../../sync/sync-client-types';
 import { members } from '../../sync/system-tables';
 import { messages, readMarkers, type Message } from './tables';
@@ -58,11 +59,8 @@ export async function findUnreadMessages(
 
 export async function countUnreadMessages(sync: SyncClient, serverTime: number): Promise<number> {
   const peerIds = (await sync.listRows(members)).map(({ id }) => id).filter((id) => id !== sync.memberId);
-  let unreadCount = 0;
-  for (const peerId of [null, ...peerIds]) {
-    unreadCount += await countThreadUnread(sync, getThreadId(sync.memberId, peerId), serverTime);
-  }
-  return unreadCount;
+  const threadIds = [null, ...peerIds].map((peerId) => getThreadId(sync.memberId, peerId));
+  return sum(await Promise.all(threadIds.map((threadId) => countThreadUnread(sync, threadId, serverTime))));
 }
 
 /** Looks first from the read marker on: Home's unread count has already loaded that range. */

@@ -21,6 +21,7 @@ const entrySchema = z.object({
 export const checkIns = defineTable('check_ins', {
   audience: (row) => [row.memberId],
   loading: 'paged',
+  backfillFirst: true,
   naturalKey: ['memberId', 'date'],
   columns: {
     memberId: idSchema,

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array/partition';
 import { deriveId } from '../ids';
 import { MAX_CHANGES_PER_COMMIT, type BackfillFrame, type ChangesFrame, type Cursor } from '../protocol';
 import type { Registry } from '../registry';
@@ -27,7 +28,10 @@ export function advanceCheckpoint(
   if (generation === undefined) return checkpoint && { ...checkpoint, cursor };
   const nextSequence = (cursor.version + 1) * MAX_CHANGES_PER_COMMIT;
   const pagedTables = [...registry.tables.values()].filter((table) => table.loading === 'paged');
-  const backfillBounds = Object.fromEntries(pagedTables.map((table) => [table.name, nextSequence]));
+  const [firstTables, otherTables] = partition(pagedTables, (table) => table.backfillFirst);
+  const backfillBounds = Object.fromEntries(
+    [...firstTables, ...otherTables].map((table) => [table.name, nextSequence]),
+  );
   return { schemaHash: getSchemaHash(registry), generation, cursor, backfillBounds };
 }
 

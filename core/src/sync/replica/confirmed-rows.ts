@@ -1,8 +1,8 @@
-import { chunk } from 'es-toolkit/array/chunk';
 import type { ListKeyRows } from '../sealer';
 import type { PageOrder, RowVisitor, SyncClientOptions } from '../sync-client-types';
 import type { AnyTable, RawRow } from '../table';
-import { getSegmentNumber, listWholeTableSegmentKeys } from './segment-keys';
+import { listWholeTableSegmentKeys } from './segment-keys';
+import { takeSegmentKeys, type SegmentRange } from './segment-list';
 import type { ChangedSegments, SegmentStore } from './segment-store';
 
 const MAX_SEGMENTS_PER_READ = 16;
@@ -10,11 +10,10 @@ const MAX_SEGMENTS_PER_READ = 16;
 /** Small enough that decrypting one batch for the first time does not block the main thread noticeably. */
 const SEGMENT_NUMBERS_PER_VISIT = 2;
 
-/** Selects rows of a paged table. `before` and `after` are exclusive bounds on `sequence`. */
-export interface RowScan {
-  partition: string | undefined;
-  before: number;
-  after: number;
+const WHOLE_RANGE: SegmentRange = { partition: undefined, before: Infinity, after: -1 };
+
+/** Selects rows of a paged table. */
+export interface RowScan extends SegmentRange {
   order: PageOrder;
   /** The scan stops once it has at least this many rows. */
   minCount: number;
@@ -51,30 +50,32 @@ export class ConfirmedRows {
     const tables = new Set(
       segments === 'all' ? registry.tables.values() : segments.map((key) => this.store.getTable(key)),
     );
+    const outdatedTables = new Set(tables);
     if (sealer.keyTables.some((table) => tables.has(table))) {
       await this.readWholeTables(sealer.keyTables);
+      for (const table of sealer.keyTables) outdatedTables.delete(table);
       const listRows = (table: AnyTable): readonly RawRow[] => [...(this.wholeTables.get(table)?.values() ?? [])];
       await sealer.loadKeys(listRows as ListKeyRows);
-      for (const key of await this.store.retrySealedRows()) tables.add(this.store.getTable(key));
+      for (const key of await this.store.retrySealedRows()) outdatedTables.add(this.store.getTable(key));
     }
-    await this.readWholeTables([...tables].filter((table) => this.wholeTables.has(table)));
-    return tables;
+    await this.readWholeTables([...outdatedTables].filter((table) => this.wholeTables.has(table)));
+    return new Set([...tables, ...outdatedTables]);
   }
 
   async findPagedRow(table: AnyTable, id: string): Promise<RawRow | undefined> {
-    const segments = await this.store.readSegments(await this.store.findPagedSegmentKeys(table, id));
-    return segments.flat().find((row) => row.id === id);
+    const rows = await this.store.readRows(table, await this.store.findPagedSegmentKeys(table, id));
+    return rows.find((row) => row.id === id);
   }
 
   /** Reads segments in `scan.order` and returns the included rows, unsorted but without a gap in that order. */
   async scanPagedRows(table: AnyTable, scan: RowScan): Promise<RawRow[]> {
-    const unreadKeys = await this.listSegmentKeyGroups(table, scan);
-    if (scan.order === 'oldest-first') unreadKeys.reverse();
+    const unreadKeys = await this.store.listPagedSegmentKeys(table, scan);
+    if (scan.order === 'newest-first') unreadKeys.reverse();
     const rows: RawRow[] = [];
     let batchSize = 1;
     while (unreadKeys.length > 0 && rows.length < scan.minCount) {
-      const segments = await this.store.readSegments(unreadKeys.splice(0, batchSize).flat());
-      for (const segment of segments) for (const row of segment) if (scan.includesRow(row)) rows.push(row);
+      const batchRows = await this.store.readRows(table, takeSegmentKeys(unreadKeys, batchSize));
+      for (const row of batchRows) if (scan.includesRow(row)) rows.push(row);
       batchSize = Math.min(batchSize * 2, MAX_SEGMENTS_PER_READ);
     }
     return rows;
@@ -82,35 +83,20 @@ export class ConfirmedRows {
 
   /** Visits all rows of a paged table, newest first, without caching their segments. */
   async visitPagedRows(table: AnyTable, visitRows: RowVisitor<RawRow>): Promise<void> {
-    const keyGroups = await this.listSegmentKeyGroups(table, { partition: undefined, before: Infinity, after: -1 });
-    for (const batch of chunk(keyGroups, SEGMENT_NUMBERS_PER_VISIT)) {
-      const rows = await this.store.readRowsUncached(batch.flat());
+    const unreadKeys = await this.store.listPagedSegmentKeys(table, WHOLE_RANGE);
+    unreadKeys.reverse();
+    while (unreadKeys.length > 0) {
+      const rows = await this.store.readRowsUncached(table, takeSegmentKeys(unreadKeys, SEGMENT_NUMBERS_PER_VISIT));
       if (!(await visitRows(rows.sort((first, second) => second.sequence - first.sequence)))) return;
     }
   }
 
-  /** Returns the keys of the segments in the range of `scan`, grouped by segment number, newest first. */
-  private async listSegmentKeyGroups(
-    table: AnyTable,
-    scan: Pick<RowScan, 'partition' | 'before' | 'after'>,
-  ): Promise<string[][]> {
-    const keysByNumber = new Map<number, string[]>();
-    for (const { key, segmentNumber, partition } of await this.store.listPagedSegments(table)) {
-      if (segmentNumber < getSegmentNumber(scan.after)) break;
-      if (scan.partition !== undefined && scan.partition !== partition) continue;
-      if (segmentNumber > getSegmentNumber(scan.before)) continue;
-      keysByNumber.set(segmentNumber, [...(keysByNumber.get(segmentNumber) ?? []), key]);
-    }
-    return [...keysByNumber.values()];
-  }
-
   private async readWholeTables(tables: readonly AnyTable[]): Promise<void> {
-    // One read for all tables fills the cache in a single storage transaction.
-    await this.store.readSegments(tables.flatMap(listWholeTableSegmentKeys));
-    for (const table of tables) {
-      const rows = (await this.store.readSegments(listWholeTableSegmentKeys(table))).flat();
+    const reads = tables.map(async (table) => {
+      const rows = await this.store.readRows(table, listWholeTableSegmentKeys(table));
       rows.sort((first, second) => first.sequence - second.sequence);
       this.wholeTables.set(table, new Map(rows.map((row) => [row.id, row])));
-    }
+    });
+    await Promise.all(reads);
   }
 }

@@ -8,6 +8,10 @@ const ID_PREFIX_LENGTH = 8;
 /** Maps a segment's key to the concatenated id prefixes of its rows. */
 type IndexRecord = Record<string, string>;
 
+function getKeyPrefix(table: AnyTable): string {
+  return `${ID_INDEX_PREFIX}${table.name}/`;
+}
+
 /** Finds the segment of a paged row by its id, at eight bytes a row. It may name extra segments, and omits none. */
 export class IdIndex {
   private readonly records = new Map<string, IndexRecord>();
@@ -15,12 +19,19 @@ export class IdIndex {
 
   constructor(private readonly storage: KeyValueStorage<unknown>) {}
 
-  async findSegmentKeys(table: AnyTable, id: string): Promise<string[]> {
-    const keyPrefix = `${ID_INDEX_PREFIX}${table.name}/`;
-    if (!this.loadedTables.has(table)) {
-      await this.loadRecords(await this.storage.listKeys(keyPrefix));
-      this.loadedTables.add(table);
-    }
+  hasTable(table: AnyTable): boolean {
+    return this.loadedTables.has(table);
+  }
+
+  async loadTable(table: AnyTable): Promise<void> {
+    if (this.hasTable(table)) return;
+    await this.loadRecords(await this.storage.listKeys(getKeyPrefix(table)));
+    this.loadedTables.add(table);
+  }
+
+  /** `table` must be loaded. */
+  findSegmentKeys(table: AnyTable, id: string): string[] {
+    const keyPrefix = getKeyPrefix(table);
     const idPrefix = id.slice(0, ID_PREFIX_LENGTH);
     const segmentKeys: string[] = [];
     for (const [key, record] of this.records) {

@@ -52,9 +52,11 @@ export class Replica {
   /** Reads storage: at start, and after another tab wrote `segments`. */
   reload(segments: ChangedSegments): Promise<void> {
     return this.runExclusive(async () => {
-      this.checkpoint = await this.readCheckpoint();
-      this.outbox = await readOutbox(this.options, this.outbox);
-      await this.store.invalidateSegments(segments);
+      [this.checkpoint, this.outbox] = await Promise.all([
+        this.readCheckpoint(),
+        readOutbox(this.options, this.outbox),
+        this.store.invalidateSegments(segments),
+      ]);
       await this.replayOutbox(segments);
     });
   }

@@ -2,7 +2,8 @@ import { MAX_CHANGES_PER_COMMIT, type RowLocator } from '../protocol';
 import type { AnyTable } from '../table';
 
 // A device stores rows in segments, so that one decryption yields many rows. These keys are part of the stored format.
-//   sync/rows/<table>/<first digit of the id>            a sixteenth of an eager or lazy table
+//   sync/rows/<table>/all                                an eager table, which every start reads whole
+//   sync/rows/<table>/<first digit of the id>            a sixteenth of a lazy table
 //   sync/rows/<table>/<segment number>/<partition>       the rows of a paged table created in 128 consecutive versions
 //   sync/ids/<table>/<segment number less its last digit> the id index of sixteen segment numbers
 
@@ -10,32 +11,38 @@ export const SEGMENT_PREFIX = 'sync/rows/';
 export const ID_INDEX_PREFIX = 'sync/ids/';
 
 const SEQUENCES_PER_SEGMENT = 128 * MAX_CHANGES_PER_COMMIT;
+const EAGER_SEGMENT_NAME = 'all';
 const HEX_DIGITS = [...'0123456789abcdef'];
 
 export function getSegmentNumber(sequence: number): number {
   return Math.floor(sequence / SEQUENCES_PER_SEGMENT);
 }
 
+/** The number has a fixed width, so that keys sort by it. */
+export function getPagedKeyPrefix(table: AnyTable, segmentNumber: number): string {
+  return `${SEGMENT_PREFIX}${table.name}/${segmentNumber.toString(16).padStart(8, '0')}`;
+}
+
+export function getPartitionSuffix(partition: string): string {
+  return `/${encodeURIComponent(partition)}`;
+}
+
 export function getSegmentKey(table: AnyTable, { id, sequence, partition }: RowLocator): string {
-  if (table.loading !== 'paged') return `${SEGMENT_PREFIX}${table.name}/${id.charAt(0)}`;
-  const segmentNumber = getSegmentNumber(sequence).toString(16).padStart(8, '0');
-  return `${SEGMENT_PREFIX}${table.name}/${segmentNumber}/${encodeURIComponent(partition)}`;
+  if (table.loading === 'paged') {
+    return getPagedKeyPrefix(table, getSegmentNumber(sequence)) + getPartitionSuffix(partition);
+  }
+  return `${SEGMENT_PREFIX}${table.name}/${table.loading === 'eager' ? EAGER_SEGMENT_NAME : id.charAt(0)}`;
 }
 
 export function listWholeTableSegmentKeys(table: AnyTable): string[] {
-  return HEX_DIGITS.map((digit) => `${SEGMENT_PREFIX}${table.name}/${digit}`);
+  const segmentNames = table.loading === 'eager' ? [EAGER_SEGMENT_NAME] : HEX_DIGITS;
+  return segmentNames.map((segmentName) => `${SEGMENT_PREFIX}${table.name}/${segmentName}`);
 }
 
-export interface SegmentLocation {
-  key: string;
-  tableName: string;
-  segmentNumber: number;
-  partition: string;
-}
-
-export function parseSegmentKey(key: string): SegmentLocation {
-  const [tableName = '', segmentNumber = '', partition = ''] = key.slice(SEGMENT_PREFIX.length).split('/');
-  return { key, tableName, segmentNumber: parseInt(segmentNumber, 16), partition: decodeURIComponent(partition) };
+/** `segmentNumber` is meaningful only for a paged table. */
+export function parseSegmentKey(key: string): { tableName: string; segmentNumber: number } {
+  const [tableName = '', segmentNumber = ''] = key.slice(SEGMENT_PREFIX.length).split('/', 2);
+  return { tableName, segmentNumber: parseInt(segmentNumber, 16) };
 }
 
 export function getIdIndexKey(segmentKey: string): string {

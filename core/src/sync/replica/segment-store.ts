@@ -2,9 +2,10 @@ import type { ChangesFrame, RowLocator } from '../protocol';
 import type { SyncClientOptions } from '../sync-client-types';
 import { getPartition, type AnyTable, type RawRow } from '../table';
 import { IdIndex } from './id-index';
-import { editSegment, EMPTY_SEGMENT, listSegmentRows, openSegment, type Segment } from './segment';
-import { getSegmentKey, ID_INDEX_PREFIX, parseSegmentKey, SEGMENT_PREFIX, type SegmentLocation } from './segment-keys';
-import { SegmentList } from './segment-list';
+import { countSegmentRows, editSegment, EMPTY_SEGMENT, listSegmentRows, openSegment, type Segment } from './segment';
+import { SegmentCache } from './segment-cache';
+import { getSegmentKey, ID_INDEX_PREFIX, parseSegmentKey, SEGMENT_PREFIX } from './segment-keys';
+import { SegmentList, type SegmentRange } from './segment-list';
 
 export type StorageEntry = readonly [key: string, value: unknown];
 export type RowEdits = Pick<ChangesFrame, 'removals' | 'rows'>;
@@ -12,13 +13,19 @@ export type RowEdits = Pick<ChangesFrame, 'removals' | 'rows'>;
 /** The segments that a write changed. `'all'` follows a rebuild. */
 export type ChangedSegments = readonly string[] | 'all';
 
+/** The reads that wait for the lock. They share one turn with it, and one storage transaction. */
+interface ReadBatch {
+  keys: Set<string>;
+  segments: Promise<ReadonlyMap<string, Segment>>;
+}
+
 /** The confirmed rows in a device's storage, with a cache of the segments that have been read. */
 export class SegmentStore {
-  private readonly cache = new Map<string, Segment>();
-  /** Cached segments whose sealed rows have not been tried with the current keys. */
-  private readonly unopenedKeys = new Set<string>();
+  private readonly cache = new SegmentCache();
   private readonly segmentLists = new Map<AnyTable, SegmentList>();
+  private readonly segmentListLoads = new Map<AnyTable, Promise<SegmentList>>();
   private readonly idIndex: IdIndex;
+  private readBatch: ReadBatch | undefined;
 
   constructor(private readonly options: SyncClientOptions) {
     this.idIndex = new IdIndex(options.storage);
@@ -31,34 +38,32 @@ export class SegmentStore {
     return table;
   }
 
-  /** Returns the rows of each of `keys`, unordered. */
-  async readSegments(keys: readonly string[]): Promise<(readonly RawRow[])[]> {
-    const listRows = (): (readonly RawRow[])[] =>
-      keys.map((key) => listSegmentRows(this.getTable(key), this.cache.get(key) ?? EMPTY_SEGMENT));
-    const needsLoading = (key: string): boolean => !this.cache.has(key) || this.unopenedKeys.has(key);
-    if (!keys.some(needsLoading)) return listRows();
+  /** Returns the rows of all `keys` of `table`, unordered. */
+  async readRows(table: AnyTable, keys: readonly string[]): Promise<RawRow[]> {
+    if (keys.every((key) => this.cache.hasOpenedSegment(key))) {
+      return keys.flatMap((key) => listSegmentRows(table, this.cache.getSegment(key) ?? EMPTY_SEGMENT));
+    }
+    const segments = await this.addToReadBatch(keys);
+    return keys.flatMap((key) => listSegmentRows(table, segments.get(key) ?? EMPTY_SEGMENT));
+  }
+
+  /** Like `readRows`, and leaves no further segment in the cache. */
+  async readRowsUncached(table: AnyTable, keys: readonly string[]): Promise<RawRow[]> {
+    const segments = await this.runExclusive(() => this.openSegments(keys));
+    return [...segments.values()].flatMap((segment) => listSegmentRows(table, segment));
+  }
+
+  /** Returns the keys oldest first. */
+  async listPagedSegmentKeys(table: AnyTable, range: SegmentRange): Promise<string[]> {
+    return (this.segmentLists.get(table) ?? (await this.loadSegmentList(table))).listKeys(range);
+  }
+
+  async findPagedSegmentKeys(table: AnyTable, id: string): Promise<string[]> {
+    if (this.idIndex.hasTable(table)) return this.idIndex.findSegmentKeys(table, id);
     return this.runExclusive(async () => {
-      await this.loadSegments(keys.filter(needsLoading));
-      return listRows();
+      await this.idIndex.loadTable(table);
+      return this.idIndex.findSegmentKeys(table, id);
     });
-  }
-
-  /** Returns the rows of all `keys`, unordered, and leaves no further segment in the cache. */
-  readRowsUncached(keys: readonly string[]): Promise<RawRow[]> {
-    return this.runExclusive(async () => {
-      const segments = await this.openSegments(keys);
-      return segments.flatMap(([key, segment]) => listSegmentRows(this.getTable(key), segment));
-    });
-  }
-
-  /** Returns the segments newest first. */
-  async listPagedSegments(table: AnyTable): Promise<readonly SegmentLocation[]> {
-    const list = this.segmentLists.get(table) ?? (await this.runExclusive(() => this.loadSegmentList(table)));
-    return list.listNewestFirst();
-  }
-
-  findPagedSegmentKeys(table: AnyTable, id: string): Promise<string[]> {
-    return this.runExclusive(() => this.idIndex.findSegmentKeys(table, id));
   }
 
   /** Stores `edits` and `otherEntries` in one atomic write. With `isRebuild`, `edits` replace every stored row. */
@@ -78,9 +83,7 @@ export class SegmentStore {
       for (const prefix of isRebuild ? [SEGMENT_PREFIX, ID_INDEX_PREFIX] : []) {
         for (const key of await storage.listKeys(prefix)) entries.set(key, null);
       }
-      for (const [key, segment] of segments) {
-        entries.set(key, segment.opened.length + segment.sealed.length > 0 ? segment : null);
-      }
+      for (const [key, segment] of segments) entries.set(key, countSegmentRows(segment) > 0 ? segment : null);
       await storage.writeBatch([...entries, ...indexRecords, ...otherEntries]);
 
       if (isRebuild) {
@@ -89,9 +92,9 @@ export class SegmentStore {
       }
       this.idIndex.cacheRecords(indexRecords);
       for (const [key, segment] of segments) {
-        this.segmentLists.get(this.getTable(key))?.addKey(key);
-        if (this.cache.has(key)) this.cache.set(key, segment);
-        if (this.cache.has(key) && segment.sealed.length > 0) this.unopenedKeys.add(key);
+        const table = this.getTable(key);
+        this.segmentLists.get(table)?.addKey(key);
+        if (this.cache.hasSegment(key)) this.cache.setSegment(table, key, segment, segment.sealed.length === 0);
       }
       return [...editsByKey.keys()];
     });
@@ -104,27 +107,49 @@ export class SegmentStore {
 
   /** Makes the next read try again to open the rows that failed. Returns the keys of the segments that hold any. */
   retrySealedRows(): Promise<string[]> {
-    return this.runExclusive(() => {
-      for (const [key, segment] of this.cache) if (segment.sealed.length > 0) this.unopenedKeys.add(key);
-      return Promise.resolve([...this.unopenedKeys]);
-    });
+    return this.runExclusive(() => Promise.resolve(this.cache.markSealedAsUnopened()));
   }
 
   private runExclusive<Result>(task: () => Promise<Result>): Promise<Result> {
     return this.options.platform.tabs.runExclusive('sync-segments', task);
   }
 
-  private async loadSegmentList(table: AnyTable): Promise<SegmentList> {
-    const list =
-      this.segmentLists.get(table) ??
-      new SegmentList(await this.options.storage.listKeys(`${SEGMENT_PREFIX}${table.name}/`));
-    this.segmentLists.set(table, list);
-    return list;
+  private addToReadBatch(keys: readonly string[]): ReadBatch['segments'] {
+    this.readBatch ??= this.createReadBatch();
+    for (const key of keys) this.readBatch.keys.add(key);
+    return this.readBatch.segments;
+  }
+
+  private createReadBatch(): ReadBatch {
+    const keys = new Set<string>();
+    const closeBatch = (): void => {
+      if (this.readBatch?.keys === keys) this.readBatch = undefined;
+    };
+    const load = this.runExclusive(async () => {
+      closeBatch();
+      const segments = await this.openSegments([...keys]);
+      for (const [key, segment] of segments) this.cache.setSegment(this.getTable(key), key, segment, true);
+      return segments;
+    });
+    // A failed lock request never runs the task.
+    return { keys, segments: load.finally(closeBatch) };
+  }
+
+  /** Concurrent calls share one load, so that the reads which follow them share a batch. */
+  private loadSegmentList(table: AnyTable): Promise<SegmentList> {
+    const load =
+      this.segmentListLoads.get(table) ??
+      this.runExclusive(async () => {
+        const list = new SegmentList(table, await this.options.storage.listKeys(`${SEGMENT_PREFIX}${table.name}/`));
+        this.segmentLists.set(table, list);
+        return list;
+      }).finally(() => this.segmentListLoads.delete(table));
+    this.segmentListLoads.set(table, load);
+    return load;
   }
 
   private evictSegments(keys: ChangedSegments): void {
-    if (keys === 'all') this.cache.clear();
-    else for (const key of keys) this.cache.delete(key);
+    for (const key of keys === 'all' ? this.cache.listKeys() : keys) this.cache.deleteSegment(key);
     this.segmentLists.clear();
     this.idIndex.clearCache();
   }
@@ -149,33 +174,27 @@ export class SegmentStore {
   }
 
   private async getSegments(keys: readonly string[]): Promise<Map<string, Segment>> {
-    const segments = new Map(keys.map((key) => [key, this.cache.get(key) ?? EMPTY_SEGMENT]));
-    const uncachedKeys = keys.filter((key) => !this.cache.has(key));
+    const segments = new Map(keys.map((key) => [key, this.cache.getSegment(key) ?? EMPTY_SEGMENT]));
+    const uncachedKeys = keys.filter((key) => !this.cache.hasSegment(key));
     if (uncachedKeys.length === 0) return segments;
     const values = (await this.options.storage.getMany(uncachedKeys)) as (Segment | undefined)[];
     uncachedKeys.forEach((key, index) => segments.set(key, values[index] ?? EMPTY_SEGMENT));
     return segments;
   }
 
-  private async loadSegments(keys: readonly string[]): Promise<void> {
-    for (const [key, segment] of await this.openSegments(keys)) {
-      this.cache.set(key, segment);
-      this.unopenedKeys.delete(key);
-    }
-  }
-
-  private async openSegments(keys: readonly string[]): Promise<(readonly [key: string, segment: Segment])[]> {
+  private async openSegments(keys: readonly string[]): Promise<Map<string, Segment>> {
     const { sealer, storage, platform } = this.options;
     const newlyOpened: StorageEntry[] = [];
     const loads = [...(await this.getSegments(keys))].map(async ([key, segment]) => {
+      if (this.cache.hasOpenedSegment(key)) return [key, segment] as const;
       const openedSegment = await openSegment(sealer, this.getTable(key), segment);
       // A cached segment is stored opened by its next write. Any other would be opened again at every start.
-      if (!this.cache.has(key) && openedSegment.sealed.length < segment.sealed.length) {
+      if (!this.cache.hasSegment(key) && openedSegment.sealed.length < segment.sealed.length) {
         newlyOpened.push([key, openedSegment]);
       }
       return [key, openedSegment] as const;
     });
-    const segments = await Promise.all(loads);
+    const segments = new Map(await Promise.all(loads));
     if (newlyOpened.length > 0) {
       await storage
         .writeBatch(newlyOpened)

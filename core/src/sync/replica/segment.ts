@@ -9,6 +9,10 @@ export interface Segment {
 
 export const EMPTY_SEGMENT: Segment = { opened: [], sealed: [] };
 
+export function countSegmentRows({ opened, sealed }: Segment): number {
+  return opened.length + sealed.length;
+}
+
 /** Returns `undefined` if a key is missing, a value fails authentication, or its content is invalid. */
 async function openRow(sealer: Sealer, table: AnyTable, row: RawRow): Promise<RawRow | undefined> {
   const openedRow = { ...row };
