@@ -1,20 +1,34 @@
 import { createClient, type Client } from '@forum/core/client/client';
 import type { ClientState } from '@forum/core/client/client-state';
 import type { Account } from '@forum/core/features/accounts/routes';
+import type { SyncClient } from '@forum/core/sync/sync-client-types';
 import { createContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import type { Device } from '@/device/device';
 import { useDevice } from '@/device/device-context';
 import { useRequiredContext } from '@/ui/use-required-context';
 
 const ClientContext = createContext<Client | null>(null);
 
-/** Renders `children` once the device's sign-in is restored. A failure is thrown to the error boundary. */
-export function ClientProvider({ children }: { children: ReactNode }): ReactElement | null {
+type Preload = (sync: SyncClient, device: Device) => Promise<void>;
+
+async function restoreClient(device: Device, preload: Preload): Promise<Client> {
+  const client = await createClient(device);
+  const state = client.state.getState();
+  if (state.phase === 'member') await preload(state.sync, device);
+  return client;
+}
+
+/**
+ * Renders `children` once the device's sign-in is restored and, for a member, `preload` has finished. A failure is thrown
+ * to the error boundary.
+ */
+export function ClientProvider({ preload, children }: { preload: Preload; children: ReactNode }): ReactElement | null {
   const device = useDevice();
   const [outcome, setOutcome] = useState<{ client: Client } | { error: unknown }>();
 
   useEffect(() => {
-    const creation = createClient(device).then(
+    const creation = restoreClient(device, preload).then(
       (client) => ({ client }),
       (error: unknown) => ({ error }),
     );
@@ -24,7 +38,7 @@ export function ClientProvider({ children }: { children: ReactNode }): ReactElem
         .then((created) => ('client' in created ? created.client.close() : undefined))
         .catch((error: unknown) => device.logError('Failed to close the client', error));
     };
-  }, [device]);
+  }, [device, preload]);
 
   if (!outcome) return null;
   if ('error' in outcome) throw outcome.error;

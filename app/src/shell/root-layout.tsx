@@ -2,6 +2,7 @@ import { DefaultTheme, ThemeProvider as NavigationThemeProvider, Slot, SplashScr
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { ClientProvider } from '@/data/client-context';
 import { DeferredLinksProvider } from '@/data/deferred-links';
+import { preloadHome } from '@/features/home/preload-home';
 import { AppSwitcherCover } from '@/features/locks/app-switcher-cover';
 import { LocksProvider } from '@/features/locks/lock-context';
 import { NotificationsProvider } from '@/features/notifications/notifications-context';
@@ -41,7 +42,7 @@ export function RootLayout(): ReactElement {
     <ThemeProvider>
       <KeyboardProvider>
         <Stack grow background="background">
-          <ClientProvider>
+          <ClientProvider preload={preloadHome}>
             <LocksProvider>
               <ToastProvider>
                 <WindowInsetsProvider>

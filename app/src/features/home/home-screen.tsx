@@ -1,9 +1,7 @@
-import { recoveryStatusRoute } from '@forum/core/features/recovery/routes';
 import { formatDate } from '@forum/core/time/format';
 import type { ReactElement } from 'react';
 import { useForum } from '@/data/use-forum';
 import { useToday } from '@/data/use-now';
-import { useRouteQuery } from '@/data/use-route-query';
 import { ChatButton } from '@/features/chat/unread-badge';
 import { SigningInvitation } from '@/features/constitution/signing-invitation';
 import { ForumAnnouncements } from '@/features/forum/forum-announcements';
@@ -13,6 +11,7 @@ import { NextMeetingSection } from '@/features/meetings/next-meeting-section';
 import { RestoreNotice } from '@/features/membership/restore-notice';
 import { ParkingHomeSection } from '@/features/parking-lot/parking-home-section';
 import { PendingStartOver, RecoveryCodePrompt, VouchAnnouncements } from '@/features/recovery/home-notices';
+import { RecoveryStatusProvider } from '@/features/recovery/recovery-status-context';
 import { CheckInCard } from '@/features/wellness/check-in-card';
 import { Columns, Stack } from '@/ui/layout';
 import { LoadingBoundary } from '@/ui/loading-boundary';
@@ -22,7 +21,6 @@ import { Shortcuts } from './shortcuts';
 export function HomeScreen(): ReactElement {
   const forum = useForum();
   const today = useToday();
-  const recoveryQuery = useRouteQuery(recoveryStatusRoute);
   return (
     <Screen
       overline={formatDate(today, 'long')}
@@ -31,28 +29,30 @@ export function HomeScreen(): ReactElement {
       width="wide"
       actions={<ChatButton />}
     >
-      <PendingStartOver query={recoveryQuery} />
-      <LoadingBoundary>
-        <RestoreNotice />
-        <VouchAnnouncements />
-      </LoadingBoundary>
-      <Columns gap="xxl" stackOnPhone>
-        <Stack gap="xxl">
-          <CheckInCard />
-          <NextMeetingSection />
-          <MyActionsSection />
-        </Stack>
-        <Stack gap="xxl">
-          <InvitePrompt />
-          <Shortcuts />
-          <ParkingHomeSection />
-          <LoadingBoundary>
-            <ForumAnnouncements />
-            <SigningInvitation />
-            <RecoveryCodePrompt query={recoveryQuery} />
-          </LoadingBoundary>
-        </Stack>
-      </Columns>
+      <RecoveryStatusProvider>
+        <PendingStartOver />
+        <LoadingBoundary>
+          <RestoreNotice />
+          <VouchAnnouncements />
+        </LoadingBoundary>
+        <Columns gap="xxl" stackOnPhone>
+          <Stack gap="xxl">
+            <CheckInCard />
+            <NextMeetingSection />
+            <MyActionsSection />
+          </Stack>
+          <Stack gap="xxl">
+            <InvitePrompt />
+            <Shortcuts />
+            <ParkingHomeSection />
+            <LoadingBoundary>
+              <ForumAnnouncements />
+              <SigningInvitation />
+              <RecoveryCodePrompt />
+            </LoadingBoundary>
+          </Stack>
+        </Columns>
+      </RecoveryStatusProvider>
     </Screen>
   );
 }

@@ -1,7 +1,5 @@
 import { invites } from '@forum/core/features/forum/tables';
-import type { recoveryStatusRoute } from '@forum/core/features/recovery/routes';
 import { listVouchAnnouncements } from '@forum/core/features/recovery/vouches';
-import type { RouteResponse } from '@forum/core/http/route';
 import { DAY_MS } from '@forum/core/time/plain-date';
 import Handshake from 'lucide-react-native/icons/handshake';
 import type { ReactElement } from 'react';
@@ -10,25 +8,23 @@ import { useDeviceValue } from '@/data/use-device-value';
 import { useKeyStatus } from '@/data/use-key-status';
 import { useMemberName } from '@/data/use-members';
 import { useNow } from '@/data/use-now';
-import type { RouteQuery } from '@/data/use-route-query';
 import { useRows } from '@/data/use-rows';
 import { Notice } from '@/ui/notice';
 import { PromptCard } from '@/ui/prompt-card';
+import { useRecoveryStatus } from './recovery-status-context';
 import { StartOverNotice } from './start-over-notice';
 
 const REMINDER_INTERVAL_MS = 90 * DAY_MS;
 
-interface RecoveryStatusProps {
-  query: RouteQuery<RouteResponse<typeof recoveryStatusRoute>>;
-}
-
-export function PendingStartOver({ query: { data, refresh } }: RecoveryStatusProps): ReactElement | null {
+export function PendingStartOver(): ReactElement | null {
+  const { data, refresh } = useRecoveryStatus();
   if (!data?.startOverAt) return null;
   const message = 'Someone with access to your email asked to start over with your account.';
   return <StartOverNotice startOverAt={data.startOverAt} message={message} onCancelled={refresh} />;
 }
 
-export function RecoveryCodePrompt({ query: { data } }: RecoveryStatusProps): ReactElement | null {
+export function RecoveryCodePrompt(): ReactElement | null {
+  const { data } = useRecoveryStatus();
   const now = useNow();
   const [hiddenUntil, setHiddenUntil] = useDeviceValue('recovery/prompt-hidden-until', 0);
   if (!data || data.hasRecoveryCode || now < hiddenUntil) return null;
