@@ -88,6 +88,32 @@ test('on a laptop Enter sends, and each thread keeps its draft', { tag: '@chat' 
   await captureScreens(page, 'chat-limit');
 });
 
+test('a thread is read and answered by keyboard alone', { tag: '@chat' }, async ({ createForum, openAs }) => {
+  const [nora, idris] = await createForum(['Nora', 'Idris']);
+  await sendNumberedTexts(idris, 50);
+  const page = await openAs(nora, { viewport: VIEWPORTS.laptop });
+  const getNote = (index) => getMessage(page, new RegExp(`Note ${index}$`));
+  const unreadButton = page.getByRole('button', { name: '50 unread messages', exact: true });
+  await page.getByRole('link', { name: /^Chat/ }).first().press('Enter');
+
+  await unreadButton.press('Enter');
+  await expect(page.getByText('New messages', { exact: true })).toBeInViewport();
+  await expect(getNote(0).locator('..')).toHaveCSS('background-color', 'rgba(0, 0, 0, 0)');
+  await getNote(0).getByRole('button').focus();
+  for (let index = 1; index < 50; index++) {
+    await expect(getNote(index)).toBeAttached();
+    await page.keyboard.press('Tab');
+    await expect(getNote(index).getByRole('button')).toBeFocused();
+  }
+
+  await page.keyboard.press('Enter');
+  await page.getByRole('menuitem', { name: 'Reply' }).press('Enter');
+  await expect(getComposer(page)).toBeFocused();
+  await expect(page.getByRole('button', { name: 'Cancel reply' })).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('button', { name: 'Cancel reply' })).toBeHidden();
+});
+
 test('a direct photo disappears on time, even offline', { tag: '@chat' }, async ({ createForum, openAs }) => {
   const [nora, tomas] = await createForum(['Nora', 'Tomas']);
   const picture = sharp(Buffer.from(drawLandscape({ palette: 'dawn', seed: 3, hasLake: true })));

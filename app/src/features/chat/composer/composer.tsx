@@ -3,7 +3,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import X from 'lucide-react-native/icons/x';
 import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { SealedImage } from '@/features/media/sealed-image';
 import { UploadRow } from '@/features/media/upload-row';
 import { IconButton } from '@/ui/icon-button';
@@ -50,6 +50,11 @@ export function Composer({ thread, onQueued, ref }: ComposerProps): ReactElement
     inputRef.current?.focus();
   }
 
+  function handleKeyPress(event: TextInputKeyPressEvent): void {
+    if (event.nativeEvent.key === 'Escape') composer.setReplyTarget(undefined);
+    else getSendKeyProps(composer.sendDraft).onKeyPress?.(event);
+  }
+
   return (
     <Stack gap="sm" paddingX={isLaptop ? 'xl' : 'md'} paddingY={isLaptop ? 'lg' : 'sm'}>
       {replyTarget && (
@@ -89,7 +94,7 @@ export function Composer({ thread, onQueued, ref }: ComposerProps): ReactElement
             onChangeText={composer.setText}
             error={excessLength > 0 ? describeExcess(excessLength) : undefined}
             style={styles.input}
-            {...getSendKeyProps(composer.sendDraft)}
+            onKeyPress={handleKeyPress}
           />
         </Stack>
         <Stack paddingY="xxs">

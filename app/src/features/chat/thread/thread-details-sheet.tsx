@@ -7,7 +7,7 @@ import { useExecute } from '@/data/use-action';
 import { useMembers } from '@/data/use-members';
 import { MemberAvatar } from '@/features/forum/member-avatar';
 import { useShortName } from '@/features/meetings/use-short-name';
-import { Row, Stack } from '@/ui/layout';
+import { Row } from '@/ui/layout';
 import type { Option } from '@/ui/option';
 import { OptionList } from '@/ui/option-list';
 import { Section } from '@/ui/section';
@@ -41,12 +41,10 @@ export function ThreadDetailsSheet({ thread, onClose }: { thread: Thread; onClos
       <Section title="Who can read it">
         <Row wrap align="start">
           {readerIds.map((id) => (
-            <Stack key={id} align="center" gap="xs" padding="xs" style={styles.reader}>
-              <MemberAvatar memberId={id} />
-              <Text variant="small" align="center" numberOfLines={2}>
-                {getShortName(id)}
-              </Text>
-            </Stack>
+            <Row key={id} gap="sm" paddingY="xs" style={styles.reader}>
+              <MemberAvatar memberId={id} size="sm" />
+              <Text numberOfLines={1}>{getShortName(id)}</Text>
+            </Row>
           ))}
         </Row>
       </Section>
@@ -67,4 +65,4 @@ export function ThreadDetailsSheet({ thread, onClose }: { thread: Thread; onClos
   );
 }
 
-const styles = StyleSheet.create({ reader: { width: '25%' } });
+const styles = StyleSheet.create({ reader: { width: '50%' } });

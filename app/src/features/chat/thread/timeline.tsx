@@ -49,11 +49,13 @@ export function Timeline({ thread, initialMessageId, onReply, ref }: TimelinePro
     [threadWindow, timeZone, firstUnreadId, settings, failedMessages],
   );
 
+  /** Does not call `scrollToIndex`: FlashList takes the rows that it measures on the way for new ones, and scrolls back. */
   function showMessage(messageId: string): void {
     const index = items.findIndex(({ key }) => key === messageId);
-    if (index === -1) return openWindowAt(messageId);
-    highlightMessage(messageId);
-    void listRef.current?.scrollToIndex({ index, viewPosition: 0.3 });
+    const visibleRange = listRef.current?.computeVisibleIndices();
+    const isFullyVisible = visibleRange && index > visibleRange.startIndex && index < visibleRange.endIndex;
+    if (isFullyVisible) highlightMessage(messageId);
+    else openWindowAt(messageId);
   }
 
   function showLatest(): void {
