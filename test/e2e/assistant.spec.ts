@@ -121,6 +121,28 @@ test.describe('the assistant', { tag: '@assistant' }, () => {
     await expect(page).toHaveURL(/\/parking-lot\/.+/);
   });
 
+  test('text typed after returning to a pending question survives its reply', async ({ createForum, openAs }) => {
+    const [nora] = await createForum(['Nora Ashdown']);
+    await nora.sync.execute(giveAiConsent, {});
+    let resolveReply;
+    const reply = new Promise((resolve) => (resolveReply = resolve));
+    stubNextCall('replyToMessage', () => reply);
+    const page = await openAs(nora);
+    const composer = page.getByRole('textbox', { name: 'Message' });
+    await page.getByRole('link', { name: 'Assistant' }).click();
+    await sendMessage(page, 'How do I tell the board?');
+
+    await page.getByRole('link', { name: 'Back to Home' }).click();
+    await page.getByRole('link', { name: 'Assistant' }).click();
+    await expect(page.getByText('Thinking…')).toBeVisible();
+    await composer.fill('And the staff?');
+    resolveReply({ text: 'Start with the numbers.', proposal: null });
+
+    await expect(page.getByRole('log')).toContainText('Start with the numbers.');
+    await expect(getButton(page, 'Send')).toBeEnabled();
+    await expect(composer).toHaveValue('And the staff?');
+  });
+
   test('a browser listens only if it can process speech locally', async ({ createForum, openAs }) => {
     const [nora] = await createForum(['Nora Ashdown']);
     const page = await openAs(nora);

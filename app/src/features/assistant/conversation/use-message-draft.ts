@@ -1,12 +1,13 @@
 import { sendAssistantMessage } from '@forum/core/features/assistant/conversation';
 import { router } from 'expo-router';
-import { useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { useStore } from 'zustand';
 import { useClient } from '@/data/client-context';
 import { useDescribeError, type Failure } from '@/data/failure';
 import { useDeviceValue } from '@/data/use-device-value';
 import { useTimeZone } from '@/data/use-now';
 import { useAuthorizeAiRequest } from '../use-authorize-ai-request';
+import { useRequestStore } from './use-request-store';
 
 export interface MessageDraft {
   text: string;
@@ -31,32 +32,29 @@ export function useMessageDraft(): MessageDraft {
   const describeError = useDescribeError();
   const authorizeAiRequest = useAuthorizeAiRequest();
   const [storedText, setStoredText] = useDeviceValue('assistant/draft', '');
-  const [pendingMessage, setPendingMessage] = useState<string | null>(null);
-  const [failure, setFailure] = useState<Failure | null>(null);
-  const unsentText = useRef('');
+  const requestStore = useRequestStore();
+  const { pendingMessage, failure } = useStore(requestStore);
   const text = pendingMessage === null ? storedText : storedText.slice(pendingMessage.length + 1);
 
   function setText(nextText: string): void {
-    unsentText.current = nextText;
+    requestStore.setState({ unsentText: nextText });
     setStoredText(joinLines(pendingMessage ?? '', nextText));
   }
 
   async function sendMessage(message: string, remainingText: string): Promise<void> {
     if (message === '' || pendingMessage !== null) return;
-    unsentText.current = remainingText;
     setStoredText(joinLines(message, remainingText));
-    setPendingMessage(message);
-    setFailure(null);
+    requestStore.setState({ pendingMessage: message, unsentText: remainingText, failure: null });
     try {
       const reply = await sendAssistantMessage(session, message, { timeZone, authorizeAiRequest });
       if (!reply) return;
-      setStoredText(unsentText.current);
+      setStoredText(requestStore.getState().unsentText);
       AccessibilityInfo.announceForAccessibility(reply.text);
       if (reply.links?.[0]?.target === 'check-in') router.dismissTo('/wellness');
     } catch (error) {
-      setFailure(describeError(error));
+      requestStore.setState({ failure: describeError(error) });
     } finally {
-      setPendingMessage(null);
+      requestStore.setState({ pendingMessage: null });
     }
   }
 
@@ -65,7 +63,7 @@ export function useMessageDraft(): MessageDraft {
     setText,
     pendingMessage,
     failure,
-    dismissFailure: () => setFailure(null),
+    dismissFailure: () => requestStore.setState({ failure: null }),
     sendDraft: () => sendMessage(text.trim(), ''),
     sendShortcut: (message) => sendMessage(message, text),
   };
