@@ -1,6 +1,7 @@
 import type { ReactElement, RefObject } from 'react';
 import type { TextInput } from 'react-native';
 import { Chip } from '@/ui/chip';
+import { useIsLaptop } from '@/ui/use-is-laptop';
 import type { MessageDraft } from './use-message-draft';
 
 const COMPLETE_COMMANDS = [
@@ -21,6 +22,13 @@ interface CommandChipsProps {
 }
 
 export function CommandChips({ draft, inputRef }: CommandChipsProps): ReactElement {
+  const isLaptop = useIsLaptop();
+
+  function sendCommand(message: string): void {
+    void draft.sendShortcut(message);
+    if (isLaptop) inputRef.current?.focus();
+  }
+
   function replacePrefix(nextPrefix: string): void {
     const currentCommand = COMMAND_PREFIXES.find(({ prefix }) => draft.text.startsWith(prefix));
     draft.setText(nextPrefix + draft.text.slice(currentCommand?.prefix.length));
@@ -30,7 +38,7 @@ export function CommandChips({ draft, inputRef }: CommandChipsProps): ReactEleme
   return (
     <>
       {COMPLETE_COMMANDS.map(({ label, message }) => (
-        <Chip key={label} label={label} onPress={() => draft.sendShortcut(message)} />
+        <Chip key={label} label={label} onPress={() => sendCommand(message)} />
       ))}
       {COMMAND_PREFIXES.map(({ label, prefix }) => (
         <Chip key={label} label={label} onPress={() => replacePrefix(prefix)} />

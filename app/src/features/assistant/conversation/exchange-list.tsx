@@ -1,7 +1,7 @@
 import type { AssistantExchange } from '@forum/core/features/assistant/tables';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 import { ListBoundary } from '@/ui/list-boundary';
 import { ListCell } from '@/ui/list-cell';
 import { Text } from '@/ui/text';
@@ -23,11 +23,18 @@ interface ExchangeListProps {
 
 export function ExchangeList({ exchanges, pendingMessage, onStartReached }: ExchangeListProps): ReactElement {
   const listRef = useRef<FlashListRef<AssistantExchange>>(null);
+  const listHeight = useRef(0);
   const chronologicalExchanges = useMemo(() => [...exchanges].reverse(), [exchanges]);
 
   useEffect(() => {
     if (pendingMessage !== null) listRef.current?.scrollToEnd({ animated: false });
   }, [pendingMessage]);
+
+  /** The keyboard, a notice and a growing composer shrink the list. */
+  function scrollToEndIfShrunk({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.height < listHeight.current) listRef.current?.scrollToEnd({ animated: false });
+    listHeight.current = layout.height;
+  }
 
   return (
     <ListBoundary>
@@ -49,6 +56,7 @@ export function ExchangeList({ exchanges, pendingMessage, onStartReached }: Exch
         }
         maintainVisibleContentPosition={FOLLOW_LATEST}
         onStartReached={onStartReached}
+        onLayout={scrollToEndIfShrunk}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />

@@ -58,7 +58,8 @@ export function SuggestionCard({ suggestion, status, onAccept, onDiscard, onUndo
         <Row grow>
           {!isOpen && <Pill tone={status === 'accepted' ? 'primary' : 'muted'} label={STATUS_LABELS[status]} />}
         </Row>
-        {status !== 'outdated' && (
+        {/* The pressed button becomes Undo, so that it keeps the focus. */}
+        {(isOpen || status === 'discarded') && (
           <Button
             compact
             variant="secondary"
@@ -66,7 +67,14 @@ export function SuggestionCard({ suggestion, status, onAccept, onDiscard, onUndo
             onPress={isOpen ? onDiscard : onUndo}
           />
         )}
-        {isOpen && <Button compact label="Accept" onPress={onAccept} />}
+        {(isOpen || status === 'accepted') && (
+          <Button
+            compact
+            variant={isOpen ? 'primary' : 'secondary'}
+            label={isOpen ? 'Accept' : 'Undo'}
+            onPress={isOpen ? onAccept : onUndo}
+          />
+        )}
       </Row>
     </Card>
   );
