@@ -1,4 +1,4 @@
-import { SECTIONS, type Section } from '@forum/core/features/updates/content';
+import { MAX_RATING, SECTIONS, type Section } from '@forum/core/features/updates/content';
 import type { OwnUpdate } from '@forum/core/features/updates/draft';
 import { SECTION_LABELS } from '@forum/core/features/updates/labels';
 import { addMonths } from '@forum/core/features/updates/months';
@@ -9,7 +9,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/ui/card';
 import { Row, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { spacing } from '@/ui/tokens';
+import { spacing, typography } from '@/ui/tokens';
 import { useIsLaptop } from '@/ui/use-is-laptop';
 import { useOwnUpdates } from '../use-own-updates';
 import { SECTION_COLORS } from './section-colors';
@@ -38,7 +38,7 @@ function RatingBars({ section, months, updates }: RatingBarsProps): ReactElement
       <Text variant="overline" tone="muted">
         {SECTION_LABELS[section]}
       </Text>
-      <Row align="end">
+      <Row align="end" style={styles.bars}>
         {points.map(({ month, rating }) => (
           <Stack key={month} grow align="center" gap="xxs">
             <Text variant="caption">{rating}</Text>
@@ -78,5 +78,7 @@ export function RatingChart({ lastMonth }: { lastMonth: string }): ReactElement 
 }
 
 const styles = StyleSheet.create({
+  // The height of a top rating, so that the page does not shift when the ratings have loaded.
+  bars: { minHeight: MAX_RATING * BAR_HEIGHT_PER_POINT + spacing.xxs + typography.caption.lineHeight },
   bar: { width: spacing.xl, height: spacing.xxs, borderTopLeftRadius: spacing.xs, borderTopRightRadius: spacing.xs },
 });

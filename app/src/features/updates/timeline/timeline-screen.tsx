@@ -16,6 +16,9 @@ import { TimelineEntry } from './timeline-entry';
 /** A year, and the coming month. */
 const MONTHS_PER_PAGE = 13;
 
+/** The coming, current and previous month are read first, because they fill the first screenful. */
+const FIRST_READ_MONTH_COUNT = 3;
+
 /** The entries that the first frame shows. The others are rendered in the background. */
 const FIRST_FRAME_ENTRY_COUNT = 2;
 
@@ -32,10 +35,18 @@ function TimelineEntries({ updates }: { updates: readonly OwnUpdate[] }): ReactE
     ));
 }
 
+function useTimelineUpdates(allMonths: readonly string[], monthCount: number): OwnUpdate[] | undefined {
+  const firstMonths = useMemo(() => allMonths.slice(0, FIRST_READ_MONTH_COUNT), [allMonths]);
+  const months = useMemo(() => allMonths.slice(0, monthCount), [allMonths, monthCount]);
+  const firstUpdates = useOwnUpdates(firstMonths);
+  const updates = useOwnUpdates(firstUpdates ? months : null);
+  return updates ?? (firstUpdates?.length ? firstUpdates : undefined);
+}
+
 export function TimelineScreen(): ReactElement {
   const allMonths = useUpdateMonths();
   const [monthCount, setMonthCount] = useState(MONTHS_PER_PAGE);
-  const updates = useOwnUpdates(useMemo(() => allMonths.slice(0, monthCount), [allMonths, monthCount]));
+  const updates = useTimelineUpdates(allMonths, monthCount);
   return (
     <Screen
       title="My timeline"
@@ -54,7 +65,7 @@ export function TimelineScreen(): ReactElement {
       )}
       {updates?.[0] && <RatingChart lastMonth={updates[0].month} />}
       {updates && <TimelineEntries updates={updates} />}
-      {allMonths.length > monthCount && (
+      {updates && allMonths.length > monthCount && (
         <Button
           variant="text"
           label="Show earlier months"
