@@ -1,5 +1,6 @@
 import { groupTrendsRoute } from '@forum/core/features/wellness/routes';
 import type { RouteResponse } from '@forum/core/http/route';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useClient } from '@/data/client-context';
 import { useDescribeError, type Failure } from '@/data/failure';
@@ -21,8 +22,8 @@ interface GroupTrendsQuery {
 }
 
 /**
- * Requests the figures on mount, and again when the device reconnects or its outbox empties. It never polls: each
- * request can fix a day's figure, and a figure fixed early leaves more members out.
+ * Requests the figures when the screen gains focus, and while it has it, when the device reconnects or its outbox
+ * empties. It never polls: each request can fix a day's figure, and a figure fixed early leaves more members out.
  */
 export function useGroupTrends(endDate: string): GroupTrendsQuery {
   const { api } = useClient();
@@ -31,9 +32,11 @@ export function useGroupTrends(endDate: string): GroupTrendsQuery {
   const [trends, setTrends] = useDeviceValue<GroupTrends | null>('wellness/group-trends', null);
   const [failure, setFailure] = useState<Failure | null>(null);
   const [refreshCount, setRefreshCount] = useState(0);
+  const isFocused = useIsFocused();
   const isSynced = useSyncStatus((status) => status.connection === 'online' && status.pendingCount === 0);
 
   useEffect(() => {
+    if (!isFocused) return;
     let isCancelled = false;
     api.call(groupTrendsRoute, { query: { endDate } }).then(
       ({ days }) => {
@@ -48,7 +51,7 @@ export function useGroupTrends(endDate: string): GroupTrendsQuery {
     return () => {
       isCancelled = true;
     };
-  }, [api, clock, describeError, setTrends, endDate, isSynced, refreshCount]);
+  }, [api, clock, describeError, setTrends, endDate, isFocused, isSynced, refreshCount]);
 
   return { trends, failure, refreshTrends: () => setRefreshCount((count) => count + 1) };
 }
