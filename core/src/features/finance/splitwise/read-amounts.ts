@@ -54,6 +54,9 @@ export function readExactAmount(cell: string, row: TextRow, fileMark: DecimalMar
 
 /** Returns the people's amounts at `EXACT_SCALE`. Throws unless the currency is known and they sum to zero. */
 export function readExactNets(row: TextRow, fileMark: DecimalMark | undefined): number[] {
+  if (row.currency === '') {
+    throw new FileProblem('This row has no currency. Add one, or delete the row if it is not an entry.', row.line);
+  }
   if (!isCurrency(row.currency)) {
     throw new FileProblem(`${quoteCell(row.currency)} is not a currency in use today, such as USD.`, row.line);
   }

@@ -109,6 +109,7 @@ test.each([
   [EXPORT.replace('2026-11-25', '2026-11-31'), 'Line 4: “2026-11-31” is not a date.'],
   [EXPORT.replace(/^20/gm, ''), 'Line 3: The date “26-11-03” may have the year first.'],
   [EXPORT.replace('EUR', 'BTC'), 'Line 5: “BTC” is not a currency'],
+  [EXPORT.replace('EUR', ''), 'Line 5: This row has no currency.'],
   [EXPORT.replace('Lodge', '"Lodge'), 'Line 5: A quotation mark is opened and never closed.'],
   [EXPORT.replace('Lodge', 'Lodge, two nights'), 'Line 5: This row has more cells than there are headings.'],
   [EXPORT.replace('Lodge', 'Caf\ufffd'), 'Line 5: Some characters cannot be read.'],
