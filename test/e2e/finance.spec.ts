@@ -58,6 +58,7 @@ test('$90 split among three gives balances and suggestions', { tag: '@check7' },
   await expect(getBalances(page)).toHaveText(['A+60.00', 'B−30.00', 'C−30.00']);
   await expect(page.getByText('B pays A 30.00')).toBeVisible();
   await expect(page.getByText('C pays A 30.00')).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Dinner' })).toContainText('You +60.00');
 
   await getButton(page, 'Record that B paid A 30.00').dblclick();
   await expect(getButton(page, 'Record that C paid A 30.00')).toBeEnabled();
@@ -152,11 +153,11 @@ test.describe('finance', { tag: '@finance' }, () => {
     await page.getByRole('checkbox', { name: 'Cy Cole' }).click();
     await getButton(page, 'Save fine').click();
 
-    await getButton(page, 'Ben pays Kitty 500.00').click();
+    await getButton(page, 'Ben pays the kitty 500.00').click();
     await getField(page, 'Amount').fill('400');
     await inspectScreen(page, 'payment');
     await getButton(page, 'Save payment').click();
-    await getButton(page, 'Record that Ann paid Kitty 500.00').click();
+    await getButton(page, 'Record that Ann paid the kitty 500.00').click();
     await startExpense(page, 'Facilitator', '650');
     await chooseOption(page, 'Paid by', 'Kitty');
     await getButton(page, 'Save expense').click();

@@ -15,9 +15,9 @@ export function FigureCard({ label, figures }: { label: string; figures: readonl
     <Card tone="primary" gap="sm" paddingX="xl">
       <Text variant="small">{label}</Text>
       {figures.map(({ text, caption }, index) => (
-        <Row key={text} gap="xs" justify="between" wrap>
+        <Row key={text} gap="xs" wrap>
           <Text variant={index === 0 ? 'hero' : 'title'}>{text}</Text>
-          <TextSlot variant="small" align="right">
+          <TextSlot variant="small" align="right" style={{ flexGrow: 1 }}>
             {caption}
           </TextSlot>
         </Row>

@@ -10,6 +10,7 @@ import { Row, Stack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Select } from '@/ui/select';
 import { TextField } from '@/ui/text-field';
+import { EmptyLedger } from '../empty-ledger';
 import { BACK_TO_FINANCE } from '../links';
 import { useParties } from '../use-parties';
 import { EntryList } from './entry-list';
@@ -33,6 +34,8 @@ function SearchableEntries(): ReactElement {
   const partyOptions = parties
     .filter(({ id }) => entries.some((entry) => involvesParty(entry, id)))
     .map(({ id, shortName }) => ({ value: id, label: shortName }));
+
+  if (entries.length === 0) return <EmptyLedger />;
 
   return (
     <>

@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useExecute } from '@/data/use-action';
 import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
+import { Columns } from '@/ui/layout';
 import { ChargeSheet } from '../forms/charge-sheet';
 import { PaymentSheet } from '../forms/payment-sheet';
 
@@ -30,8 +31,10 @@ export function EntryActions({ entry }: { entry: LedgerEntry }): ReactElement {
 
   return (
     <>
-      <Button variant="secondary" compact label="Correct" icon={Pencil} {...correctionTarget} />
-      <Button variant="destructive" compact label="Void" icon={Ban} onPress={confirmAndVoid} />
+      <Columns>
+        <Button variant="secondary" label="Correct" icon={Pencil} {...correctionTarget} />
+        <Button variant="destructive" label="Void" icon={Ban} onPress={confirmAndVoid} />
+      </Columns>
       {previous?.kind === 'payment' && <PaymentSheet previous={previous} onClose={closeSheet} />}
       {(previous?.kind === 'dues' || previous?.kind === 'fine') && (
         <ChargeSheet kind={previous.kind} previous={previous} onClose={closeSheet} />

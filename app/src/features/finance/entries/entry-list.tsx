@@ -1,9 +1,9 @@
 import type { LedgerEntry } from '@forum/core/features/finance/tables';
+import { getMonth } from '@forum/core/features/updates/months';
 import { formatDate } from '@forum/core/time/format';
 import { FlashList } from '@shopify/flash-list';
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { useMemo, type ReactElement } from 'react';
-import { useToday } from '@/data/use-now';
 import { Divider } from '@/ui/divider';
 import { ListBoundary } from '@/ui/list-boundary';
 import { ListCell } from '@/ui/list-cell';
@@ -23,14 +23,13 @@ interface EntryListProps {
 }
 
 function buildListItems(entries: readonly LedgerEntry[]): ListItem[] {
-  const entriesByMonth = groupBy([...entries].reverse(), ({ date }) => date.slice(0, 'YYYY-MM'.length));
+  const entriesByMonth = groupBy([...entries].reverse(), ({ date }) => getMonth(date));
   return Object.entries(entriesByMonth).flatMap(([month, monthEntries]) => [month, ...monthEntries]);
 }
 
 /** A virtualized list by month, newest first. It scrolls by itself. */
 export function EntryList({ entries, balancePartyId, emptyState }: EntryListProps): ReactElement {
   const { getShortName } = useParties();
-  const today = useToday();
   const items = useMemo(() => buildListItems(entries), [entries]);
   if (items.length === 0) return emptyState;
 
@@ -46,7 +45,12 @@ export function EntryList({ entries, balancePartyId, emptyState }: EntryListProp
     return (
       <>
         <Divider />
-        <EntryRow entry={item} getName={getShortName} today={today} balancePartyId={balancePartyId} />
+        <EntryRow
+          entry={item}
+          getName={getShortName}
+          dateLabel={formatDate(item.date, 'short')}
+          balancePartyId={balancePartyId}
+        />
       </>
     );
   }

@@ -1,6 +1,6 @@
 import { canChangeEntry, ENTRY_KIND_LABELS } from '@forum/core/features/finance/entry-rules';
 import { formatMoney } from '@forum/core/features/finance/money/format-money';
-import { ledgerEntries, type AmountsByParty } from '@forum/core/features/finance/tables';
+import { KITTY_ID, ledgerEntries, type AmountsByParty, type LedgerEntry } from '@forum/core/features/finance/tables';
 import { formatDate } from '@forum/core/time/format';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -22,6 +22,9 @@ import { EntryHistory } from './entry-history';
 import { getEntryTitle } from './entry-text';
 import { MissingEntryScreen } from './missing-entry-screen';
 import { ReceiptSection } from './receipt-section';
+
+/** A longer description is set as body text, so that the amount stays in view. */
+const MAX_TITLE_LENGTH = 60;
 
 interface PartyAmountsProps {
   title: string;
@@ -49,6 +52,19 @@ function PartyAmounts({ title, amounts, currency }: PartyAmountsProps): ReactEle
   );
 }
 
+function EntryShares({ entry: { kind, shares, currency } }: { entry: LedgerEntry }): ReactElement {
+  if (KITTY_ID in shares) {
+    return (
+      <Section title="Forum cost">
+        <Text>The kitty covers this, so no member owes a share.</Text>
+      </Section>
+    );
+  }
+  return (
+    <PartyAmounts title={kind === 'expense' ? 'Shares' : 'Owed to the kitty'} amounts={shares} currency={currency} />
+  );
+}
+
 export function EntryScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const revisions = useRows(ledgerEntries, { originalId: id });
@@ -58,14 +74,20 @@ export function EntryScreen(): ReactElement {
   if (!entry) return <MissingEntryScreen />;
 
   const { kind, currency } = entry;
+  const title = getEntryTitle(entry, getShortName);
+  const kindLabel = ENTRY_KIND_LABELS[kind];
+  const dateLabel = formatDate(entry.date);
+  const headings =
+    title.length > MAX_TITLE_LENGTH
+      ? { overline: dateLabel, title: kindLabel, subtitle: title }
+      : { overline: `${kindLabel} · ${dateLabel}`, title };
   const isVoided = entry.status === 'voided';
   return (
     <Screen
-      overline={`${ENTRY_KIND_LABELS[kind]} · ${formatDate(entry.date)}`}
-      title={getEntryTitle(entry, getShortName)}
-      documentTitle={ENTRY_KIND_LABELS[kind]}
+      {...headings}
+      documentTitle={kindLabel}
       back={BACK_TO_FINANCE}
-      actions={!isVoided && canChangeEntry(actor, entry) && <EntryActions entry={entry} />}
+      footer={!isVoided && canChangeEntry(actor, entry) && <EntryActions entry={entry} />}
     >
       <PendingMarker pending={entry.pending}>
         <Text variant="hero" tone={isVoided ? 'muted' : 'primary'} strikethrough={isVoided}>
@@ -74,15 +96,7 @@ export function EntryScreen(): ReactElement {
       </PendingMarker>
       {isVoided && <Notice tone="warning" title="Voided" message="This entry no longer counts in any balance." />}
       {kind === 'expense' && <PartyAmounts title="Paid by" amounts={entry.paid} currency={currency} />}
-      {kind === 'payment' ? (
-        <TextSlot>{entry.description}</TextSlot>
-      ) : (
-        <PartyAmounts
-          title={kind === 'expense' ? 'Shares' : 'Owed to the kitty'}
-          amounts={entry.shares}
-          currency={currency}
-        />
-      )}
+      {kind === 'payment' ? <TextSlot>{entry.description}</TextSlot> : <EntryShares entry={entry} />}
       <ReceiptSection receiptId={entry.receiptId} />
       <EntryHistory revisions={revisions} />
     </Screen>

@@ -1,7 +1,6 @@
 import { joinNames } from '@forum/core/features/forum/member-name';
 import { ENTRY_KIND_LABELS } from '@forum/core/features/finance/entry-rules';
 import { KITTY_ID, type AmountsByParty, type EntryContent } from '@forum/core/features/finance/tables';
-import { formatRelativeDate } from '@forum/core/time/format';
 
 type GetName = (partyId: string) => string;
 
@@ -22,10 +21,9 @@ export function getEntryTitle({ kind, description, paid, shares }: EntryContent,
 }
 
 /** Returns "Idris paid · Jan 8 · Split 8 ways". */
-export function getEntrySubtitle(entry: EntryContent, getName: GetName, today: string): string {
-  const date = formatRelativeDate(entry.date, today);
-  if (entry.kind === 'payment') return ['Payment', date, entry.description].filter(Boolean).join(' · ');
+export function getEntrySubtitle(entry: EntryContent, getName: GetName, dateLabel: string): string {
+  if (entry.kind === 'payment') return ['Payment', dateLabel, entry.description].filter(Boolean).join(' · ');
   const origin =
     entry.kind === 'expense' ? `${joinPartyNames(entry.paid, getName)} paid` : ENTRY_KIND_LABELS[entry.kind];
-  return [origin, date, describeSharers(entry, getName)].join(' · ');
+  return [origin, dateLabel, describeSharers(entry, getName)].join(' · ');
 }

@@ -1,8 +1,10 @@
 import type { LedgerEntry } from '@forum/core/features/finance/tables';
+import { formatRelativeDate } from '@forum/core/time/format';
 import type { ReactElement } from 'react';
 import { useToday } from '@/data/use-now';
 import { Group } from '@/ui/group';
 import { Section } from '@/ui/section';
+import { Text } from '@/ui/text';
 import { useParties } from '../use-parties';
 import { EntryRow } from './entry-row';
 
@@ -23,9 +25,15 @@ export function RecentEntries({ title, entries, seeAllHref }: RecentEntriesProps
     <Section title={title} action={{ label: 'See all', href: seeAllHref }}>
       <Group plain>
         {recentEntries.map((entry) => (
-          <EntryRow key={entry.originalId} entry={entry} getName={getShortName} today={today} />
+          <EntryRow
+            key={entry.originalId}
+            entry={entry}
+            getName={getShortName}
+            dateLabel={formatRelativeDate(entry.date, today)}
+          />
         ))}
       </Group>
+      {entries.length === 0 && <Text tone="muted">Every entry so far has been voided.</Text>}
     </Section>
   );
 }

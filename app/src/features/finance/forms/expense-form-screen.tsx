@@ -20,7 +20,7 @@ import { useToast } from '@/ui/toast';
 import { BACK_TO_FINANCE } from '../links';
 import { useLedger } from '../use-ledger';
 import { AmountFields } from './amount-fields';
-import { listSelectablePeople, toPartyOption } from './party-options';
+import { listSelectablePeople } from './party-options';
 import { ReceiptField } from './receipt-field';
 import { SplitFields, UnassignedAmount } from './split-fields';
 import { useEntryForm, useLocale } from './use-entry-form';
@@ -80,7 +80,7 @@ export function ExpenseFormScreen({ expense }: { expense?: LedgerEntry }): React
   const { pickPhoto, upload } = usePhotoUpload(setReceipt);
   useDiscardGuard(form.isDirty);
 
-  const payerOptions: Option<string | null>[] = people.map(toPartyOption);
+  const payerOptions: Option<string | null>[] = people.map(({ id, shortName }) => ({ value: id, label: shortName }));
   if (hasKitty) payerOptions.push({ value: KITTY_ID, label: 'Kitty' });
   if (defaultValues.payerId === null) payerOptions.unshift({ value: null, label: 'Several people' });
 
@@ -102,6 +102,7 @@ export function ExpenseFormScreen({ expense }: { expense?: LedgerEntry }): React
         label="Description"
         placeholder="Dinner after the meeting"
         nextField="amount"
+        autoFocus={!previous}
       />
       <AmountFields form={form} />
       <Columns>

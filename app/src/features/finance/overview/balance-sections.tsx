@@ -22,8 +22,10 @@ function BalanceGrid({ summary, parties }: { summary: CurrencySummary; parties: 
   const { currency, balances } = summary;
   const { memberId } = useSync();
   const { width, fontScale } = useWindowDimensions();
-  const fitsHalfWidth = ({ shortName }: Party): boolean =>
-    width / fontScale >= MIN_TWO_COLUMN_WIDTH && shortName.length <= MAX_HALF_WIDTH_NAME_LENGTH;
+  const hasShortName = ({ shortName }: Party): boolean => shortName.length <= MAX_HALF_WIDTH_NAME_LENGTH;
+  const hasTwoColumns =
+    width / fontScale >= MIN_TWO_COLUMN_WIDTH && parties.filter(({ type }) => type === 'member').every(hasShortName);
+  const fitsHalfWidth = (party: Party): boolean => hasTwoColumns && hasShortName(party);
   const rows = [
     ...chunk(parties.filter(fitsHalfWidth), 2),
     ...parties.filter((party) => !fitsHalfWidth(party)).map((party) => [party]),

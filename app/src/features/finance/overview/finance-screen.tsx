@@ -1,13 +1,12 @@
 import { ledgerEntries } from '@forum/core/features/finance/tables';
 import Plus from 'lucide-react-native/icons/plus';
-import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { useRows } from '@/data/use-rows';
 import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
 import { Columns, Stack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { useIsLaptop } from '@/ui/use-is-laptop';
+import { EmptyLedger } from '../empty-ledger';
 import { RecentEntries } from '../entries/recent-entries';
 import { useLedger, useLedgerActor } from '../use-ledger';
 import { BalanceSections } from './balance-sections';
@@ -24,12 +23,7 @@ function FinanceOverview(): ReactElement {
   return (
     <Columns gap={isLaptop ? 'huge' : 'xxl'} stackOnPhone>
       {isEmpty ? (
-        <EmptyState
-          icon={Wallet}
-          title="No expenses yet"
-          message="Add a dinner, a room or a retreat, and everyone sees who owes what."
-          action={{ label: 'Add the first expense', href: '/finance/new' }}
-        />
+        <EmptyLedger />
       ) : (
         <Stack gap="xxl">
           <OwnBalanceCard ledger={ledger} />

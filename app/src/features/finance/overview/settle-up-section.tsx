@@ -2,6 +2,8 @@ import { canRecordPayment } from '@forum/core/features/finance/entry-rules';
 import { formatAmount } from '@forum/core/features/finance/money/format-money';
 import { saveEntry } from '@forum/core/features/finance/save-entry';
 import { toPaymentAmounts, type Transfer } from '@forum/core/features/finance/settle-up';
+import { KITTY_ID } from '@forum/core/features/finance/tables';
+import { partition } from 'es-toolkit/array/partition';
 import { delay } from 'es-toolkit/promise/delay';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactElement } from 'react';
@@ -28,7 +30,11 @@ export function SettleUpSection({ ledger }: { ledger: Ledger }): ReactElement {
   const today = useToday();
   const showToast = useToast();
   const [paymentDraft, setPaymentDraft] = useState<Partial<Transfer> | null>(null);
-  const transfers = ledger.summaries.flatMap((summary) => summary.transfers);
+  const [ownTransfers, otherTransfers] = partition(
+    ledger.summaries.flatMap((summary) => summary.transfers),
+    ({ fromId, toId }) => [fromId, toId].includes(actor.memberId),
+  );
+  const transfers = [...ownTransfers, ...otherTransfers];
   const hasOtherCurrency = transfers.some(({ currency }) => currency !== ledger.mainCurrency);
 
   const recordTransfer = useAction(async (transfer: Transfer) => {
@@ -39,7 +45,8 @@ export function SettleUpSection({ ledger }: { ledger: Ledger }): ReactElement {
 
   function renderTransfer(transfer: Transfer): ReactElement {
     const { fromId, toId, currency, amountMinor } = transfer;
-    const [fromName, toName] = [fromId, toId].map(ledger.getShortName);
+    const fromName = fromId === KITTY_ID ? 'The kitty' : ledger.getShortName(fromId);
+    const toName = toId === KITTY_ID ? 'the kitty' : ledger.getShortName(toId);
     const amount = formatAmount(amountMinor, currency) + (hasOtherCurrency ? `\u00a0${currency}` : '');
     const canRecord = canRecordPayment(actor, [fromId, toId]);
     return (
