@@ -3,7 +3,7 @@ import { formatDate } from '../../time/format';
 import type { SectionExporter } from '../my-data/data-export';
 import { isSectionEmpty, MAX_RATING, SECTIONS, type Section, type SectionContent, type UpdateContent } from './content';
 import { readAllOwnUpdates, type OwnUpdate } from './draft';
-import { FIELD_LABELS, OUTCOME_LABELS, SECTION_LABELS } from './labels';
+import { describeRockReview, FIELD_LABELS, SECTION_LABELS } from './labels';
 
 function formatField(label: string, text: string): string[] {
   return text === '' ? [] : [`${label}: ${text}`];
@@ -11,7 +11,6 @@ function formatField(label: string, text: string): string[] {
 
 function formatSection(section: Section, content: SectionContent): string[] {
   if (isSectionEmpty(content)) return [];
-  const reviews = content.rockReviews.map(({ text, outcome }) => `${text} (${OUTCOME_LABELS[outcome]})`);
   const lines = [
     SECTION_LABELS[section],
     ...formatField(FIELD_LABELS.rating, content.rating === null ? '' : `${content.rating} of ${MAX_RATING}`),
@@ -20,7 +19,7 @@ function formatSection(section: Section, content: SectionContent): string[] {
     ...formatField(FIELD_LABELS.valley, content.valley),
     ...formatField(FIELD_LABELS.significance, content.significance),
     ...formatField(FIELD_LABELS.bigRocks, content.bigRocks.join('; ')),
-    ...formatField(FIELD_LABELS.rockReviews, reviews.join('; ')),
+    ...formatField(FIELD_LABELS.rockReviews, content.rockReviews.map(describeRockReview).join('; ')),
   ];
   return [lines.join('\n')];
 }

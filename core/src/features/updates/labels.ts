@@ -1,4 +1,4 @@
-import type { RockOutcome, Section } from './content';
+import type { RockOutcome, RockReview, Section } from './content';
 import type { DraftField } from './draft-fields';
 
 export const SECTION_LABELS: Record<Section, string> = { business: 'Business', family: 'Family', personal: 'Personal' };
@@ -18,6 +18,11 @@ export const FIELD_LABELS = {
   rockReviews: 'Last month’s big rocks',
   topic: 'A topic for the forum',
 } as const;
+
+/** Returns "Hire a CFO (Carried on)". */
+export function describeRockReview({ text, outcome }: RockReview): string {
+  return `${text} (${OUTCOME_LABELS[outcome]})`;
+}
 
 /** Returns "Business · Peak". */
 export function describeField(field: DraftField): string {

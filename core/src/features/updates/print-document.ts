@@ -1,7 +1,7 @@
 import { escape as escapeHtml } from 'es-toolkit/string/escape';
 import { formatDate } from '../../time/format';
 import { isSectionEmpty, MAX_RATING, SECTIONS, type Section, type SectionContent, type UpdateContent } from './content';
-import { FIELD_LABELS, OUTCOME_LABELS, SECTION_LABELS } from './labels';
+import { describeRockReview, FIELD_LABELS, SECTION_LABELS } from './labels';
 
 const STYLES = `
   @page { margin: 18mm; }
@@ -26,7 +26,6 @@ function renderList(label: string, texts: readonly string[]): string {
 function renderSection(section: Section, content: SectionContent): string {
   if (isSectionEmpty(content)) return '';
   const rating = content.rating === null ? '' : `<span>${content.rating} of ${MAX_RATING}</span>`;
-  const reviews = content.rockReviews.map(({ text, outcome }) => `${text} (${OUTCOME_LABELS[outcome]})`);
   return [
     `<h2>${SECTION_LABELS[section]}${rating}</h2>`,
     renderText(FIELD_LABELS.feelings, content.feelings.join(', ')),
@@ -34,7 +33,7 @@ function renderSection(section: Section, content: SectionContent): string {
     renderText(FIELD_LABELS.valley, content.valley),
     renderText(FIELD_LABELS.significance, content.significance),
     renderList(FIELD_LABELS.bigRocks, content.bigRocks),
-    renderList(FIELD_LABELS.rockReviews, reviews),
+    renderList(FIELD_LABELS.rockReviews, content.rockReviews.map(describeRockReview)),
   ].join('');
 }
 

@@ -1,7 +1,7 @@
 import { MAX_RATING } from '@forum/core/features/updates/content';
 import type { DraftConflict } from '@forum/core/features/updates/draft';
 import type { FieldEntry } from '@forum/core/features/updates/draft-fields';
-import { describeField, OUTCOME_LABELS } from '@forum/core/features/updates/labels';
+import { describeField, describeRockReview } from '@forum/core/features/updates/labels';
 import type { ReactElement } from 'react';
 import { Button } from '@/ui/button';
 import { Row, Stack } from '@/ui/layout';
@@ -14,9 +14,7 @@ function formatValue(value: FieldValue): string {
   if (value === null) return '';
   if (typeof value === 'string') return value.trim();
   if (typeof value === 'number') return `${value} of ${MAX_RATING}`;
-  return value
-    .map((item) => (typeof item === 'string' ? item : `${item.text} (${OUTCOME_LABELS[item.outcome]})`))
-    .join(', ');
+  return value.map((item) => (typeof item === 'string' ? item : describeRockReview(item))).join(', ');
 }
 
 interface ConflictNoticeProps {
