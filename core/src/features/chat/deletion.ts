@@ -34,7 +34,10 @@ export function buildReactionDeletion({ id, reactorIds }: DeletableMessage, memb
 
 /** Erases the messages and reactions of `actor` in every thread. */
 export async function eraseChatContent({ read, actor }: CommandContext): Promise<Change[]> {
-  return (await read.listRows(messages)).flatMap((message) =>
-    message.senderId === actor.id ? buildMessageDeletion(message) : buildReactionDeletion(message, actor.id),
-  );
+  const changes = (await read.listRows(messages, { senderId: actor.id })).flatMap(buildMessageDeletion);
+  for (const { messageId } of await read.listRows(messageReactions, { memberId: actor.id })) {
+    const message = await read.getRow(messages, messageId);
+    if (message && message.senderId !== actor.id) changes.push(...buildReactionDeletion(message, actor.id));
+  }
+  return changes;
 }
