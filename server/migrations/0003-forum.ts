@@ -6,8 +6,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     db,
     'forum_rosters',
     `epoch integer not null check (epoch >= 1),
+     created_by uuid not null,
      sealed_roster text not null,
-     unique (forum_id, epoch)`,
+     unique (forum_id, epoch),
+     foreign key (forum_id, created_by) references members`,
   );
 
   await createForumTable(

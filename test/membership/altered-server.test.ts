@@ -80,7 +80,7 @@ describe('a forged epoch', () => {
     const trust = { ...EMPTY_TRUST, epoch: 1, keysByEpoch: { 1: generateKey(nodeCrypto) }, activeKeys };
     const { epoch, sealedRoster, copies } = await createNextEpoch(impostor, trust, [ann.memberId]);
     await forum.deliverChanges([
-      insertRow(forumRosters, { epoch, sealedRoster }),
+      insertRow(forumRosters, { epoch, createdBy: ben.memberId, sealedRoster }),
       ...copies.map((copy) => insertRow(forumKeyCopies, { ...copy, epoch })),
       updateRow(forums, forumId, { epoch }),
     ]);
@@ -93,10 +93,13 @@ describe('a forged epoch', () => {
     expect(logError).toHaveBeenCalledWith('Rejected a forum key epoch', expect.anything());
   });
 
-  it('seals nothing', async () => {
-    const { ann } = await forgeEpoch();
+  it('seals nothing, and is replaced', async () => {
+    const { ann, cleo, forumId, impostor, publicKeys } = await forgeEpoch();
 
-    await expect(sealText(ann, 'forum', 'Secret')).rejects.toThrow('not verified');
+    await writeSharedText(ann, 'After');
+
+    expect(await listSharedTexts(cleo)).toEqual(['History', 'After']);
+    expect(await decryptSharedTexts(server, forumId, [impostor.keyring.current], publicKeys)).toEqual([]);
   });
 
   it('leaves history readable', async () => {

@@ -1,14 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { createFirstEpoch, createMemberKeyMaterial, createNextEpoch, type NextEpoch } from '@forum/core/keys/epochs';
 import type { ForumKey } from '@forum/core/keys/forum-key';
-import {
-  EMPTY_TRUST,
-  extendTrust,
-  getForumKey,
-  type ForumTrust,
-  type KeyHolder,
-  type KeyRows,
-} from '@forum/core/keys/forum-trust';
+import { EMPTY_TRUST, extendTrust, getForumKey, type ForumTrust, type KeyHolder } from '@forum/core/keys/forum-trust';
+import type { KeyRows } from '@forum/core/keys/key-rows';
 import { generateKeyring } from '@forum/core/keys/keyring';
 import { createValueCipher, type ValueCipher } from '@forum/core/keys/value-cipher';
 import { nodeCrypto } from '../../dev/node-platform';
@@ -17,7 +11,7 @@ import { nodeCrypto } from '../../dev/node-platform';
 export class KeyMaterial {
   readonly forumId = randomUUID();
   readonly loggedMessages: string[] = [];
-  rows: KeyRows = { rosters: [], copies: [], cards: [] };
+  rows: KeyRows = { rosters: [], copies: [], cards: [], activeMemberIds: [] };
 
   async createHolder(memberId: string = randomUUID()): Promise<KeyHolder> {
     return { crypto: nodeCrypto, keyring: await generateKeyring(nodeCrypto), forumId: this.forumId, memberId };
@@ -42,10 +36,11 @@ export class KeyMaterial {
     this.rows = { ...this.rows, cards: [...this.rows.cards, row], copies: [...this.rows.copies, row] };
   }
 
+  /** The first of `copies` is the sender's. */
   storeEpoch({ epoch, sealedRoster, copies }: NextEpoch): void {
     this.rows = {
       ...this.rows,
-      rosters: [...this.rows.rosters, { epoch, sealedRoster }],
+      rosters: [...this.rows.rosters, { epoch, createdBy: copies[0]?.memberId ?? '', sealedRoster }],
       copies: [...this.rows.copies, ...copies.map((copy) => ({ ...copy, epoch }))],
     };
   }

@@ -1,6 +1,6 @@
 import { generateKey } from './derivation';
 import { deriveForumSealingKey, sealKeyCopy, type ForumKey } from './forum-key';
-import { getForumKey, type ForumTrust, type KeyHolder } from './forum-trust';
+import type { ForumTrust, KeyHolder } from './forum-trust';
 import { deriveAccountSealingKey, listIdentities } from './keyring';
 import { derivePairKey } from './pair-key';
 
@@ -39,7 +39,7 @@ export async function createFirstEpoch(holder: KeyHolder): Promise<{ sealedRoste
   const forumKey = { forumId, epoch: 1, key: generateKey(crypto) };
   const sealingKey = await deriveForumSealingKey(crypto, forumKey);
   const roster = {
-    previousKey: null,
+    earlierKeys: {},
     senderKey: publicKey,
     activeKeys: { [memberId]: publicKey },
     keyOwners: { [publicKey]: memberId },
@@ -62,12 +62,13 @@ export async function createNextEpoch(
   holder: KeyHolder,
   trust: ForumTrust,
   memberIds: readonly string[],
+  epoch = trust.epoch + 1,
 ): Promise<NextEpoch> {
   const { crypto, keyring, forumId } = holder;
   const sender = listIdentities(keyring).find(({ publicKey }) => publicKey === trust.activeKeys[holder.memberId]);
   if (!sender) throw new Error(`The keyring has no identity that epoch ${trust.epoch} trusts`);
 
-  const forumKey = { forumId, epoch: trust.epoch + 1, key: generateKey(crypto) };
+  const forumKey = { forumId, epoch, key: generateKey(crypto) };
   const activeKeys = { [holder.memberId]: keyring.current.publicKey };
   const copies = [{ memberId: holder.memberId, sealedKey: await sealOwnKeyCopy(holder, forumKey) }];
   for (const memberId of memberIds.filter((id) => id !== holder.memberId)) {
@@ -79,10 +80,10 @@ export async function createNextEpoch(
 
   const sealingKey = await deriveForumSealingKey(crypto, forumKey);
   const sealedRoster = await sealingKey.sealRoster({
-    previousKey: getForumKey(trust, forumId, trust.epoch).key,
+    earlierKeys: trust.keysByEpoch,
     senderKey: sender.publicKey,
     activeKeys,
     keyOwners: { ...trust.keyOwners, [keyring.current.publicKey]: holder.memberId },
   });
-  return { epoch: forumKey.epoch, sealedRoster, copies };
+  return { epoch, sealedRoster, copies };
 }

@@ -16,8 +16,8 @@ export interface ForumKey extends EpochId {
 }
 
 const rosterSchema = z.object({
-  /** The key of the preceding epoch; `null` in the first. */
-  previousKey: encodedKeySchema.nullable(),
+  /** The key of each earlier epoch that the sender holds, by epoch. */
+  earlierKeys: z.record(z.string().regex(/^[1-9]\d*$/), encodedKeySchema),
   /** The public key that handed this epoch's key over. Its private half opens every copy under a pair key. */
   senderKey: encodedKeySchema,
   /** The public key of each member at the start of the epoch, by member id. */

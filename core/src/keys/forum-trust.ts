@@ -1,7 +1,9 @@
 import { maxBy } from 'es-toolkit/array/maxBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { uniq } from 'es-toolkit/array/uniq';
 import type { CryptoProvider, Platform } from '../platform';
 import { deriveForumSealingKey, openKeyCopy, type ForumKey, type Roster } from './forum-key';
+import { canOpenRoster, hasOwnEpochAfter, openRoster, type KeyRows } from './key-rows';
 import { deriveAccountSealingKey, type Keyring } from './keyring';
 import { derivePairKey, getPairKeyName } from './pair-key';
 import { getKeyName } from './sealing-key';
@@ -12,14 +14,6 @@ export interface KeyHolder {
   keyring: Keyring;
   forumId: string;
   memberId: string;
-}
-
-/** Key material as the server sent it, in creation order. None of it is trusted yet. */
-export interface KeyRows {
-  rosters: readonly { epoch: number; sealedRoster: string }[];
-  /** The holder's own copies. */
-  copies: readonly { epoch: number; memberId: string; sealedKey: string }[];
-  cards: readonly { epoch: number; memberId: string; sealedCard: string }[];
 }
 
 /** A replacement of an active member's public key, as stated by their card. */
@@ -34,6 +28,8 @@ export interface ForumTrust extends Pick<Roster, 'activeKeys' | 'keyOwners'> {
   /** The newest verified epoch, or 0. */
   epoch: number;
   keysByEpoch: Record<number, string>;
+  /** Whether the roster of `epoch` omits one of the earlier keys, so that a new member could not read all history. */
+  hasUnsharedKeys: boolean;
   /** Every public key whose private half leads to the key of `epoch`. */
   readerKeys: string[];
   vouches: Vouch[];
@@ -42,39 +38,42 @@ export interface ForumTrust extends Pick<Roster, 'activeKeys' | 'keyOwners'> {
 export const EMPTY_TRUST: ForumTrust = {
   epoch: 0,
   keysByEpoch: {},
+  hasUnsharedKeys: false,
   activeKeys: {},
   keyOwners: {},
   readerKeys: [],
   vouches: [],
 };
 
-async function openRoster(crypto: CryptoProvider, rows: KeyRows, forumKey: ForumKey): Promise<Roster> {
-  const row = rows.rosters.find(({ epoch }) => epoch === forumKey.epoch);
-  if (!row) throw new Error(`The roster of epoch ${forumKey.epoch} is missing`);
-  return (await deriveForumSealingKey(crypto, forumKey)).openRoster(row.sealedRoster);
-}
-
-/** Moves to the epoch of the authenticated `forumKey`, and recovers the keys of any epochs in between. */
+/** Moves to the epoch of the authenticated `forumKey`, and adopts each earlier key that opens its epoch's roster. */
 async function enterEpoch(
   crypto: CryptoProvider,
   rows: KeyRows,
   trust: ForumTrust,
   forumKey: ForumKey,
 ): Promise<ForumTrust> {
-  const roster = await openRoster(crypto, rows, forumKey);
-  const keysByEpoch = { ...trust.keysByEpoch, [forumKey.epoch]: forumKey.key };
-  let key = roster.previousKey;
-  for (let epoch = forumKey.epoch - 1; epoch > trust.epoch && key !== null; epoch -= 1) {
-    keysByEpoch[epoch] = key;
-    key = (await openRoster(crypto, rows, { ...forumKey, epoch, key })).previousKey;
-  }
   // The roster supersedes the cards of earlier epochs, which a removed member could have made since.
-  const { senderKey, activeKeys, keyOwners } = roster;
-  const readerKeys = uniq([senderKey, ...Object.values(activeKeys)]);
-  return { ...trust, epoch: forumKey.epoch, keysByEpoch, activeKeys, keyOwners, readerKeys };
+  const { earlierKeys, senderKey, activeKeys, keyOwners } = await openRoster(crypto, rows, forumKey);
+  const sharedKeys = { [forumKey.epoch]: forumKey.key };
+  for (const [epochText, key] of Object.entries(earlierKeys)) {
+    const epoch = Number(epochText);
+    if (epoch >= forumKey.epoch) continue;
+    const isValid =
+      trust.keysByEpoch[epoch] === key || (await canOpenRoster(crypto, rows, { ...forumKey, epoch, key }));
+    if (isValid) sharedKeys[epoch] = key;
+  }
+  return {
+    ...trust,
+    epoch: forumKey.epoch,
+    keysByEpoch: { ...sharedKeys, ...trust.keysByEpoch },
+    hasUnsharedKeys: Object.keys(trust.keysByEpoch).some((epoch) => !(epoch in sharedKeys)),
+    activeKeys,
+    keyOwners,
+    readerKeys: uniq([senderKey, ...Object.values(activeKeys)]),
+  };
 }
 
-/** A sender may drop members and replace their own public key, and may change nothing else. */
+/** A sender may drop former members and replace their own public key, and may change nothing else. */
 function assertRosterKeepsPinnedKeys(trust: ForumTrust, roster: Roster, senderKey: string): void {
   const keepsPinnedKeys = Object.entries(roster.activeKeys).every(([memberId, publicKey]) => {
     const pinnedKey = trust.activeKeys[memberId];
@@ -82,6 +81,17 @@ function assertRosterKeepsPinnedKeys(trust: ForumTrust, roster: Roster, senderKe
   });
   if (roster.senderKey !== senderKey) throw new Error('The senderKey of the roster did not seal the key copy');
   if (!keepsPinnedKeys) throw new Error('The roster names a public key that is neither pinned nor its sender’s');
+}
+
+/** A dropped member who is active again has rejoined, and so has a card in `epoch` or later. */
+function assertRosterKeepsMembers(trust: ForumTrust, roster: Roster, rows: KeyRows, epoch: number): void {
+  const dropsActiveMember = rows.activeMemberIds.some(
+    (memberId) =>
+      memberId in trust.activeKeys &&
+      !(memberId in roster.activeKeys) &&
+      !rows.cards.some((card) => card.memberId === memberId && card.epoch >= epoch),
+  );
+  if (dropsActiveMember) throw new Error('The roster omits an active member');
 }
 
 /** Returns the copy from the holder's latest join, vouch or rotation. */
@@ -96,30 +106,51 @@ export async function findNewestOwnCopy(
   return maxBy(ownCopies, ({ epoch }) => epoch);
 }
 
-/**
- * Authenticates the key of a later epoch. Trust starts from a copy under the holder's own account key, which only they
- * can have made. From there, each epoch must be handed over by someone who was a member in the one before.
- */
-async function openNextForumKey(holder: KeyHolder, rows: KeyRows, trust: ForumTrust): Promise<ForumKey | undefined> {
-  const { crypto, keyring, forumId } = holder;
-  const laterCopies = rows.copies.filter(({ epoch, memberId }) => epoch > trust.epoch && memberId === holder.memberId);
-  if (laterCopies.length === 0) return undefined;
-
-  const ownCopy = await findNewestOwnCopy(holder, laterCopies);
-  if (ownCopy) return openKeyCopy(await deriveAccountSealingKey(crypto, keyring.current.accountKey), forumId, ownCopy);
-
-  const copy = laterCopies.find(({ epoch }) => epoch === trust.epoch + 1);
-  // A copy under another account key was made by the keyring that is about to replace this one.
-  if (!copy || getKeyName(copy.sealedKey).startsWith('a')) return undefined;
-
+/** Rejects unless an active member of `trust` sealed `copy`, and its epoch's roster is consistent with `trust`. */
+async function openHandedKey(
+  { crypto, keyring, forumId }: KeyHolder,
+  rows: KeyRows,
+  trust: ForumTrust,
+  copy: KeyRows['copies'][number],
+): Promise<ForumKey> {
   // Retired identities are left out: whoever stole one can derive its pair key with any member.
   const senderKey = Object.values(trust.activeKeys).find(
     (publicKey) => getPairKeyName(keyring.current.publicKey, publicKey) === getKeyName(copy.sealedKey),
   );
   if (senderKey === undefined) throw new Error(`No active public key sealed the key copy of epoch ${copy.epoch}`);
   const forumKey = await openKeyCopy(await derivePairKey(crypto, keyring.current, senderKey), forumId, copy);
-  assertRosterKeepsPinnedKeys(trust, await openRoster(crypto, rows, forumKey), senderKey);
+  const roster = await openRoster(crypto, rows, forumKey);
+  assertRosterKeepsPinnedKeys(trust, roster, senderKey);
+  assertRosterKeepsMembers(trust, roster, rows, copy.epoch);
   return forumKey;
+}
+
+/**
+ * Authenticates the key of a later epoch. Trust starts from a copy under the holder's own account key, which only they
+ * can have made. From there, each epoch must be handed over by a member of the last one that was not rejected.
+ */
+async function openNextForumKey(
+  holder: KeyHolder,
+  rows: KeyRows,
+  trust: ForumTrust,
+  logError: Platform['logError'],
+): Promise<ForumKey | undefined> {
+  const { crypto, keyring, forumId } = holder;
+  const laterCopies = rows.copies.filter(({ epoch, memberId }) => epoch > trust.epoch && memberId === holder.memberId);
+  if (laterCopies.length === 0) return undefined;
+
+  const ownCopy = await findNewestOwnCopy(holder, laterCopies);
+  if (ownCopy) return openKeyCopy(await deriveAccountSealingKey(crypto, keyring.current.accountKey), forumId, ownCopy);
+  if (hasOwnEpochAfter(rows, holder.memberId, trust.epoch)) return undefined;
+
+  for (const copy of sortBy(laterCopies, ['epoch'])) {
+    try {
+      return await openHandedKey(holder, rows, trust, copy);
+    } catch (error) {
+      logError('Rejected a forum key epoch', error);
+    }
+  }
+  return undefined;
 }
 
 async function acceptCard(holder: KeyHolder, trust: ForumTrust, row: KeyRows['cards'][number]): Promise<ForumTrust> {
@@ -162,7 +193,7 @@ export async function extendTrust(
     }
   }
   try {
-    const forumKey = await openNextForumKey(holder, rows, trust);
+    const forumKey = await openNextForumKey(holder, rows, trust, logError);
     if (!forumKey) return trust;
     return await extendTrust(holder, await enterEpoch(holder.crypto, rows, trust, forumKey), rows, logError);
   } catch (error) {

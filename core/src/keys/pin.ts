@@ -1,14 +1,8 @@
 import { isSubset } from 'es-toolkit/array/isSubset';
 import { union } from 'es-toolkit/array/union';
 import type { Platform } from '../platform';
-import {
-  EMPTY_TRUST,
-  extendTrust,
-  findNewestOwnCopy,
-  type ForumTrust,
-  type KeyHolder,
-  type KeyRows,
-} from './forum-trust';
+import { EMPTY_TRUST, extendTrust, findNewestOwnCopy, type ForumTrust, type KeyHolder } from './forum-trust';
+import type { KeyRows } from './key-rows';
 
 /** What a device stores about a forum's keys. */
 export interface Pin {

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { createMemoryStorage } from '../../memory-storage';
 import { createKeyMaterial } from '../../../../test/support/key-material';
-import type { KeyRows } from '../../keys/forum-trust';
+import type { KeyRows } from '../../keys/key-rows';
 import type { ListKeyRows } from '../../sync/sealer';
 import type { Forum } from '../../sync/system-tables';
 import { createForumSealer } from './forum-sealer';

@@ -5,6 +5,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createNextEpoch } from '../../keys/epochs';
 import type { ForumKey } from '../../keys/forum-key';
 import { getForumKey, type KeyHolder, type Vouch } from '../../keys/forum-trust';
+import { canSkipEpochsAfter } from '../../keys/key-rows';
 import type { Keyring } from '../../keys/keyring';
 import { advancePin, EMPTY_PIN, isKeyExclusive, listUnapprovedMemberIds, redactPin, type Pin } from '../../keys/pin';
 import { createValueCipher } from '../../keys/value-cipher';
@@ -17,6 +18,9 @@ import type { KeyRotation } from './key-rotation';
 import { forumKeyCopies, forumRosters, memberCards } from './tables';
 
 const PIN_STORAGE_KEY = 'keys/pin';
+
+/** Per start of the app. It stops two devices that trust different keys from replacing each other's epochs for ever. */
+const MAX_REPLACED_EPOCHS = 5;
 
 export interface KeyStatus {
   /** The vouches that this device has verified since its first sync. */
@@ -57,7 +61,14 @@ export async function createForumSealer(
 
   let pin = await readStoredPin();
   let cipher = await createValueCipher(holder, pin.trust);
-  let serverState = { epoch: 0, keyRotationRequired: false, cardCount: 0, activeMemberIds: [] as string[] };
+  let serverState = {
+    epoch: 0,
+    keyRotationRequired: false,
+    cardCount: 0,
+    activeMemberIds: [] as string[],
+    canSkipEpochs: false,
+  };
+  const replacedEpochs = new Set<number>();
   const status = createKeyStatusStore();
   const pinMutex = new Mutex();
 
@@ -93,11 +104,23 @@ export async function createForumSealer(
     const [forum] = listRows(forums);
     if (!forum) return;
     const { epoch, keyRotationRequired } = forum;
-    const rows = { rosters: listRows(forumRosters), copies: listRows(forumKeyCopies), cards: listRows(memberCards) };
     const activeMemberIds = listRows(members).flatMap(({ id, active }) => (active ? [id] : []));
+    const rows = {
+      rosters: listRows(forumRosters),
+      copies: listRows(forumKeyCopies),
+      cards: listRows(memberCards),
+      activeMemberIds,
+    };
     await adoptStoredApproval();
     const nextPin = await advancePin(holder, pin, forum, rows, logError);
-    await setState(nextPin, { epoch, keyRotationRequired, cardCount: rows.cards.length, activeMemberIds });
+    const canSkipEpochs = canSkipEpochsAfter(rows, holder.memberId, nextPin.trust.epoch);
+    await setState(nextPin, {
+      epoch,
+      keyRotationRequired,
+      cardCount: rows.cards.length,
+      activeMemberIds,
+      canSkipEpochs,
+    });
   }
 
   /** An older key may be known to a removed member, so nothing new is sealed with it. */
@@ -115,11 +138,24 @@ export async function createForumSealer(
     }
   }
 
+  /** Whether this device rejected the current epoch, or its roster would cost a new member some history. */
+  function isEpochDefective(): boolean {
+    return pin.trust.epoch < serverState.epoch ? serverState.canSkipEpochs : pin.trust.hasUnsharedKeys;
+  }
+
+  function needsKeyRotation(): boolean {
+    if (status.getState().unapprovedMemberIds.length > 0) return false;
+    if (isEpochDefective() && replacedEpochs.size < MAX_REPLACED_EPOCHS) return true;
+    if (pin.trust.epoch < serverState.epoch) return false;
+    return serverState.keyRotationRequired || !isKeyExclusive(pin, serverState.activeMemberIds);
+  }
+
   async function buildRotation(keyring: Keyring, excludedMemberId?: string): Promise<KeyRotation> {
-    assertCurrentEpoch();
-    const { activeMemberIds, cardCount } = serverState;
+    const { activeMemberIds, cardCount, canSkipEpochs } = serverState;
+    if (!canSkipEpochs) assertCurrentEpoch();
     const memberIds = activeMemberIds.filter((id) => id !== excludedMemberId);
-    return { ...(await createNextEpoch({ ...holder, keyring }, pin.trust, memberIds)), cardCount };
+    const epoch = Math.max(pin.trust.epoch, serverState.epoch) + 1;
+    return { ...(await createNextEpoch({ ...holder, keyring }, pin.trust, memberIds, epoch)), cardCount };
   }
 
   return {
@@ -132,11 +168,11 @@ export async function createForumSealer(
       return cipher.sealValue(location, scope, value);
     },
     openValue: (location, ciphertext) => cipher.openValue(location, ciphertext),
-    needsKeyRotation() {
-      if (pin.trust.epoch < serverState.epoch || status.getState().unapprovedMemberIds.length > 0) return false;
-      return serverState.keyRotationRequired || !isKeyExclusive(pin, serverState.activeMemberIds);
+    needsKeyRotation,
+    async createKeyRotation() {
+      if (isEpochDefective()) replacedEpochs.add(serverState.epoch);
+      return { command: rotateForumKey, args: await buildRotation(holder.keyring) };
     },
-    createKeyRotation: async () => ({ command: rotateForumKey, args: await buildRotation(holder.keyring) }),
     buildKeyRotation: (excludedMemberId) => buildRotation(holder.keyring, excludedMemberId),
     buildKeyReplacement: (keyring) => buildRotation(keyring),
     approveRestoredMembers() {

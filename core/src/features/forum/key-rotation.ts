@@ -28,13 +28,13 @@ export async function planKeyRotation(
   { epoch, sealedRoster, copies, cardCount }: KeyRotation,
   memberIds: readonly string[],
 ): Promise<Change[]> {
-  const { read, forum } = context;
+  const { read, actor, forum } = context;
   const recipientIds = copies.map(({ memberId }) => memberId);
   refuseUnless(epoch === forum.epoch + 1, MEMBERSHIP_CHANGED_MESSAGE);
   refuseUnless(isEqual(recipientIds.sort(), [...memberIds].sort()), MEMBERSHIP_CHANGED_MESSAGE);
   refuseUnless(cardCount === (await read.listRows(memberCards)).length, MEMBERSHIP_CHANGED_MESSAGE);
   return [
-    insertRow(forumRosters, { epoch, sealedRoster }),
+    insertRow(forumRosters, { epoch, createdBy: actor.id, sealedRoster }),
     ...copies.map((copy) => insertRow(forumKeyCopies, { ...copy, epoch })),
     updateRow(forums, forum.id, { epoch, keyRotationRequired: false }),
     ...(await planOpenInviteRevocation(context)),
