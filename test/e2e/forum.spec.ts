@@ -35,7 +35,7 @@ test('a code that expired yesterday is not valid', { tag: '@check2' }, async ({ 
 });
 
 test.describe('forum', { tag: '@meetings' }, () => {
-  test('the invite link of a new forum survives the invitee’s sign-up', async ({ page, server, openDevice }) => {
+  test('the invite link of a new forum survives a reload and the sign-up', async ({ page, server, openDevice }) => {
     const moderatorPage = await openDevice({ permissions: ['clipboard-read', 'clipboard-write'] });
     await signUp(moderatorPage, server, 'Idris Okonta');
     await moderatorPage.getByRole('link', { name: 'Create a forum' }).click();
@@ -50,7 +50,9 @@ test.describe('forum', { tag: '@meetings' }, () => {
     await captureScreens(moderatorPage, 'invite');
     const link = await moderatorPage.evaluate(() => navigator.clipboard.readText());
 
-    await signUp(page, server, 'Nora Ashdown', link);
+    await page.goto(link);
+    await expect(page.getByText('You have an invitation')).toBeVisible();
+    await signUp(page, server, 'Nora Ashdown', page.url());
     await expect(page.getByText('You are invited to Larkfield Forum')).toBeVisible();
     await expect(page).toHaveURL(link);
     await captureScreens(page, 'join');

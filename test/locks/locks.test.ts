@@ -15,11 +15,12 @@ beforeEach(() => {
 });
 afterEach(() => vi.useRealTimers());
 
-function openTab({ backgroundTime = null, activity = 'active' } = {}) {
+function openTab({ storedValues = new Map(), activity = 'active', loadDurationMs = 0 } = {}) {
   const lifecycle = createTestLifecycle(activity);
+  lifecycle.advanceMonotonicTime(loadDurationMs - performance.now());
   const reloadStore = {
-    loadBackgroundTime: () => backgroundTime,
-    saveBackgroundTime: (wallMs) => (backgroundTime = wallMs),
+    loadValue: (key) => storedValues.get(key) ?? null,
+    saveValue: (key, value) => storedValues.set(key, value),
   };
   const locks = createLocks({ clock: Date, lifecycle, reloadStore, tabs: createTabCoordinator() });
   const stopMonitoring = locks.startMonitoring();
@@ -31,7 +32,7 @@ function openTab({ backgroundTime = null, activity = 'active' } = {}) {
     unloadTab() {
       lifecycle.setActivity('background');
       stopMonitoring();
-      return { backgroundTime };
+      return { storedValues };
     },
   };
 }
@@ -107,14 +108,26 @@ test.each([
 
   vi.setSystemTime(Date.now() + minutes * MINUTE_MS);
 
-  expect(openTab(tabOptions).getState()).toMatchObject(expected);
+  expect(openTab({ ...tabOptions, loadDurationMs: Math.max(minutes, 0) * MINUTE_MS }).getState()).toMatchObject(
+    expected,
+  );
+});
+
+test('a page that was left locks, although the clock says that only a minute has passed', () => {
+  const tabOptions = openUnlockedTab().unloadTab();
+
+  vi.setSystemTime(Date.now() + MINUTE_MS);
+
+  expect(openTab(tabOptions).getState()).toMatchObject(LOCKED);
 });
 
 test('a reload in the background does not restart the timeout', () => {
-  const tabOptions = openUnlockedTab().unloadTab();
+  const firstPage = openUnlockedTab();
+  firstPage.setActivity('background');
   vi.advanceTimersByTime(4 * MINUTE_MS);
+  const tab = openTab({ ...firstPage.unloadTab(), activity: 'background' });
+  expect(tab.getState()).toMatchObject(APP_UNLOCKED);
 
-  const tab = openTab({ ...tabOptions, activity: 'background' });
   vi.advanceTimersByTime(MINUTE_MS);
 
   expect(tab.getState()).toMatchObject(LOCKED);

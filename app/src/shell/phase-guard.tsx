@@ -22,12 +22,12 @@ export function PhaseGuard({ phase, children }: { phase: Phase; children: ReactN
   const [blockedHref] = useState(isAllowed || phase === 'signed-out' ? null : href);
 
   useLayoutEffect(() => {
-    if (blockedHref) deferredLinks.set(phase, blockedHref);
+    if (blockedHref) deferredLinks.setLink(phase, blockedHref);
   }, [deferredLinks, phase, blockedHref]);
 
   useEffect(() => {
-    if (isAllowed) deferredLinks.delete(phase);
+    if (isAllowed) deferredLinks.setLink(phase, null);
   }, [deferredLinks, phase, isAllowed]);
 
-  return isAllowed ? children : <Redirect href={deferredLinks.get(currentPhase) ?? START_HREFS[currentPhase]} />;
+  return isAllowed ? children : <Redirect href={deferredLinks.getLink(currentPhase) ?? START_HREFS[currentPhase]} />;
 }

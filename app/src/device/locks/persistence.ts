@@ -8,7 +8,7 @@ export function createPersistence(): Persistence {
     keyStore: createKeyStore(),
     storage: createStorage(),
     tabs: createTabCoordinator(),
-    reloadStore: { loadBackgroundTime: () => null, saveBackgroundTime: () => undefined },
+    reloadStore: { loadValue: () => null, saveValue: () => undefined },
     sharedComputerMode: null,
   };
 }

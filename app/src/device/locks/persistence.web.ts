@@ -6,8 +6,6 @@ import { createStorage } from '../storage';
 import { createTabCoordinator } from '../tabs';
 import type { Persistence } from './lock-parts';
 
-const BACKGROUND_TIME_KEY = 'background-time';
-
 /** Uses the browser's storage, or on a shared computer only this tab's memory, isolated from the other tabs. */
 export function createPersistence(): Persistence {
   const durableParts = { keyStore: createKeyStore(), storage: createStorage(), tabs: createTabCoordinator() };
@@ -41,10 +39,10 @@ export function createPersistence(): Persistence {
         }),
     },
     reloadStore: {
-      loadBackgroundTime: () => Number(sessionStorage.getItem(BACKGROUND_TIME_KEY)) || null,
-      saveBackgroundTime(wallMs) {
-        if (wallMs === null || sharedComputerMode.getState()) sessionStorage.removeItem(BACKGROUND_TIME_KEY);
-        else sessionStorage.setItem(BACKGROUND_TIME_KEY, String(wallMs));
+      loadValue: (key) => sessionStorage.getItem(key),
+      saveValue(key, value) {
+        if (value === null || sharedComputerMode.getState()) sessionStorage.removeItem(key);
+        else sessionStorage.setItem(key, value);
       },
     },
   };

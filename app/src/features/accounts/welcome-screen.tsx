@@ -3,7 +3,7 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useDeferredLinks } from '@/data/deferred-links';
+import { useHasInviteLink } from '@/data/deferred-links';
 import { Button } from '@/ui/button';
 import { IconText } from '@/ui/icon-text';
 import { Row, Stack } from '@/ui/layout';
@@ -17,7 +17,7 @@ import { useExpiredAccount } from './use-expired-account';
 
 export function WelcomeScreen(): ReactElement {
   const isLaptop = useIsLaptop();
-  const hasInvite = useDeferredLinks().get('no-forum')?.includes('#');
+  const hasInvite = useHasInviteLink();
   const hasExpired = useExpiredAccount() !== null;
   useDocumentTitle('Welcome');
   return (

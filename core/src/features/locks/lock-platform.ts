@@ -6,14 +6,15 @@ export type Activity = 'active' | 'inactive' | 'background';
 export interface Lifecycle {
   getActivity: () => Activity;
   subscribeToActivity: (listener: (activity: Activity) => void) => Unsubscribe;
-  /** Milliseconds from an arbitrary origin. It cannot be set, and may stop while the device sleeps. */
+  /** In milliseconds; in a browser, since the page began to load. It cannot be set, and may stop during sleep. */
   getMonotonicTime: () => number;
 }
 
-/** Holds the time at which an unlocked browser tab went to the background, across a reload. A phone holds nothing. */
+/** Holds values of one browser tab across a reload. A phone holds nothing. */
 export interface ReloadStore {
-  loadBackgroundTime: () => number | null;
-  saveBackgroundTime: (wallMs: number | null) => void;
+  loadValue: (key: string) => string | null;
+  /** `null` deletes the value. */
+  saveValue: (key: string, value: string | null) => void;
 }
 
 export interface LockPlatform extends Pick<Platform, 'clock' | 'tabs'> {

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Unsubscribe } from '../../platform';
 import { hasTimedOut, LOCK_TIMEOUT_MS, type ClockReading } from './background-timeout';
 import type { Activity, LockPlatform } from './lock-platform';
+import { loadHandover, saveHandover } from './reload-handover';
 
 const LOCK_CHANNEL = 'app-lock';
 
@@ -30,7 +31,7 @@ export interface Locks {
 }
 
 export function createLocks({ clock, lifecycle, reloadStore, tabs }: LockPlatform): Locks {
-  let backgroundStart = restoreBackgroundStart();
+  let backgroundStart = loadHandover(reloadStore, readClocks());
   let unlockRequest: ClockReading | undefined;
   let lockTimer: ReturnType<typeof setTimeout> | undefined;
   const state = createStore<LockState>(() => ({
@@ -48,15 +49,8 @@ export function createLocks({ clock, lifecycle, reloadStore, tabs }: LockPlatfor
     return { wallMs: clock.now(), monotonicMs: lifecycle.getMonotonicTime() };
   }
 
-  /** A reload restarts the monotonic clock, so its earlier reading is derived from the wall clock. */
-  function restoreBackgroundStart(): ClockReading | null {
-    const wallMs = reloadStore.loadBackgroundTime();
-    const now = readClocks();
-    return wallMs === null ? null : { wallMs, monotonicMs: now.monotonicMs - (now.wallMs - wallMs) };
-  }
-
   function lockThisTab(): void {
-    reloadStore.saveBackgroundTime(null);
+    saveHandover(reloadStore, null, readClocks());
     state.setState({ isAppUnlocked: false, isVaultUnlocked: false });
   }
 
@@ -72,7 +66,7 @@ export function createLocks({ clock, lifecycle, reloadStore, tabs }: LockPlatfor
   /** The timer releases decrypted media on time where it runs. A suspended app relies on `lockIfTimedOut` instead. */
   function setBackgroundStart(start: ClockReading | null): void {
     backgroundStart = start;
-    reloadStore.saveBackgroundTime(start && state.getState().isAppUnlocked ? start.wallMs : null);
+    saveHandover(reloadStore, state.getState().isAppUnlocked ? start : null, readClocks());
     clearTimeout(lockTimer);
     if (start) lockTimer = setTimeout(lockThisTab, start.monotonicMs + LOCK_TIMEOUT_MS - lifecycle.getMonotonicTime());
   }

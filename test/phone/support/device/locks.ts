@@ -8,7 +8,7 @@ import { createTestLifecycle } from '../../../support/lifecycle';
 export function createTestLockParts() {
   return {
     lifecycle: createTestLifecycle(),
-    reloadStore: { loadBackgroundTime: () => null, saveBackgroundTime: () => undefined },
+    reloadStore: { loadValue: () => null, saveValue: () => undefined },
     sharedComputerMode: null,
     screenPrivacy: {
       hideFromAppSwitcher: jest.fn(async () => undefined),
