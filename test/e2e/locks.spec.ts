@@ -1,3 +1,4 @@
+import { TOKEN_LIFETIME_MS } from '@forum/core/features/accounts/routes';
 import { agendaItems } from '@forum/core/features/meetings/agenda/tables';
 import type { Page } from '@playwright/test';
 import { createMeeting } from '../meetings/support/meeting-builders';
@@ -6,6 +7,7 @@ import { expect, test } from './support/fixtures';
 import { addAuthenticator, enrollPasskey, stayInBackground, unlockWithPassword } from './support/locks';
 import { captureScreens } from './support/screens';
 import { signIn } from './support/sign-in';
+import { enterEmailCode } from './support/sign-up';
 
 const MINUTE_MS = 60_000;
 
@@ -77,18 +79,24 @@ test.describe('locks', { tag: '@vault' }, () => {
     await expect(page.getByRole('heading', { name: 'Members', level: 1 })).toBeVisible();
   });
 
-  test('a member who forgot the password sets a new one at the lock', async ({ createForum, openAs, server }) => {
+  test('the mailbox does not get past the lock, even after the sign-in has expired', async ({
+    createForum,
+    openAs,
+    server,
+  }) => {
     const [nora] = await createForum(['Nora Ashdown']);
     const page = await openAs(nora);
     await stayInBackground(page, 5 * MINUTE_MS);
-
     await page.getByRole('button', { name: 'Forgot your password?' }).click();
-    await page.getByLabel('New password', { exact: true }).fill('harbor-thimble-quartz-meadow');
-    await page.getByLabel('Code', { exact: true }).fill(server.mailbox.getLatestCode(nora.email));
-    await captureScreens(page, 'lock-password-reset');
-    await page.getByRole('button', { name: 'Save password' }).click();
+    await expect(page.getByText('An email code alone cannot unlock the app.')).toBeVisible();
+    await captureScreens(page, 'lock-forgotten-password');
 
-    await expect(page.getByRole('heading', { name: 'Test Forum' })).toBeVisible();
+    await page.clock.setSystemTime(Date.now() + TOKEN_LIFETIME_MS + MINUTE_MS);
+    await page.goto('/sign-in-code');
+    await page.getByRole('button', { name: 'Send code' }).click();
+    await enterEmailCode(page, server, nora.email);
+
+    await expect(getAppLock(page)).toBeVisible();
   });
 
   test('"Lock now" locks every tab', async ({ createForum, openAs }) => {

@@ -1,3 +1,4 @@
+import { requireAccountPassword } from '@forum/core/features/locks/password-check';
 import {
   changePassword,
   createRecoveryCode,
@@ -9,7 +10,7 @@ import { setPasswordRoute } from '@forum/core/features/recovery/routes';
 import { buildPasswordCredentials } from '@forum/core/client/account-keys';
 import { generateKey } from '@forum/core/keys/derivation';
 import { afterAll, describe, expect, it } from 'vitest';
-import { createTestForum, TEST_PASSWORD } from '../support/forum';
+import { createTestForum, createTestUser, TEST_PASSWORD } from '../support/forum';
 import { startTestServer } from '../support/server';
 import {
   dropNextResponse,
@@ -146,4 +147,13 @@ describe('a recovery code', () => {
 
     await expect(unlockWithRecoveryCode(client.session, { code, password: NEW_PASSWORD })).rejects.toThrow('not valid');
   });
+});
+
+it('a lock accepts a password that was just set on another device', async () => {
+  const phone = await createTestUser(server, 'Ann Archer');
+  const laptop = await signInWithPassword(server, phone);
+
+  await changePassword(phone.client.session, { currentPassword: TEST_PASSWORD, password: NEW_PASSWORD });
+
+  await expect(requireAccountPassword(laptop.client, NEW_PASSWORD)).resolves.toBeUndefined();
 });

@@ -21,7 +21,7 @@ export interface Session {
   api: Api;
   storage: KeyValueStorage<unknown>;
   state: Pick<StoreApi<ClientState>, 'getState' | 'getInitialState' | 'subscribe'>;
-  /** Counts the grants that this tab has accepted. `state` also changes when another tab signs in. */
+  /** Counts the grants for which the member proved a secret in this tab. `state` also changes without one. */
   grantCount: StoreApi<number>;
   getRecord: () => SessionRecord | null;
   getForumConnection: () => ForumConnection | null;

@@ -24,7 +24,7 @@ export function UnlockControls({ support, promptMessage, onUnlock }: UnlockContr
       {isUsingPassword || !hasDevicePrompt ? (
         <>
           <PasswordUnlockForm offerPasskey={support === 'passkey' && passkeyId === null} onUnlock={onUnlock} />
-          <ForgotPasswordButton onPasswordReset={onUnlock} />
+          <ForgotPasswordButton />
         </>
       ) : (
         <DeviceUnlockButton promptMessage={promptMessage} passkeyId={passkeyId} onUnlock={onUnlock} />
