@@ -8,8 +8,8 @@ import {
 import { Platform } from 'react-native';
 import { calendar } from './calendar';
 
-// The mock follows expo-calendar's source: a denied permission resolves, `get` rejects for a missing event, and
-// `getDefaultCalendarSync` throws on Android and when iOS has no default calendar.
+// The mock follows expo-calendar's source: a denied permission resolves, `get` finds an event's `id` only on Android,
+// and `getDefaultCalendarSync` throws on Android and when iOS has no default calendar.
 jest.mock('expo-calendar', () => ({
   EntityTypes: { EVENT: 'event' },
   ExpoCalendarEvent: { get: jest.fn() },
@@ -49,6 +49,10 @@ function mockCalendars(properties) {
   const calendars = properties.map((values) => ({
     ...values,
     createEvent: async (details) => createEvent(values.id, details),
+    listEvents: async (start, end) =>
+      [...eventsById.values()].filter(
+        ({ calendarId, startDate }) => calendarId === values.id && startDate >= start && startDate <= end,
+      ),
   }));
   getCalendars.mockResolvedValue(calendars);
   getDefaultCalendarSync.mockImplementation(() => {
@@ -64,7 +68,9 @@ const writeEntry = async (changes = {}, eventId = null) =>
 beforeEach(() => {
   jest.clearAllMocks();
   eventsById.clear();
-  ExpoCalendarEvent.get.mockImplementation(async (id) => eventsById.get(id) ?? Promise.reject(new Error('Not found')));
+  ExpoCalendarEvent.get.mockImplementation(
+    async (id) => (Platform.OS === 'android' && eventsById.get(id)) || Promise.reject(new Error('Not found')),
+  );
   mockCalendars([
     { id: 'holidays', allowsModifications: false },
     { id: 'family', allowsModifications: true },

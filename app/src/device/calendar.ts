@@ -1,3 +1,4 @@
+import { DAY_MS } from '@forum/core/time/plain-date';
 import {
   EntityTypes,
   ExpoCalendarEvent,
@@ -10,22 +11,39 @@ import {
 import { Platform } from 'react-native';
 import type { Calendar, CalendarWrite } from './device';
 
+/** How far from its new time a moved meeting's event is looked for on iOS. */
+const SEARCH_RADIUS_MS = 183 * DAY_MS;
+
+async function listWritableCalendars(): Promise<ExpoCalendar[]> {
+  return (await getCalendars(EntityTypes.EVENT)).filter(({ allowsModifications }) => allowsModifications);
+}
+
 /** Android has no default calendar, so the primary one of an account is used. */
 async function getTargetCalendar(): Promise<ExpoCalendar> {
   if (Platform.OS === 'ios') return getDefaultCalendarSync();
-  const calendars = (await getCalendars(EntityTypes.EVENT)).filter(({ allowsModifications }) => allowsModifications);
+  const calendars = await listWritableCalendars();
   const targetCalendar = calendars.find(({ isPrimary }) => isPrimary) ?? calendars[0];
   if (!targetCalendar) throw new Error('The device has no writable calendar');
   return targetCalendar;
 }
 
-/** `get` rejects for a deleted event, and on Android that rejection has no error code to check. */
-function findEvent(eventId: string): Promise<ExpoCalendarEvent | null> {
-  return ExpoCalendarEvent.get(eventId).catch(() => null);
+/** On iOS an event's `id` is EventKit's `calendarItemIdentifier`, but `get` looks up an `eventIdentifier`. */
+async function findEvent(eventId: string, startMs: number): Promise<ExpoCalendarEvent | null> {
+  // `get` rejects for a deleted event, without an error code to check.
+  if (Platform.OS === 'android') return ExpoCalendarEvent.get(eventId).catch(() => null);
+  for (const candidate of await listWritableCalendars()) {
+    const events = await candidate.listEvents(
+      new Date(startMs - SEARCH_RADIUS_MS),
+      new Date(startMs + SEARCH_RADIUS_MS),
+    );
+    const event = events.find(({ id }) => id === eventId);
+    if (event) return event;
+  }
+  return null;
 }
 
 async function writeEntry({ entry, eventId }: CalendarWrite): Promise<string | null> {
-  const event = eventId === null ? null : await findEvent(eventId);
+  const event = eventId === null ? null : await findEvent(eventId, Date.parse(entry.startsAt));
   if (entry.isCancelled) {
     await event?.delete();
     return null;

@@ -58,7 +58,7 @@ export interface Documents {
   pickCsvFile: (maxBytes: number) => Promise<TextFile | 'cancelled' | 'too-large'>;
 }
 
-export type HapticFeedback = 'selection' | 'impact' | 'success' | 'warning' | 'error';
+export type HapticFeedback = 'selection' | 'impact' | 'success';
 
 export interface Haptics {
   /** Never fails: without a haptic engine it does nothing. */

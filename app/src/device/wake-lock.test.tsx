@@ -23,3 +23,12 @@ test('a lock that the system rejected can still be released', () => {
 
   expect(wakeLock.keepScreenAwake()).not.toThrow();
 });
+
+test('releasing one lock leaves another in place', () => {
+  const releaseFirstLock = wakeLock.keepScreenAwake();
+  wakeLock.keepScreenAwake();
+
+  releaseFirstLock();
+
+  expect(deactivateKeepAwake).not.toHaveBeenCalledWith(activateKeepAwakeAsync.mock.lastCall[0]);
+});

@@ -1,13 +1,14 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import type { WakeLock } from './device';
 
-/** A tag of its own, so that releasing it leaves the locks of other modules in place. */
-const TAG = 'forum-wake-lock';
+let lockCount = 0;
 
 /** Both calls reject on Android while the app has no activity, and then there is no screen to keep awake. */
 export const wakeLock: WakeLock = {
   keepScreenAwake() {
-    activateKeepAwakeAsync(TAG).catch(() => undefined);
-    return () => void deactivateKeepAwake(TAG).catch(() => undefined);
+    // The library keeps a set of tags, so releasing a shared tag would end another screen's lock.
+    const tag = `wake-lock-${++lockCount}`;
+    activateKeepAwakeAsync(tag).catch(() => undefined);
+    return () => void deactivateKeepAwake(tag).catch(() => undefined);
   },
 };

@@ -1,4 +1,5 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import { Platform } from 'react-native';
 import { unlock } from './unlock';
 
 jest.mock('expo-local-authentication', () => ({
@@ -27,4 +28,16 @@ test.each([
   authenticateAsync.mockResolvedValue(result);
 
   expect(await unlock.verifyUser({ promptMessage: 'Unlock' })).toBe(expectedResult);
+});
+
+test.each([
+  [29, Platform.select({ android: 'weak', ios: 'strong' })],
+  [30, 'strong'],
+])('system version %i asks for %s biometrics', async (version, biometricsSecurityLevel) => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+  authenticateAsync.mockResolvedValue({ success: true });
+
+  await unlock.verifyUser({ promptMessage: 'Unlock' });
+
+  expect(authenticateAsync).toHaveBeenLastCalledWith(expect.objectContaining({ biometricsSecurityLevel }));
 });

@@ -1,10 +1,12 @@
+import { getLocales } from 'expo-localization';
 import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 import { speech } from './speech';
 
-jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-GB-u-fw-mon' }] }));
+jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 jest.mock('expo-speech-recognition', () => ({
   ExpoSpeechRecognitionModule: {
+    getSupportedLocales: async () => ({ locales: ['en-GB', 'hi-IN'] }),
     supportsOnDeviceRecognition: jest.fn(),
     requestMicrophonePermissionsAsync: jest.fn(),
     addListener: jest.fn(),
@@ -14,6 +16,7 @@ jest.mock('expo-speech-recognition', () => ({
 
 beforeEach(() => {
   jest.clearAllMocks();
+  getLocales.mockReturnValue([{ languageTag: 'en-GB-u-fw-mon' }]);
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(33);
   recognizer.supportsOnDeviceRecognition.mockReturnValue(true);
   recognizer.requestMicrophonePermissionsAsync.mockResolvedValue({ granted: true });
@@ -38,6 +41,15 @@ test('requires API level 33 on Android only', async () => {
 
   expect(await speech.requestAccess()).toBe(Platform.select({ android: 'unavailable', ios: null }));
 });
+
+test.each(['hi-IN', 'en-DE'])(
+  'is unavailable on iOS in %s, whose support the library cannot report',
+  async (languageTag) => {
+    getLocales.mockReturnValue([{ languageTag }]);
+
+    expect(await speech.requestAccess()).toBe(Platform.select({ android: null, ios: 'unavailable' }));
+  },
+);
 
 test('reports a denied microphone', async () => {
   recognizer.requestMicrophonePermissionsAsync.mockResolvedValue({ granted: false });

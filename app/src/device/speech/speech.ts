@@ -5,15 +5,24 @@ import { getSpeechFailure, type Speech, type SpeechFailure } from './device-spee
 
 const ANDROID_13_API_LEVEL = 33;
 
-/** Where this is false, the library ignores `requiresOnDeviceRecognition` and sends the audio to a server. */
-function canRecognizeOnDevice(): boolean {
+/**
+ * On iOS support is per locale, and the library reports it only for the default recognizer. In an English app, that one
+ * is sure to have the phone's locale only if the locale is English and has a recognizer of its own.
+ */
+async function isDefaultRecognizerLocale(locale: string): Promise<boolean> {
+  return locale.startsWith('en-') && (await recognizer.getSupportedLocales({})).locales.includes(locale);
+}
+
+/** Where this is false, the library may ignore `requiresOnDeviceRecognition` and send the audio to a server. */
+async function canRecognizeOnDevice(): Promise<boolean> {
   if (Platform.OS === 'android' && Platform.Version < ANDROID_13_API_LEVEL) return false;
+  if (Platform.OS === 'ios' && !(await isDefaultRecognizerLocale(localization.getLocale()))) return false;
   return recognizer.supportsOnDeviceRecognition();
 }
 
 export const speech: Speech = {
   async requestAccess() {
-    if (!canRecognizeOnDevice()) return 'unavailable';
+    if (!(await canRecognizeOnDevice())) return 'unavailable';
     const { granted } = await recognizer.requestMicrophonePermissionsAsync();
     return granted ? null : 'denied';
   },
@@ -37,7 +46,6 @@ export const speech: Speech = {
       }),
     ];
     recognizer.start({
-      // On iOS, support is per language, and `supportsOnDeviceRecognition` reports on the device's own.
       lang: localization.getLocale(),
       requiresOnDeviceRecognition: true,
       continuous: true,
