@@ -53,7 +53,7 @@ test.describe('forum', { tag: '@meetings' }, () => {
     await page.goto(link);
     await expect(page.getByText('You have an invitation')).toBeVisible();
     await signUp(page, server, 'Nora Ashdown', page.url());
-    await expect(page.getByText('You are invited to Larkfield Forum')).toBeVisible();
+    await expect(page.getByRole('status').filter({ hasText: 'You are invited to' })).toContainText('Larkfield Forum');
     await expect(page).toHaveURL(link);
     await captureScreens(page, 'join');
     await page.getByRole('button', { name: 'Join forum' }).click();

@@ -30,6 +30,8 @@ function openTab({ storedValues = new Map(), activity = 'active', loadDurationMs
     getState: locks.state.getState,
     /** Returns the options that reopen this tab. */
     unloadTab() {
+      // A browser reports `pagehide` in the background too, but this lifecycle reports only changes.
+      lifecycle.setActivity('inactive');
       lifecycle.setActivity('background');
       stopMonitoring();
       return { storedValues };

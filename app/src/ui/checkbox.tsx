@@ -28,10 +28,11 @@ export function Checkbox({ label, hideLabel, description, checked, onChange, dis
       role="checkbox"
       aria-label={label}
       aria-checked={checked}
+      accessibilityHint={typeof description === 'string' ? description : undefined}
       disabled={disabled}
       onPress={() => onChange(!checked)}
       outset={!hideLabel}
-      style={styles.row}
+      style={[styles.row, Boolean(description) && styles.describedRow]}
     >
       <View style={[styles.box, boxStyle]}>{checked && <Icon icon={Check} size="sm" tone="onPrimary" bold />}</View>
       {!hideLabel && (
@@ -48,6 +49,7 @@ export function Checkbox({ label, hideLabel, description, checked, onChange, dis
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
+  describedRow: { alignItems: 'flex-start' },
   box: {
     width: 20,
     height: 20,

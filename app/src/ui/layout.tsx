@@ -1,5 +1,5 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
 import { useColors } from './theme';
 import { radii, spacing, type ColorName, type SpacingName } from './tokens';
 import { useIsLaptop } from './use-is-laptop';
@@ -75,10 +75,14 @@ interface ColumnsProps {
   children: ReactNode;
 }
 
-/** Gives each child a column of equal width. */
+/** From this system text size on, half of a phone's width no longer fits a long word. */
+const LARGE_FONT_SCALE = 1.5;
+
+/** Gives each child a column of equal width. A phone with large text stacks them. */
 export function Columns({ gap = 'md', stackOnPhone, children }: ColumnsProps): ReactElement {
   const isLaptop = useIsLaptop();
-  const isRow = isLaptop || !stackOnPhone;
+  const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const isRow = isLaptop || !(stackOnPhone || hasLargeText);
   return (
     <Stack gap={gap} style={isRow && { flexDirection: 'row' }}>
       {Children.map(children, (child) => child && <Stack grow={isRow}>{child}</Stack>)}

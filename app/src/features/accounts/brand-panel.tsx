@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Row, Stack, type StackProps } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { ColorsContext } from '@/ui/theme';
-import { darkColors, lightColors } from '@/ui/tokens';
+import { darkColors, lightColors, sizes } from '@/ui/tokens';
 import { useIsLaptop } from '@/ui/use-is-laptop';
 import { ForumMark } from './forum-mark';
 
@@ -31,6 +31,20 @@ export function BrandPanel(props: StackProps): ReactElement {
   );
 }
 
+/** The mark and the name in one row. */
+export function BrandRow(): ReactElement {
+  return (
+    <Row gap="md">
+      <ColorsContext value={PANEL_COLORS}>
+        <Stack background="background" radius="pill" style={styles.smallMark}>
+          <ForumMark />
+        </Stack>
+      </ColorsContext>
+      <Text variant="heading">Private Forum</Text>
+    </Row>
+  );
+}
+
 /** Places the brand panel beside `children` on a laptop. */
 export function BrandFrame({ children }: { children: ReactNode }): ReactElement {
   const isLaptop = useIsLaptop();
@@ -50,5 +64,6 @@ const styles = StyleSheet.create({
   panel: { flexGrow: 1 },
   sidePanel: { width: '44%' },
   mark: { flexGrow: 1, width: '100%', minHeight: 96, maxWidth: 320, maxHeight: 320 },
+  smallMark: { width: sizes.touchTarget, height: sizes.touchTarget },
   laptopContent: { maxHeight: 680 },
 });

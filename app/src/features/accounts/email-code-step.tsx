@@ -30,7 +30,6 @@ export function EmailCodeStep({ email, onSubmit, onResend, onChangeEmail }: Emai
   useBackButton(true, onChangeEmail);
   return (
     <EntryScreen
-      overline="One more step"
       title="Check your email"
       subtitle={`Look for a ${EMAIL_CODE_LENGTH}-digit code at ${email.trim()}. It works for ten minutes.`}
       footer={<SubmitButton form={form} label="Confirm" />}

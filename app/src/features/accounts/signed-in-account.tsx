@@ -1,16 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useAccount } from '@/data/client-context';
 import { Button } from '@/ui/button';
-import { Row } from '@/ui/layout';
+import { Row, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useSignOut } from './use-sign-out';
 
-/** Names the account and offers to sign out, for the screens that come before More is reachable. */
+/** Names the account and offers to sign out, at the bottom of a screen from which More is not reachable. */
 export function SignedInAccount({ children }: { children?: ReactNode }): ReactElement {
   const account = useAccount();
   const signOut = useSignOut();
   return (
-    <Row gap="md" justify="center" wrap>
+    <Stack align="center" style={{ marginTop: 'auto' }}>
       <Text variant="small" tone="muted" numberOfLines={1}>
         {account?.email}
       </Text>
@@ -18,6 +18,6 @@ export function SignedInAccount({ children }: { children?: ReactNode }): ReactEl
         <Button variant="text" compact label="Sign out" onPress={signOut} />
         {children}
       </Row>
-    </Row>
+    </Stack>
   );
 }

@@ -1,8 +1,9 @@
 import { signOutDeviceRoute, type SignedInDevice } from '@forum/core/features/devices/routes';
 import { formatRelativeDateTime } from '@forum/core/time/format';
+import Laptop from 'lucide-react-native/icons/laptop';
 import LogOut from 'lucide-react-native/icons/log-out';
-import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useClient } from '@/data/client-context';
 import { useAction } from '@/data/use-action';
@@ -12,6 +13,8 @@ import { ListRow } from '@/ui/list-row';
 import { Menu } from '@/ui/menu';
 import { Pill } from '@/ui/pill';
 
+const COMPUTER_NAME_PATTERN = / on (Windows|macOS|ChromeOS|Linux)$/;
+
 interface DeviceRowProps {
   device: SignedInDevice;
   onSignedOut: (event: { isStolen: boolean }) => Promise<void>;
@@ -20,6 +23,7 @@ interface DeviceRowProps {
 export function DeviceRow({ device, onSignedOut }: DeviceRowProps): ReactElement {
   const { api, session } = useClient();
   const confirm = useConfirm();
+  const icon = COMPUTER_NAME_PATTERN.test(device.name) ? Laptop : Smartphone;
   const lastSeen = formatRelativeDateTime(device.lastSeenAt, useNow(), useTimeZone());
   const signOut = useAction(async (event: { isStolen: boolean }) => {
     const isConfirmed = await confirm({
@@ -34,18 +38,11 @@ export function DeviceRow({ device, onSignedOut }: DeviceRowProps): ReactElement
   });
 
   if (device.id === session.getRecord()?.deviceId) {
-    return (
-      <ListRow
-        icon={MonitorSmartphone}
-        title={device.name}
-        subtitle="In use now"
-        trailing={<Pill label="This device" />}
-      />
-    );
+    return <ListRow icon={icon} title={device.name} subtitle="In use now" trailing={<Pill label="This device" />} />;
   }
   return (
     <ListRow
-      icon={MonitorSmartphone}
+      icon={icon}
       title={device.name}
       subtitle={device.isUnlocked ? lastSeen : `${lastSeen} · Needs your password`}
       actions={

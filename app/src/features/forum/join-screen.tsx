@@ -1,8 +1,7 @@
 import { joinForumFormSchema } from '@forum/core/features/forum/forms';
 import { useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import Ticket from 'lucide-react-native/icons/ticket';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useClient } from '@/data/client-context';
 import { FormTextField } from '@/data/form-fields';
 import { SubmitButton } from '@/data/submit-button';
@@ -14,29 +13,23 @@ import { DeleteAccountButton } from '@/features/my-data/account-deletion';
 import { Group } from '@/ui/group';
 import { Stack } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
-import { Notice } from '@/ui/notice';
 import { Section } from '@/ui/section';
-
-/** Names the forum behind an invite link. A failed look-up shows nothing: joining reports the cause. */
-function InvitationNotice({ code }: { code: string }): ReactElement | null {
-  const client = useClient();
-  const [forumName, setForumName] = useState<string | null>(null);
-  useEffect(() => {
-    client.lookUpInvite({ code }).then(
-      (invite) => setForumName(invite.forumName),
-      () => setForumName(null),
-    );
-  }, [client, code]);
-  return forumName === null ? null : <Notice icon={Ticket} title={`You are invited to ${forumName}`} />;
-}
+import { InvitationCard } from './invitation-card';
 
 function JoinForm({ linkCode }: { linkCode: string }): ReactElement {
   const client = useClient();
   const form = useSchemaForm(joinForumFormSchema, { defaultValues: { code: linkCode }, onSubmit: client.joinForum });
   return (
     <Stack gap="lg">
-      {linkCode !== '' && !form.isDirty && <InvitationNotice code={linkCode} />}
-      <FormTextField form={form} name="code" label="Invite code" code {...TYPED_CODE_FIELD_PROPS} />
+      {linkCode !== '' && !form.isDirty && <InvitationCard code={linkCode} />}
+      <FormTextField
+        form={form}
+        name="code"
+        label="Invite code"
+        code
+        placeholder="····-····"
+        {...TYPED_CODE_FIELD_PROPS}
+      />
       <SubmitButton form={form} label="Join forum" />
     </Stack>
   );
@@ -46,13 +39,9 @@ export function JoinScreen(): ReactElement {
   const { '#': linkCode = '' } = useLocalSearchParams<{ '#'?: string }>();
   return (
     <EntryScreen
-      overline="By invitation"
       title="Join your forum"
-      subtitle="Enter the 8-character code from your Moderator."
-      footer={
-        <SignedInAccount>
-          <DeleteAccountButton />
-        </SignedInAccount>
+      subtitle={
+        linkCode === '' ? 'Enter the 8-character code from your Moderator.' : 'The code from your link is filled in.'
       }
     >
       <JoinForm key={linkCode} linkCode={linkCode} />
@@ -61,6 +50,9 @@ export function JoinScreen(): ReactElement {
           <ListRow icon={Plus} title="Create a forum" subtitle="You will be its Moderator." href="/create-forum" />
         </Group>
       </Section>
+      <SignedInAccount>
+        <DeleteAccountButton />
+      </SignedInAccount>
     </EntryScreen>
   );
 }

@@ -55,8 +55,8 @@ export function MyDataScreen(): ReactElement {
       <Section title="Download">
         <Card gap="lg">
           <Text tone="muted">
-            Your updates, check-ins and assistant memory in one text file. Anyone who gets the file can read it, so keep
-            it somewhere safe.
+            Your updates, check-ins, deep-dive notes and assistant memory in one text file. Anyone who gets the file can
+            read it, so keep it somewhere safe.
           </Text>
           <Button icon={Download} label="Download what I wrote" busy={download.isBusy} onPress={download.run} />
         </Card>

@@ -19,7 +19,12 @@ export function RecoveryOptionsScreen(): ReactElement {
     >
       <Section title="Keeps everything">
         <Group>
-          <ListRow icon={LifeBuoy} title="Use my recovery code" href="/recover/code" />
+          <ListRow
+            icon={LifeBuoy}
+            title="Use my recovery code"
+            subtitle="The 24 characters that you saved."
+            href="/recover/code"
+          />
           <ListRow
             icon={MonitorSmartphone}
             title="Still signed in on another device?"
@@ -29,7 +34,12 @@ export function RecoveryOptionsScreen(): ReactElement {
       </Section>
       <Section title="Keeps what the forum shared">
         <Group>
-          <ListRow icon={Handshake} title="Ask a member to vouch for me" href="/recover/vouch" />
+          <ListRow
+            icon={Handshake}
+            title="Ask a member to vouch for me"
+            subtitle="They read you a one-time code."
+            href="/recover/vouch"
+          />
         </Group>
       </Section>
       <Section title="Last resort">

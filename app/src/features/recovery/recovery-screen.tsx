@@ -42,7 +42,13 @@ export function RecoveryScreen(): ReactElement {
           <>
             <Section title="Password">
               <Group>
-                <ListRow icon={KeyRound} title="Change password" chevron onPress={() => setSheetName('change')} />
+                <ListRow
+                  icon={KeyRound}
+                  title="Change password"
+                  subtitle="You need your current one."
+                  chevron
+                  onPress={() => setSheetName('change')}
+                />
                 <ListRow
                   icon={Mail}
                   title="I forgot my password"

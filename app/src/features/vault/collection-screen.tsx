@@ -7,6 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useDevice } from '@/device/device-context';
 import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { Row, Stack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
@@ -108,12 +109,14 @@ export function CollectionScreen({ items, album, albums }: CollectionScreenProps
           items={filteredItems}
           renderTile={renderTile}
           emptyState={
-            <EmptyState
-              icon={Images}
-              title={album ? 'This album is empty' : 'Nothing here yet'}
-              message="Photos and videos are encrypted on your device, with their location removed."
-              action={{ label: 'Add photos or videos', onPress: pickAndUpload }}
-            />
+            <Card>
+              <EmptyState
+                icon={Images}
+                title={album ? 'This album is empty' : 'Nothing here yet'}
+                message="Photos and videos are encrypted on your device, with their location removed."
+                action={{ label: 'Add photos or videos', variant: 'secondary', onPress: pickAndUpload }}
+              />
+            </Card>
           }
         />
         {isDraggingFiles && <DropTarget destinationName={album?.name ?? 'the vault'} />}

@@ -9,6 +9,7 @@ import { Stack } from '@/ui/layout';
 import { ListBoundary } from '@/ui/list-boundary';
 import { ListCell } from '@/ui/list-cell';
 import { Section } from '@/ui/section';
+import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
 import { AlbumNameSheet } from '../albums/album-name-sheet';
 import { AlbumTile, type AlbumSummary } from '../albums/album-tile';
@@ -41,7 +42,13 @@ export function VaultGrid({ albums, items, renderTile, emptyState }: VaultGridPr
             <Section
               title="Albums"
               action={{ label: 'New album', icon: Plus, onPress: () => setIsCreatingAlbum(true) }}
-            />
+            >
+              {albums?.length === 0 && (
+                <Text variant="small" tone="muted">
+                  An album keeps a retreat, a dinner or a year together.
+                </Text>
+              )}
+            </Section>
           </Stack>
         );
       case 'albums':

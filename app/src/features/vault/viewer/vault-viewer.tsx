@@ -38,6 +38,12 @@ export function VaultViewer({ item, items, onOpenItem, onClose }: VaultViewerPro
     const neighbour = neighbours[direction];
     if (neighbour) onOpenItem(neighbour.id);
   }
+  function handleDeleted(): void {
+    const neighbour = neighbours.next ?? neighbours.previous;
+    if (neighbour) onOpenItem(neighbour.id);
+    else onClose();
+  }
+
   useArrowKeys(openNeighbour);
 
   const footer = (
@@ -55,7 +61,7 @@ export function VaultViewer({ item, items, onOpenItem, onClose }: VaultViewerPro
         />
         <TagAction items={[item]} />
         <MoveAction items={[item]} />
-        <DeleteAction items={[item]} onDone={() => (neighbours.next ? openNeighbour('next') : onClose())} />
+        <DeleteAction items={[item]} onDone={handleDeleted} />
         <IconButton
           label="Next"
           icon={ChevronRight}
