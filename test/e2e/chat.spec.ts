@@ -112,6 +112,13 @@ test('a thread is read and answered by keyboard alone', { tag: '@chat' }, async 
   await expect(page.getByRole('button', { name: 'Cancel reply' })).toBeVisible();
   await page.keyboard.press('Escape');
   await expect(page.getByRole('button', { name: 'Cancel reply' })).toBeHidden();
+
+  await page.keyboard.type('Read\n');
+  await getMessage(page, 'Read').getByRole('button').press('Enter');
+  await page.getByRole('menuitem', { name: 'Edit' }).press('Enter');
+  await expect(page.getByRole('textbox', { name: 'Text' })).toBeFocused();
+  await page.keyboard.type(' them all\n');
+  await expect(getMessage(page, 'Read them all').getByRole('button')).toBeFocused();
 });
 
 test('a direct photo disappears on time, even offline', { tag: '@chat' }, async ({ createForum, openAs }) => {

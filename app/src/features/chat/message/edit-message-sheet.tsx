@@ -1,7 +1,7 @@
 import { editMessage } from '@forum/core/features/chat/commands';
 import { messageBodySchema, type Message } from '@forum/core/features/chat/tables';
 import * as z from '@forum/core/zod';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { FormTextField } from '@/data/form-fields';
 import { FormSheet } from '@/data/form-sheet';
 import { useSync } from '@/data/sync-context';
@@ -21,6 +21,19 @@ export function EditMessageSheet({ message, onClose }: { message: Message; onClo
     },
     onSuccess: onClose,
   });
+  const { setFocus } = form;
+  const [initialSelection, setInitialSelection] = useState<{ start: number } | undefined>({
+    start: message.body.length,
+  });
+
+  useEffect(() => {
+    // The message's menu holds the focus until it has closed.
+    const frame = requestAnimationFrame(() => {
+      setFocus('body');
+      setInitialSelection(undefined);
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [setFocus]);
 
   return (
     <FormSheet form={form} title="Edit message" submitLabel="Save" onClose={onClose}>
@@ -31,7 +44,7 @@ export function EditMessageSheet({ message, onClose }: { message: Message; onClo
         hideLabel
         multiline
         maxLines={10}
-        autoFocus
+        selection={initialSelection}
         {...getSendKeyProps(form.submit)}
       />
     </FormSheet>

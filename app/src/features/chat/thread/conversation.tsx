@@ -25,7 +25,7 @@ export function Conversation({ thread, initialMessageId }: ConversationProps): R
       />
       <Divider />
       {thread.isWritable ? (
-        <Composer ref={composerRef} thread={thread} onQueued={() => timelineRef.current?.showLatest()} />
+        <Composer ref={composerRef} thread={thread} onQueued={() => timelineRef.current?.showOwnMessage()} />
       ) : (
         <Stack padding="xl">
           <Text variant="small" tone="muted" align="center">

@@ -22,7 +22,7 @@ import { useThreadWindow } from './use-thread-window';
 import { useUnreadMessages } from './use-unread-messages';
 
 export interface TimelineHandle {
-  showLatest: () => void;
+  showOwnMessage: () => void;
 }
 
 interface TimelineProps {
@@ -75,7 +75,13 @@ export function Timeline({ thread, initialMessageId, onReply, ref }: TimelinePro
     if (isChanged) setUnreadLine({ messageId: firstUnreadId, wasSeen });
   }
 
-  useImperativeHandle(ref, () => ({ showLatest }));
+  useImperativeHandle(ref, () => ({
+    showOwnMessage() {
+      // A member who has written needs no further offer to go back to the unread messages.
+      if (firstUnreadId !== undefined) setUnreadLine({ messageId: firstUnreadId, wasSeen: true });
+      showLatest();
+    },
+  }));
 
   if (!threadWindow) return <LoadingState />;
   if (items.length === 0) return <EmptyThread thread={thread} isBackfilling={threadWindow.hasOlder} />;
