@@ -9,6 +9,7 @@ import { getMiddayTimeZone } from '../wellness/support';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { captureScreens, VIEWPORTS } from './support/screens';
+import { signIn } from './support/sign-in';
 
 const timezoneId = getMiddayTimeZone();
 const month = getMonth(getPlainDate(Date.now(), timezoneId));
@@ -154,6 +155,24 @@ test.describe('monthly updates', { tag: '@updates' }, () => {
     await page.getByRole('button', { name: 'Add to parking lot' }).click();
 
     await expect.poll(() => nora.sync.listRows(parkingItems)).toMatchObject([{ text: 'Caring for a parent' }]);
+  });
+
+  test('the month changes only while the editor is out of view', async ({ createForum, openDevice }) => {
+    const [nora] = await createForum(['Nora Ashdown']);
+    const page = await openDevice({ timezoneId: 'UTC' });
+    const monthButton = page.getByRole('button', { name: /^Month/ });
+    await page.clock.install({ time: '2027-01-31T23:58:00Z' });
+    await signIn(page, nora);
+    await page.getByRole('link', { name: 'Updates' }).click();
+    await page.getByRole('textbox', { name: 'Peak' }).fill('Written late');
+
+    await page.clock.fastForward('03:00');
+    await expect(page.getByText('Draft saved')).toBeVisible();
+    await expect(monthButton).toHaveText('January 2027');
+
+    await page.getByRole('link', { name: 'Home' }).click();
+    await page.getByRole('link', { name: 'Updates' }).click();
+    await expect(monthButton).toHaveText('February 2027');
   });
 
   test('printing shows markup in an update as text', async ({ createForum, openAs }) => {

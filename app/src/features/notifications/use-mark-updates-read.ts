@@ -6,7 +6,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useSync } from '@/data/sync-context';
 import { useDevice } from '@/device/device-context';
-import { useLockState } from '@/features/locks/lock-context';
+import { useIsAppVisible } from '@/features/locks/use-is-app-visible';
 
 async function advanceMarker(sync: SyncClient, month: string, lastReadSequence: number): Promise<void> {
   const [marker] = await sync.listRows(updateReadMarkers, { month });
@@ -19,7 +19,7 @@ export function useMarkUpdatesRead(month: string, updates: readonly SharedUpdate
   const sync = useSync();
   const { logError } = useDevice();
   const isFocused = useIsFocused();
-  const isAppVisible = useLockState(({ isAppUnlocked, activity }) => isAppUnlocked && activity === 'active');
+  const isAppVisible = useIsAppVisible();
   const lastSequence = updates?.filter(({ memberId }) => memberId !== sync.memberId).at(-1)?.sequence;
 
   useEffect(() => {
