@@ -10,25 +10,19 @@ import { useRequiredContext } from '@/ui/use-required-context';
 
 const ClientContext = createContext<Client | null>(null);
 
-type Preload = (sync: SyncClient, device: Device) => Promise<void>;
-
-async function restoreClient(device: Device, preload: Preload): Promise<Client> {
-  const client = await createClient(device);
-  const state = client.state.getState();
-  if (state.phase === 'member') await preload(state.sync, device);
-  return client;
+interface ClientProviderProps {
+  /** Runs before `children` first render, if the restored sign-in is a member's. It must not reject. */
+  preload: (sync: SyncClient, device: Device) => Promise<void>;
+  children: ReactNode;
 }
 
-/**
- * Renders `children` once the device's sign-in is restored and, for a member, `preload` has finished. A failure is thrown
- * to the error boundary.
- */
-export function ClientProvider({ preload, children }: { preload: Preload; children: ReactNode }): ReactElement | null {
+/** Renders `children` once the device's sign-in is restored. A failure is thrown to the error boundary. */
+export function ClientProvider({ preload, children }: ClientProviderProps): ReactElement | null {
   const device = useDevice();
   const [outcome, setOutcome] = useState<{ client: Client } | { error: unknown }>();
 
   useEffect(() => {
-    const creation = restoreClient(device, preload).then(
+    const creation = createClient(device, (sync) => preload(sync, device)).then(
       (client) => ({ client }),
       (error: unknown) => ({ error }),
     );

@@ -9,8 +9,8 @@ import type {
 import type { CreateForumForm, InviteForm, JoinForumForm } from '../features/forum/forms';
 import type { Api } from '../http/api';
 import type { KeyValueStorage, Platform } from '../platform';
-import { registry as productRegistry } from '../registry';
-import type { Registry } from '../sync/registry';
+import { registry } from '../registry';
+import type { SyncClient } from '../sync/sync-client-types';
 import { createForum, joinForum, lookUpInvite } from './forum-entry';
 import { issueInvite, type IssuedInvite } from './invites';
 import { renewSession, restoreSession, startSessionRenewal } from './renewal';
@@ -62,10 +62,13 @@ export interface Client {
   close: () => Promise<void>;
 }
 
-/** Restores the device's sign-in without waiting for the network. */
-export async function createClient(platform: Platform, registry: Registry = productRegistry): Promise<Client> {
+/** Restores the device's sign-in without waiting for the network. For a member, it then awaits `preload`. */
+export async function createClient(platform: Platform, preload?: (sync: SyncClient) => Promise<void>): Promise<Client> {
   const session = createSession(platform, registry);
   await restoreSession(session);
+  // The renewal starts afterwards, because storing its result makes other reads wait for the device key.
+  const connection = session.getForumConnection();
+  if (connection) await preload?.(connection.sync);
   const stopSessionRenewal = startSessionRenewal(session);
   return {
     state: session.state,

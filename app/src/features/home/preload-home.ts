@@ -1,14 +1,9 @@
-import { countUnreadMessages } from '@forum/core/features/chat/unread';
-import { readCheckIns } from '@forum/core/features/wellness/check-ins';
 import type { SyncClient } from '@forum/core/sync/sync-client-types';
-import { getPlainDate } from '@forum/core/time/plain-date';
 import type { Device } from '@/device/device';
+import { unreadCountQuery } from '@/features/chat/unread-badge';
+import { todayCheckInQuery } from '@/features/wellness/check-in-card';
 
-/**
- * Reads the paged rows that Home shows into the replica's cache. After the first render, each storage round trip would
- * wait behind other work. It never rejects: Home repeats these reads and shows their failure.
- */
-export async function preloadHome(sync: SyncClient, { clock, localization }: Device): Promise<void> {
-  const today = getPlainDate(clock.now(), localization.getTimeZone());
-  await Promise.allSettled([countUnreadMessages(sync, sync.getServerTime()), readCheckIns(sync, today, 1)]);
+/** Reads what Home shows from paged tables. It never rejects: Home repeats these reads and shows their failure. */
+export async function preloadHome(sync: SyncClient, device: Device): Promise<void> {
+  await Promise.allSettled([unreadCountQuery, todayCheckInQuery].map((query) => query.loadResult(sync, device)));
 }

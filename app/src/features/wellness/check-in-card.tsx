@@ -1,8 +1,13 @@
 import { getFirstName } from '@forum/core/features/forum/member-name';
+import { readCheckIns } from '@forum/core/features/wellness/check-ins';
 import type { Scores } from '@forum/core/features/wellness/scores';
+import { checkIns } from '@forum/core/features/wellness/tables';
+import { getPlainDate } from '@forum/core/time/plain-date';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { definePreloadedQuery } from '@/data/preloaded-query';
+import { useSync } from '@/data/sync-context';
 import { useCurrentMember } from '@/data/use-members';
 import { useToday } from '@/data/use-now';
 import { Button } from '@/ui/button';
@@ -15,6 +20,10 @@ import { WheelGraphic } from './wheel/wheel-graphic';
 
 const NARROW_WINDOW_WIDTH = 360;
 const EMBLEM_SCORES: Scores = { business: 4, family: 8, health: 6, emotional: 5, relationships: 7, energy: 8.5 };
+
+export const todayCheckInQuery = definePreloadedQuery([checkIns], (sync, { clock, localization }) =>
+  readCheckIns(sync, getPlainDate(clock.now(), localization.getTimeZone()), 1),
+);
 
 function useWheelDiameter(): number {
   return useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 72 : 104;
@@ -60,9 +69,11 @@ function DoneCard({ scores }: { scores: Scores }): ReactElement {
 
 /** The first card on Home. Its states are equally high, so nothing below it moves when today's check-in is read. */
 export function CheckInCard(): ReactElement {
-  const checkIns = useCheckIns(useToday(), 1);
-  if (!checkIns) return <Card tone="sunken" style={styles.card} />;
-  const [checkIn] = checkIns;
+  const sync = useSync();
+  const today = useToday();
+  const latestCheckIns = useCheckIns(today, 1) ?? todayCheckInQuery.getResult(sync);
+  if (!latestCheckIns) return <Card tone="sunken" style={styles.card} />;
+  const checkIn = latestCheckIns.find(({ date }) => date === today);
   return checkIn ? <DoneCard scores={checkIn.scores} /> : <PromptCard />;
 }
 
