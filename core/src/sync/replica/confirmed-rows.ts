@@ -1,8 +1,9 @@
+import { chunk } from 'es-toolkit/array/chunk';
 import type { ListKeyRows } from '../sealer';
 import type { PageOrder, RowVisitor, SyncClientOptions } from '../sync-client-types';
 import type { AnyTable, RawRow } from '../table';
 import { listWholeTableSegmentKeys } from './segment-keys';
-import { takeSegmentKeys, type SegmentRange } from './segment-list';
+import type { SegmentRange } from './segment-list';
 import type { ChangedSegments, SegmentStore } from './segment-store';
 
 const MAX_SEGMENTS_PER_READ = 16;
@@ -69,13 +70,14 @@ export class ConfirmedRows {
 
   /** Reads segments in `scan.order` and returns the included rows, unsorted but without a gap in that order. */
   async scanPagedRows(table: AnyTable, scan: RowScan): Promise<RawRow[]> {
-    const unreadKeys = await this.store.listPagedSegmentKeys(table, scan);
-    if (scan.order === 'newest-first') unreadKeys.reverse();
+    const list = await this.store.getSegmentList(table);
+    const unreadNumbers = list.listNumbers(scan);
+    if (scan.order === 'oldest-first') unreadNumbers.reverse();
     const rows: RawRow[] = [];
     let batchSize = 1;
-    while (unreadKeys.length > 0 && rows.length < scan.minCount) {
-      const batchRows = await this.store.readRows(table, takeSegmentKeys(unreadKeys, batchSize));
-      for (const row of batchRows) if (scan.includesRow(row)) rows.push(row);
+    while (unreadNumbers.length > 0 && rows.length < scan.minCount) {
+      const keys = list.listKeys(unreadNumbers.splice(0, batchSize), scan.partition);
+      for (const row of await this.store.readRows(table, keys)) if (scan.includesRow(row)) rows.push(row);
       batchSize = Math.min(batchSize * 2, MAX_SEGMENTS_PER_READ);
     }
     return rows;
@@ -83,10 +85,9 @@ export class ConfirmedRows {
 
   /** Visits all rows of a paged table, newest first, without caching their segments. */
   async visitPagedRows(table: AnyTable, visitRows: RowVisitor<RawRow>): Promise<void> {
-    const unreadKeys = await this.store.listPagedSegmentKeys(table, WHOLE_RANGE);
-    unreadKeys.reverse();
-    while (unreadKeys.length > 0) {
-      const rows = await this.store.readRowsUncached(table, takeSegmentKeys(unreadKeys, SEGMENT_NUMBERS_PER_VISIT));
+    const list = await this.store.getSegmentList(table);
+    for (const segmentNumbers of chunk(list.listNumbers(WHOLE_RANGE), SEGMENT_NUMBERS_PER_VISIT)) {
+      const rows = await this.store.readRowsUncached(table, list.listKeys(segmentNumbers, undefined));
       if (!(await visitRows(rows.sort((first, second) => second.sequence - first.sequence)))) return;
     }
   }

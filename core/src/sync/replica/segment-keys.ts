@@ -6,9 +6,11 @@ import type { AnyTable } from '../table';
 //   sync/rows/<table>/<first digit of the id>            a sixteenth of a lazy table
 //   sync/rows/<table>/<segment number>/<partition>       the rows of a paged table created in 128 consecutive versions
 //   sync/ids/<table>/<segment number less its last digit> the id index of sixteen segment numbers
+//   sync/segments/<table>                                the list of a paged table's segments
 
 export const SEGMENT_PREFIX = 'sync/rows/';
 export const ID_INDEX_PREFIX = 'sync/ids/';
+export const SEGMENT_LIST_PREFIX = 'sync/segments/';
 
 const SEQUENCES_PER_SEGMENT = 128 * MAX_CHANGES_PER_COMMIT;
 const EAGER_SEGMENT_NAME = 'all';
@@ -18,19 +20,12 @@ export function getSegmentNumber(sequence: number): number {
   return Math.floor(sequence / SEQUENCES_PER_SEGMENT);
 }
 
-/** The number has a fixed width, so that keys sort by it. */
-export function getPagedKeyPrefix(table: AnyTable, segmentNumber: number): string {
-  return `${SEGMENT_PREFIX}${table.name}/${segmentNumber.toString(16).padStart(8, '0')}`;
-}
-
-export function getPartitionSuffix(partition: string): string {
-  return `/${encodeURIComponent(partition)}`;
+export function getPagedSegmentKey(table: AnyTable, segmentNumber: number, partition: string): string {
+  return `${SEGMENT_PREFIX}${table.name}/${segmentNumber.toString(16).padStart(8, '0')}/${encodeURIComponent(partition)}`;
 }
 
 export function getSegmentKey(table: AnyTable, { id, sequence, partition }: RowLocator): string {
-  if (table.loading === 'paged') {
-    return getPagedKeyPrefix(table, getSegmentNumber(sequence)) + getPartitionSuffix(partition);
-  }
+  if (table.loading === 'paged') return getPagedSegmentKey(table, getSegmentNumber(sequence), partition);
   return `${SEGMENT_PREFIX}${table.name}/${table.loading === 'eager' ? EAGER_SEGMENT_NAME : id.charAt(0)}`;
 }
 
@@ -39,10 +34,14 @@ export function listWholeTableSegmentKeys(table: AnyTable): string[] {
   return segmentNames.map((segmentName) => `${SEGMENT_PREFIX}${table.name}/${segmentName}`);
 }
 
-/** `segmentNumber` is meaningful only for a paged table. */
-export function parseSegmentKey(key: string): { tableName: string; segmentNumber: number } {
-  const [tableName = '', segmentNumber = ''] = key.slice(SEGMENT_PREFIX.length).split('/', 2);
-  return { tableName, segmentNumber: parseInt(segmentNumber, 16) };
+/** `segmentNumber` and `partition` are meaningful only for a paged table. */
+export function parseSegmentKey(key: string): { tableName: string; segmentNumber: number; partition: string } {
+  const [tableName = '', segmentNumber = '', partition = ''] = key.slice(SEGMENT_PREFIX.length).split('/');
+  return { tableName, segmentNumber: parseInt(segmentNumber, 16), partition: decodeURIComponent(partition) };
+}
+
+export function getSegmentListKey(table: AnyTable): string {
+  return SEGMENT_LIST_PREFIX + table.name;
 }
 
 export function getIdIndexKey(segmentKey: string): string {

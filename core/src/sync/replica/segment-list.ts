@@ -1,5 +1,5 @@
 import type { AnyTable } from '../table';
-import { getPagedKeyPrefix, getPartitionSuffix, getSegmentNumber, parseSegmentKey } from './segment-keys';
+import { getPagedSegmentKey, getSegmentNumber, parseSegmentKey } from './segment-keys';
 
 /** `before` and `after` are exclusive bounds on `sequence`. */
 export interface SegmentRange {
@@ -8,53 +8,58 @@ export interface SegmentRange {
   after: number;
 }
 
-/** The keys of one paged table's stored segments. Ten years of chat have thousands, so a read searches for its range. */
+export type StoredSegmentList = readonly (readonly [partition: string, segmentNumbers: readonly number[]])[];
+
+/**
+ * The segments of one paged table, some of which may have become empty. It is stored as one value, because listing the
+ * thousands of keys of ten years of chat would delay every start.
+ */
 export class SegmentList {
-  /** `keys` are in ascending order, which is also the order of their segment numbers. */
+  private readonly numbersByPartition: ReadonlyMap<string, readonly number[]>;
+
   constructor(
     private readonly table: AnyTable,
-    private readonly keys: string[],
-  ) {}
-
-  addKey(key: string): void {
-    const index = this.findInsertionIndex(key);
-    if (this.keys[index] !== key) this.keys.splice(index, 0, key);
+    readonly stored: StoredSegmentList = [],
+  ) {
+    this.numbersByPartition = new Map(stored);
   }
 
-  /** Returns the keys of the segments that can hold rows in the range, oldest first. */
-  listKeys({ partition, before, after }: SegmentRange): string[] {
-    const firstNumber = getSegmentNumber(Math.max(after, 0));
-    const lastNumber = getSegmentNumber(Math.min(before, Number.MAX_SAFE_INTEGER));
-    const keys = this.keys.slice(
-      this.findInsertionIndex(getPagedKeyPrefix(this.table, firstNumber)),
-      this.findInsertionIndex(getPagedKeyPrefix(this.table, lastNumber + 1)),
-    );
-    if (partition === undefined) return keys;
-    const suffix = getPartitionSuffix(partition);
-    return keys.filter((key) => key.endsWith(suffix));
-  }
-
-  /** Returns the number of keys that sort before `key`, by binary search. */
-  private findInsertionIndex(key: string): number {
-    let low = 0;
-    let high = this.keys.length;
-    while (low < high) {
-      const middle = Math.floor((low + high) / 2);
-      if ((this.keys[middle] ?? key) < key) low = middle + 1;
-      else high = middle;
+  /** Returns a list that also has the segments of `keys`, or this list if it has them all. */
+  addKeys(keys: readonly string[]): SegmentList {
+    const additions = keys
+      .map(parseSegmentKey)
+      .filter(({ partition, segmentNumber }) => !this.getNumbers(partition).includes(segmentNumber));
+    if (additions.length === 0) return this;
+    const numbersByPartition = new Map(this.numbersByPartition);
+    for (const { partition, segmentNumber } of additions) {
+      numbersByPartition.set(partition, [...(numbersByPartition.get(partition) ?? []), segmentNumber]);
     }
-    return low;
+    return new SegmentList(this.table, [...numbersByPartition]);
   }
-}
 
-/** Removes and returns the leading `keys` that belong to the first `numberCount` segment numbers. */
-export function takeSegmentKeys(keys: string[], numberCount: number): string[] {
-  const segmentNumbers = new Set<number>();
-  let keyCount = 0;
-  for (const key of keys) {
-    segmentNumbers.add(parseSegmentKey(key).segmentNumber);
-    if (segmentNumbers.size > numberCount) break;
-    keyCount += 1;
+  /** Returns the numbers of the segments that can hold rows in the range, newest first. */
+  listNumbers({ partition, before, after }: SegmentRange): number[] {
+    const [minNumber, maxNumber] = [getSegmentNumber(after), getSegmentNumber(before)];
+    const numbers = this.listPartitions(partition).flatMap((name) =>
+      this.getNumbers(name).filter((segmentNumber) => segmentNumber >= minNumber && segmentNumber <= maxNumber),
+    );
+    return [...new Set(numbers)].sort((first, second) => second - first);
   }
-  return keys.splice(0, keyCount);
+
+  /** Returns the keys of the segments with `segmentNumbers`, in `partition` or else in every partition. */
+  listKeys(segmentNumbers: readonly number[], partition: string | undefined): string[] {
+    return this.listPartitions(partition).flatMap((name) =>
+      segmentNumbers
+        .filter((segmentNumber) => this.getNumbers(name).includes(segmentNumber))
+        .map((segmentNumber) => getPagedSegmentKey(this.table, segmentNumber, name)),
+    );
+  }
+
+  private listPartitions(partition: string | undefined): string[] {
+    return partition === undefined ? [...this.numbersByPartition.keys()] : [partition];
+  }
+
+  private getNumbers(partition: string): readonly number[] {
+    return this.numbersByPartition.get(partition) ?? [];
+  }
 }

@@ -4,8 +4,16 @@ import { getPartition, type AnyTable, type RawRow } from '../table';
 import { IdIndex } from './id-index';
 import { countSegmentRows, editSegment, EMPTY_SEGMENT, listSegmentRows, openSegment, type Segment } from './segment';
 import { SegmentCache } from './segment-cache';
-import { getSegmentKey, ID_INDEX_PREFIX, parseSegmentKey, SEGMENT_PREFIX } from './segment-keys';
-import { SegmentList, type SegmentRange } from './segment-list';
+import {
+  getSegmentKey,
+  getSegmentListKey,
+  ID_INDEX_PREFIX,
+  parseSegmentKey,
+  SEGMENT_LIST_PREFIX,
+  SEGMENT_PREFIX,
+} from './segment-keys';
+import type { SegmentList } from './segment-list';
+import { SegmentListStore } from './segment-list-store';
 
 export type StorageEntry = readonly [key: string, value: unknown];
 export type RowEdits = Pick<ChangesFrame, 'removals' | 'rows'>;
@@ -22,12 +30,13 @@ interface ReadBatch {
 /** The confirmed rows in a device's storage, with a cache of the segments that have been read. */
 export class SegmentStore {
   private readonly cache = new SegmentCache();
-  private readonly segmentLists = new Map<AnyTable, SegmentList>();
+  private readonly segmentLists: SegmentListStore;
   private readonly segmentListLoads = new Map<AnyTable, Promise<SegmentList>>();
   private readonly idIndex: IdIndex;
   private readBatch: ReadBatch | undefined;
 
   constructor(private readonly options: SyncClientOptions) {
+    this.segmentLists = new SegmentListStore(options.storage);
     this.idIndex = new IdIndex(options.storage);
   }
 
@@ -53,9 +62,15 @@ export class SegmentStore {
     return [...segments.values()].flatMap((segment) => listSegmentRows(table, segment));
   }
 
-  /** Returns the keys oldest first. */
-  async listPagedSegmentKeys(table: AnyTable, range: SegmentRange): Promise<string[]> {
-    return (this.segmentLists.get(table) ?? (await this.loadSegmentList(table))).listKeys(range);
+  /** Concurrent calls share one load, so that the reads which follow them share a batch. */
+  async getSegmentList(table: AnyTable): Promise<SegmentList> {
+    const list = this.segmentLists.getCachedList(table) ?? this.segmentListLoads.get(table);
+    if (list) return list;
+    const load = this.runExclusive(() => this.segmentLists.loadList(table)).finally(() =>
+      this.segmentListLoads.delete(table),
+    );
+    this.segmentListLoads.set(table, load);
+    return load;
   }
 
   async findPagedSegmentKeys(table: AnyTable, id: string): Promise<string[]> {
@@ -75,15 +90,18 @@ export class SegmentStore {
       const segments = [...editsByKey].map(
         ([key, rows]) => [key, editSegment(this.getTable(key), previous.get(key) ?? EMPTY_SEGMENT, rows)] as const,
       );
-      const indexRecords = await this.idIndex.buildRecords(
-        segments.filter(([key]) => this.getTable(key).loading === 'paged'),
+      const pagedSegments = segments.filter(([key]) => this.getTable(key).loading === 'paged');
+      const indexRecords = await this.idIndex.buildRecords(pagedSegments);
+      const lists = await this.segmentLists.buildLists(
+        pagedSegments.map(([key]) => ({ table: this.getTable(key), key })),
       );
 
       const entries = new Map<string, unknown>();
-      for (const prefix of isRebuild ? [SEGMENT_PREFIX, ID_INDEX_PREFIX] : []) {
+      for (const prefix of isRebuild ? [SEGMENT_PREFIX, ID_INDEX_PREFIX, SEGMENT_LIST_PREFIX] : []) {
         for (const key of await storage.listKeys(prefix)) entries.set(key, null);
       }
       for (const [key, segment] of segments) entries.set(key, countSegmentRows(segment) > 0 ? segment : null);
+      for (const [table, list] of lists) entries.set(getSegmentListKey(table), list.stored);
       await storage.writeBatch([...entries, ...indexRecords, ...otherEntries]);
 
       if (isRebuild) {
@@ -91,9 +109,9 @@ export class SegmentStore {
         return 'all';
       }
       this.idIndex.cacheRecords(indexRecords);
+      this.segmentLists.cacheLists(lists);
       for (const [key, segment] of segments) {
         const table = this.getTable(key);
-        this.segmentLists.get(table)?.addKey(key);
         if (this.cache.hasSegment(key)) this.cache.setSegment(table, key, segment, segment.sealed.length === 0);
       }
       return [...editsByKey.keys()];
@@ -135,22 +153,9 @@ export class SegmentStore {
     return { keys, segments: load.finally(closeBatch) };
   }
 
-  /** Concurrent calls share one load, so that the reads which follow them share a batch. */
-  private loadSegmentList(table: AnyTable): Promise<SegmentList> {
-    const load =
-      this.segmentListLoads.get(table) ??
-      this.runExclusive(async () => {
-        const list = new SegmentList(table, await this.options.storage.listKeys(`${SEGMENT_PREFIX}${table.name}/`));
-        this.segmentLists.set(table, list);
-        return list;
-      }).finally(() => this.segmentListLoads.delete(table));
-    this.segmentListLoads.set(table, load);
-    return load;
-  }
-
   private evictSegments(keys: ChangedSegments): void {
     for (const key of keys === 'all' ? this.cache.listKeys() : keys) this.cache.deleteSegment(key);
-    this.segmentLists.clear();
+    this.segmentLists.clearCache();
     this.idIndex.clearCache();
   }
 
