@@ -142,3 +142,25 @@ test('a forum sets its own rotation and templates, and a meeting uses them @meet
   await page.getByRole('button', { name: 'Save item' }).click();
   await expect(page.getByText('30 min of 4 h planned')).toBeVisible();
 });
+
+test('an agenda is written and reordered by keyboard @meetings', async ({ createForum, openAs }) => {
+  const [nora] = await createForum(['Nora Ashdown']);
+  const meeting = await createMeeting(nora);
+  for (const title of ['Opening', 'Closing']) await addAgendaItem(nora, meeting.id, title);
+  const page = await openAs(nora);
+  await page.goto(`/meetings/${meeting.id}`);
+
+  await page.getByRole('button', { name: 'Add item' }).press('Enter');
+  await page.getByRole('button', { name: 'Write your own' }).press('Enter');
+  await expect(page.getByLabel('Title')).toBeFocused();
+  await page.keyboard.type('Walk');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('button', { name: 'Add item' })).toBeFocused();
+
+  await page.getByRole('button', { name: 'Reorder' }).press('Space');
+  await page.getByRole('button', { name: 'Move Walk up' }).press('Enter');
+  await expect(page.getByText(/^(Opening|Walk|Closing)$/)).toHaveText(['Opening', 'Walk', 'Closing']);
+  await page.keyboard.press('Enter');
+  await expect(page.getByText(/^(Opening|Walk|Closing)$/)).toHaveText(['Walk', 'Opening', 'Closing']);
+  await expect(page.getByRole('button', { name: 'Move Walk down' })).toBeFocused();
+});

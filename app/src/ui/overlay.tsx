@@ -4,6 +4,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { Concealable } from './concealable';
 import { ToastOutlet } from './toast';
+import { useFocusReturn } from './use-focus-return';
 import { useWindowInsets } from './window-insets';
 
 /**
@@ -30,6 +31,7 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
   const [hasOpened, setHasOpened] = useState(!isHidden);
   if (!isHidden && !hasOpened) setHasOpened(true);
 
+  useFocusReturn();
   useLayoutEffect(() => {
     if (Keyboard.isVisible()) Keyboard.dismiss();
   }, []);

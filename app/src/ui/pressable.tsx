@@ -1,5 +1,5 @@
 import { Link, type Href } from 'expo-router';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   Pressable as NativePressable,
   StyleSheet,
@@ -22,6 +22,7 @@ export interface PressTarget {
 }
 
 export interface PressableProps extends PressTarget, Omit<NativePressableProps, 'style' | 'children' | 'onPress'> {
+  ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
   /** Styles a visible shape that is smaller than the touch target. */
   shapeStyle?: StyleProp<ViewStyle>;

@@ -1,0 +1,2 @@
+/** On a phone the operating system restores the focus when an overlay closes. */
+export const useFocusReturn: () => void = () => undefined;
