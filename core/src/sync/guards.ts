@@ -3,13 +3,17 @@ import { refuseUnless } from './errors';
 import { members, type Member } from './system-tables';
 import { MODERATOR_AUDIENCE_ID, type AnyTable, type Audience, type ReadableRow } from './table';
 
-interface Viewer {
+export interface Viewer {
   actor: { id: string };
   forum: { moderatorId: string };
 }
 
 export function isModerator({ actor, forum }: Viewer): boolean {
   return actor.id === forum.moderatorId;
+}
+
+export function isSelfOrModerator(viewer: Viewer, memberId: string | undefined): boolean {
+  return viewer.actor.id === memberId || isModerator(viewer);
 }
 
 /** Returns the ids under which an `Audience` can name the viewer. */

@@ -1,5 +1,4 @@
-import type { CommandContext } from '../../sync/command';
-import { isModerator } from '../../sync/guards';
+import { isModerator, type Viewer } from '../../sync/guards';
 import type { ReadableDeepDive } from './tables';
 
 export function canOpenSheet(
@@ -10,9 +9,6 @@ export function canOpenSheet(
 }
 
 /** Whether the viewer may ask to delete the deep dive. The server also checks for a sheet, which they may not see. */
-export function canDeleteDeepDive(
-  viewer: Pick<CommandContext, 'actor' | 'forum'>,
-  deepDive: ReadableDeepDive,
-): boolean {
+export function canDeleteDeepDive(viewer: Viewer, deepDive: ReadableDeepDive): boolean {
   return [deepDive.presenterId, deepDive.plannerId].includes(viewer.actor.id) || isModerator(viewer);
 }

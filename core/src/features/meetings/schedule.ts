@@ -1,5 +1,4 @@
-import type { CommandContext } from '../../sync/command';
-import { isModerator } from '../../sync/guards';
+import { isSelfOrModerator, type Viewer } from '../../sync/guards';
 import { getPlainDate, MINUTE_MS } from '../../time/plain-date';
 import type * as z from '../../zod';
 import type { ReadableMeeting } from './tables';
@@ -40,8 +39,8 @@ export function isEditable({ status }: ScheduleEntry): boolean {
   return status !== 'minutes_locked' && status !== 'cancelled';
 }
 
-export function canEditMeeting(viewer: Pick<CommandContext, 'actor' | 'forum'>, meeting: ReadableMeeting): boolean {
-  return isEditable(meeting) && (meeting.schedulerId === viewer.actor.id || isModerator(viewer));
+export function canEditMeeting(viewer: Viewer, meeting: ReadableMeeting): boolean {
+  return isEditable(meeting) && isSelfOrModerator(viewer, meeting.schedulerId);
 }
 
 export function hasStarted(meeting: ScheduleEntry, now: string): boolean {

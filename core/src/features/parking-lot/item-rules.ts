@@ -1,5 +1,4 @@
-import type { CommandContext } from '../../sync/command';
-import { isModerator } from '../../sync/guards';
+import { isSelfOrModerator, type Viewer } from '../../sync/guards';
 import { deriveId } from '../../sync/ids';
 import { parkingItems, type ParkingItem } from './tables';
 
@@ -9,11 +8,8 @@ export function isUnresolved({ status }: Pick<ParkingItem, 'status'>): boolean {
 }
 
 /** Whether the viewer may reword or delete the item. Every member may change the rest of it. */
-export function canEditText(
-  viewer: Pick<CommandContext, 'actor' | 'forum'>,
-  { authorId }: Pick<ParkingItem, 'authorId'>,
-): boolean {
-  return authorId === viewer.actor.id || isModerator(viewer);
+export function canEditText(viewer: Viewer, { authorId }: Pick<ParkingItem, 'authorId'>): boolean {
+  return isSelfOrModerator(viewer, authorId);
 }
 
 /** The id is derived, so two members who put an item on the same agenda create one agenda item. */

@@ -1,15 +1,12 @@
-import type { CommandContext } from '../../sync/command';
-import { isModerator } from '../../sync/guards';
+import { isSelfOrModerator, type Viewer } from '../../sync/guards';
 import { canEditMeeting } from '../meetings/schedule';
 import type { ReadableMeeting } from '../meetings/tables';
 import type { PollVote, ReadablePoll } from './tables';
 
-type Viewer = Pick<CommandContext, 'actor' | 'forum'>;
-
 // Every `meeting` parameter is the meeting that the poll moves, or `undefined` if the poll creates one.
 
 export function canWithdrawPoll(viewer: Viewer, poll: ReadablePoll): boolean {
-  return poll.authorId === viewer.actor.id || isModerator(viewer);
+  return isSelfOrModerator(viewer, poll.authorId);
 }
 
 /** Any member may propose moving a meeting, but a poll gives nobody the right to move it. */

@@ -1,7 +1,13 @@
 import { updateRow, upsertRow } from '../../../sync/changes';
-import { defineCommand, type CommandContext } from '../../../sync/command';
+import { defineCommand } from '../../../sync/command';
 import { refuseUnless } from '../../../sync/errors';
-import { isModerator, requireActiveMember, requireModerator } from '../../../sync/guards';
+import {
+  isModerator,
+  isSelfOrModerator,
+  requireActiveMember,
+  requireModerator,
+  type Viewer,
+} from '../../../sync/guards';
 import { meetingRsvps } from '../../attendance/tables';
 import { requireEditableMeeting } from '../guards';
 import { hasStarted } from '../schedule';
@@ -9,12 +15,12 @@ import { appendRoleReassignments } from './reassignment';
 import { getRoleSetting } from './rotation';
 import { roleAssignments, roleSettings, rotationParticipants, type RoleAssignment } from './tables';
 
-export function canSwapRole(viewer: Pick<CommandContext, 'actor' | 'forum'>, holderId: string | undefined): boolean {
-  return holderId === viewer.actor.id || isModerator(viewer);
+export function canSwapRole(viewer: Viewer, holderId: string | undefined): boolean {
+  return isSelfOrModerator(viewer, holderId);
 }
 
 /** The Treasurer may export the ledger and void any entry, so no member takes that role by their own swap. */
-export function canTakeRole(viewer: Pick<CommandContext, 'actor' | 'forum'>, role: RoleAssignment['role']): boolean {
+export function canTakeRole(viewer: Viewer, role: RoleAssignment['role']): boolean {
   return role !== 'treasurer' || isModerator(viewer);
 }
 

@@ -1,6 +1,6 @@
 import type { CommandContext } from '../../../sync/command';
 import { refuseUnless } from '../../../sync/errors';
-import { isModerator } from '../../../sync/guards';
+import { isModerator, type Viewer } from '../../../sync/guards';
 import { roleAssignments, type Role, type RoleAssignment } from './tables';
 
 /** A right that the Moderator has at every meeting, and the holders of `roles` have at theirs. */
@@ -11,7 +11,7 @@ export interface RolePermission {
 
 /** `assignments` are those of one meeting. */
 export function hasRolePermission(
-  viewer: Pick<CommandContext, 'actor' | 'forum'>,
+  viewer: Viewer,
   assignments: readonly RoleAssignment[],
   { roles }: RolePermission,
 ): boolean {

@@ -1,16 +1,13 @@
 import { deleteRow, insertRow, updateRow } from '../../../sync/changes';
 import { defineCommand, type CommandContext } from '../../../sync/command';
 import { refuseUnless } from '../../../sync/errors';
-import { isModerator, requireRow } from '../../../sync/guards';
+import { isSelfOrModerator, requireRow, type Viewer } from '../../../sync/guards';
 import { exerciseTemplates } from './tables';
 
 const templateArgs = exerciseTemplates.args.omit({ authorId: true });
 
-export function canEditTemplate(
-  viewer: Pick<CommandContext, 'actor' | 'forum'>,
-  template: { authorId: string },
-): boolean {
-  return template.authorId === viewer.actor.id || isModerator(viewer);
+export function canEditTemplate(viewer: Viewer, template: { authorId: string }): boolean {
+  return isSelfOrModerator(viewer, template.authorId);
 }
 
 async function requireEditableTemplate(context: CommandContext, id: string): Promise<void> {
