@@ -44,14 +44,24 @@ export function MoreScreen(): ReactElement {
         <Group>
           <ListRow icon={Search} title="Search" href="/search" />
           <ListRow icon={Users} title="Members" href="/members" />
-          {isModerator && <ListRow icon={Ticket} title="Invite codes" href="/invites" />}
-          <ListRow icon={UserCheck} title="Attendance" href="/attendance" />
           <ListRow icon={Signature} title="Constitution" href="/constitution" />
+        </Group>
+      </Section>
+      {isModerator && (
+        <Section title="Moderating">
+          <Group>
+            <ListRow icon={Ticket} title="Invite codes" href="/invites" />
+            <ListRow icon={ScrollText} title="Audit trail" href="/audit" />
+            <ListRow icon={Settings} title="Forum settings" href="/forum-settings" />
+          </Group>
+        </Section>
+      )}
+      <Section title="Running meetings">
+        <Group>
           <ListRow icon={Telescope} title="Deep dives" href="/deep-dives" />
+          <ListRow icon={UserCheck} title="Attendance" href="/attendance" />
           <ListRow icon={Repeat} title="Role rotation" href="/rotation" />
           <ListRow icon={BookOpen} title="Exercise templates" href="/templates" />
-          {isModerator && <ListRow icon={ScrollText} title="Audit trail" href="/audit" />}
-          {isModerator && <ListRow icon={Settings} title="Forum settings" href="/forum-settings" />}
         </Group>
       </Section>
       <Section title="You">
