@@ -9,6 +9,7 @@ import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { Columns, Stack } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
+import { LoadingBoundary } from '@/ui/loading-boundary';
 import { Sheet } from '@/ui/sheet';
 import { InstructionSteps } from '../templates/instruction-steps';
 import { describeExercise, TemplateList } from '../templates/template-list';
@@ -67,7 +68,10 @@ export function TemplatePickerSheet({
   );
   return (
     <Sheet title="Add to the agenda" onClose={onClose} footer={footer}>
-      <TemplateList renderRow={renderRow} />
+      {/* The screen's own boundary would hide the meeting while the templates load, and lose its focus. */}
+      <LoadingBoundary>
+        <TemplateList renderRow={renderRow} />
+      </LoadingBoundary>
       {previewedExercise && (
         <Sheet title={previewedExercise.title} onClose={() => setPreviewedExercise(null)}>
           <InstructionSteps instructions={previewedExercise.instructions} />
