@@ -71,7 +71,8 @@ const variantStyles = StyleSheet.create(typography);
 
 const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
-  grow: { flex: 1 },
+  // In a browser, the longest word is otherwise the minimum width.
+  grow: { flex: 1, minWidth: 0 },
   tabular: { fontVariant: ['tabular-nums'] },
   strikethrough: { textDecorationLine: 'line-through' },
 });
