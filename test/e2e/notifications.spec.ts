@@ -58,7 +58,6 @@ test(
 
     await page.getByRole('link', { name: /^Chat/ }).click();
     await expect(page.getByText('Know when someone writes')).toBeVisible();
-    await captureScreens(page, 'notifications-offer');
     await acceptOffer(page);
 
     await test.step('a second tab shows the forum channel', async () => {
