@@ -100,7 +100,7 @@ test('a refused message stays in its thread until dismissed', { tag: '@chat' }, 
   await page.context().setOffline(false);
 
   await expect(getMessage(page, TEXT)).toContainText('Not allowed. That member is no longer in the forum.');
-  await expect(getMessage(page, TEXT).getByRole('button', { name: 'Retry' })).toBeVisible();
+  await expect(getMessage(page, TEXT).getByRole('button')).toHaveText(['Copy', 'Dismiss']);
   await expectAccessible(page);
   await captureScreens(page, 'chat-failed');
   await page.getByRole('button', { name: 'Dismiss' }).click();

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSync } from '@/data/sync-context';
 import { useAction } from '@/data/use-action';
 import { useCopyText } from '@/data/use-copy-text';
+import { useMembers } from '@/data/use-members';
 import { SealedImage } from '@/features/media/sealed-image';
 import { Button } from '@/ui/button';
 import { Row, Stack } from '@/ui/layout';
@@ -13,10 +14,12 @@ import { getPhotoStyle, useBubbleStyle } from './bubble-style';
 import { MessageText } from './message-text';
 
 export function FailedMessageRow({ failedMessage }: { failedMessage: FailedMessage }): ReactElement {
-  const { body, media } = failedMessage.args;
+  const { body, media, recipientId } = failedMessage.args;
   const sync = useSync();
   const copyText = useCopyText();
   const bubbleStyle = useBubbleStyle('failed', media !== undefined);
+  const members = useMembers();
+  const canRetry = recipientId === null || members.some(({ id }) => id === recipientId);
   const retry = useAction(() => retryFailedMessage(sync, failedMessage));
   const dismissal = useAction(() => sync.dismissRefusedCommand(failedMessage.id));
 
@@ -32,7 +35,7 @@ export function FailedMessageRow({ failedMessage }: { failedMessage: FailedMessa
         <Text weight="semibold">Failed · Not allowed.</Text> {failedMessage.reason}
       </Text>
       <Row gap="lg">
-        <Button variant="text" compact label="Retry" busy={retry.isBusy} onPress={retry.run} />
+        {canRetry && <Button variant="text" compact label="Retry" busy={retry.isBusy} onPress={retry.run} />}
         {body !== '' && <Button variant="text" compact label="Copy" onPress={() => copyText(body)} />}
         <Button variant="text" compact label="Dismiss" onPress={dismissal.run} />
       </Row>
