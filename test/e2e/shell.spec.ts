@@ -86,7 +86,8 @@ test.describe('shell', { tag: '@meetings' }, () => {
     const page = await openAs(nora);
     await page.goto('/audit');
     await page.getByRole('button', { name: 'Member: All members' }).press('Enter');
-    await page.getByRole('radio', { name: 'All members' }).press('ArrowDown');
+    await expect(page.getByRole('radio', { name: 'All members' })).toBeFocused();
+    await page.keyboard.press('ArrowDown');
     await page.keyboard.press('Space');
 
     await expect(page.getByRole('dialog')).toBeHidden();

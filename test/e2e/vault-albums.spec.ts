@@ -74,11 +74,14 @@ test(
       await page.keyboard.press('Escape');
     });
 
-    await test.step('rename and delete the album, which keeps its items', async () => {
-      await clickButton('Album options');
-      await page.getByRole('menuitem', { name: 'Rename album' }).click();
+    await test.step('rename the album by keyboard and delete it, which keeps its items', async () => {
+      await page.getByRole('button', { name: 'Album options' }).press('Enter');
+      await expect(page.getByRole('menuitem', { name: 'Rename album' })).toBeFocused();
+      await page.keyboard.press('Enter');
+      await expect(page.getByLabel('Album name')).toBeFocused();
       await page.getByLabel('Album name').fill('Lake retreat');
-      await clickButton('Save');
+      await page.keyboard.press('Enter');
+      await expect(page.getByRole('button', { name: 'Album options' })).toBeFocused();
       await expect(page.getByRole('heading', { name: 'Lake retreat' })).toBeVisible();
       await captureScreens(page, 'vault-album');
       await clickButton('Album options');

@@ -1,10 +1,12 @@
 import { router, type Href } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { focusCurrentItem } from './focus-current-item';
 import { Group } from './group';
 import { Icon, type IconComponent } from './icon';
 import { IconButton } from './icon-button';
-import { Row, Stack } from './layout';
+import { Row } from './layout';
 import { Pressable } from './pressable';
 import { Sheet, type SheetProps } from './sheet';
 import { Text } from './text';
@@ -32,7 +34,7 @@ export function MenuSheet({ items, children, ...sheet }: SheetProps & { items: M
   return (
     <Sheet {...sheet}>
       {children}
-      <Stack role="menu" aria-label={sheet.title}>
+      <View ref={focusCurrentItem} role="menu" aria-label={sheet.title}>
         <Group>
           {items
             .filter((item) => item !== false)
@@ -51,7 +53,7 @@ export function MenuSheet({ items, children, ...sheet }: SheetProps & { items: M
               </Pressable>
             ))}
         </Group>
-      </Stack>
+      </View>
     </Sheet>
   );
 }

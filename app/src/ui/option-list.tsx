@@ -1,5 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { focusCurrentItem } from './focus-current-item';
 import { Group } from './group';
 import { Icon } from './icon';
 import { Row, Stack } from './layout';
@@ -17,6 +19,8 @@ interface OptionListProps<Value extends OptionValue> {
   options: readonly Option<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => unknown;
+  /** Focuses the chosen option of a short list in a browser. */
+  autoFocus?: boolean;
 }
 
 /** A list of which one option is chosen. */
@@ -25,14 +29,16 @@ export function OptionList<Value extends OptionValue>({
   options,
   value,
   onChange,
+  autoFocus,
 }: OptionListProps<Value>): ReactElement {
   const [query, setQuery] = useState('');
+  const hasSearch = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
   const matches = options.filter((option) =>
     `${option.label} ${option.description ?? ''}`.toLowerCase().includes(query.trim().toLowerCase()),
   );
   return (
     <Stack gap="sm">
-      {options.length > MAX_OPTIONS_WITHOUT_SEARCH && (
+      {hasSearch && (
         <TextField
           label="Search"
           hideLabel
@@ -42,7 +48,7 @@ export function OptionList<Value extends OptionValue>({
           onChangeText={setQuery}
         />
       )}
-      <Stack role="radiogroup" aria-label={label}>
+      <View ref={autoFocus && !hasSearch ? focusCurrentItem : undefined} role="radiogroup" aria-label={label}>
         <Group plain>
           {matches.slice(0, MAX_VISIBLE_OPTIONS).map((option) => (
             <Pressable
@@ -65,7 +71,7 @@ export function OptionList<Value extends OptionValue>({
             </Pressable>
           ))}
         </Group>
-      </Stack>
+      </View>
       {matches.length === 0 && <Text tone="muted">Nothing matches.</Text>}
       {matches.length > MAX_VISIBLE_OPTIONS && (
         <Text variant="small" tone="muted">

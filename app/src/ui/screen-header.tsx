@@ -7,7 +7,7 @@ import { Row, Stack } from './layout';
 import { Pressable } from './pressable';
 import { usePane } from './split-view';
 import { Text, TextSlot } from './text';
-import { sizes, spacing } from './tokens';
+import { LONG_TITLE_LENGTH, sizes, spacing } from './tokens';
 import { useIsLaptop } from './use-is-laptop';
 
 interface BackTarget {
@@ -76,6 +76,7 @@ export function NavigationBar({
 
 export function LargeTitle({ title, overline, subtitle, status, actions }: ScreenHeaderProps): ReactElement {
   const { kind } = usePane();
+  const variant = title.length > LONG_TITLE_LENGTH ? 'title' : TITLE_VARIANTS[kind];
   return (
     <Stack gap="xs">
       <Row gap="md" style={styles.bar}>
@@ -83,7 +84,7 @@ export function LargeTitle({ title, overline, subtitle, status, actions }: Scree
           <TextSlot variant="overline" tone="accent">
             {overline}
           </TextSlot>
-          <Text variant={TITLE_VARIANTS[kind]} headingLevel={1} style={styles.title}>
+          <Text variant={variant} headingLevel={1} style={styles.title}>
             {title}
           </Text>
         </Stack>

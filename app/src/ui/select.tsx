@@ -58,7 +58,7 @@ export function Select<Value extends OptionValue>({
       {variant === 'chip' && <Chip {...triggerProps} role="button" selected={value !== null && value !== undefined} />}
       {variant === 'text' && <Button {...triggerProps} variant="text" />}
       <Sheet title={field.label} visible={isOpen} onClose={() => setIsOpen(false)}>
-        <OptionList label={field.label} options={options} value={value} onChange={selectValue} />
+        <OptionList label={field.label} options={options} value={value} onChange={selectValue} autoFocus />
       </Sheet>
     </>
   );

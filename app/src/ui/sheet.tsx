@@ -9,7 +9,7 @@ import { Overlay } from './overlay';
 import { SlideIn } from './slide-in';
 import { Text } from './text';
 import { useColors } from './theme';
-import { contentWidths, sizes, spacing } from './tokens';
+import { contentWidths, LONG_TITLE_LENGTH, sizes, spacing } from './tokens';
 import { useIsLaptop } from './use-is-laptop';
 
 export interface SheetProps {
@@ -59,8 +59,13 @@ export function Sheet({
               : { marginTop: Math.max(insets.top, spacing.huge) + spacing.lg, paddingBottom: insets.bottom },
           ]}
         >
-          <Row gap="sm" style={styles.header}>
-            <Text variant="title" headingLevel={2} grow>
+          <Row gap="sm" align="start" style={styles.header}>
+            <Text
+              variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
+              headingLevel={2}
+              grow
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton label="Close" icon={X} tone="muted" onPress={onClose} />
@@ -98,6 +103,7 @@ const styles = StyleSheet.create({
   dialog: { marginVertical: spacing.huge, padding: spacing.xs, borderWidth: 1, borderRadius: PANEL_RADIUS },
   wideDialog: { maxWidth: contentWidths.readable },
   header: { paddingTop: spacing.lg, paddingLeft: spacing.xl, paddingRight: spacing.sm },
+  title: { paddingTop: spacing.sm },
   content: { gap: spacing.lg, paddingTop: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
   footer: { paddingTop: spacing.xs, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
 });

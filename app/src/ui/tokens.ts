@@ -106,5 +106,8 @@ export const typography = {
   },
 } as const;
 
+/** A title with more characters than this is set smaller. */
+export const LONG_TITLE_LENGTH = 40;
+
 /** Mobile Safari zooms in on a focused input whose font is smaller than 16. */
 export const inputTypography = { fontFamily: fontFamilies.regular, fontSize: 16 } as const;

@@ -5,6 +5,7 @@ import {
   requestEmailCodeRoute,
   signUpRoute,
 } from '@forum/core/features/accounts/routes';
+import { INVALID_CODE_MESSAGE } from '@forum/core/features/forum/invite-code';
 import { FieldError } from '@forum/core/http/errors';
 import { getClientAddress } from '../http/client-address';
 import type { RateLimit } from '../http/rate-limiter';
@@ -22,8 +23,6 @@ const CODES_PER_EMAIL: RateLimit = { name: 'codes-per-email', maxCount: 6, windo
 const CODES_PER_IP: RateLimit = { name: 'codes-per-ip', maxCount: 60, windowSeconds: 3600 };
 const SIGN_INS_PER_IP: RateLimit = { name: 'sign-ins-per-ip', maxCount: 100, windowSeconds: 900 };
 const PASSWORD_FAILURES_PER_EMAIL: RateLimit = { name: 'password-failures', maxCount: 10, windowSeconds: 900 };
-
-const INVALID_CODE_MESSAGE = 'Code not valid';
 
 const requestEmailCode = defineRouteHandler(requestEmailCodeRoute, async (context, { body, request }) => {
   const { email, purpose } = body;

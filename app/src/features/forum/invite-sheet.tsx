@@ -9,6 +9,7 @@ import { useAction } from '@/data/use-action';
 import { useCopyText } from '@/data/use-copy-text';
 import { useDevice } from '@/device/device-context';
 import { Button } from '@/ui/button';
+import { CodeDisplay } from '@/ui/code-display';
 import { useConfirm } from '@/ui/confirm';
 import { Columns, Stack } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
@@ -22,12 +23,10 @@ function ShareableCode({ code, onShare }: { code: string; onShare: (text: string
   const invitation = `Join our forum with the code ${formatInviteCode(code)}: ${link}`;
   return (
     <Stack gap="md">
-      <Stack align="center" gap="lg">
+      <Stack align="center">
         <QrCode label="QR code of the invite link" text={link} />
-        <Text variant="title" weight="semibold" selectable>
-          {formatInviteCode(code)}
-        </Text>
       </Stack>
+      <CodeDisplay code={formatInviteCode(code)} />
       <Columns>
         <Button variant="secondary" icon={Copy} label="Copy code" onPress={() => copyText(formatInviteCode(code))} />
         <Button variant="secondary" icon={Link} label="Copy link" onPress={() => copyText(link)} />

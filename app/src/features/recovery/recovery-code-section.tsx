@@ -7,6 +7,7 @@ import { useAction } from '@/data/use-action';
 import { useCopyText } from '@/data/use-copy-text';
 import { useDevice } from '@/device/device-context';
 import { Button } from '@/ui/button';
+import { CodeDisplay } from '@/ui/code-display';
 import { Card } from '@/ui/card';
 import { useConfirm } from '@/ui/confirm';
 import { Columns } from '@/ui/layout';
@@ -14,7 +15,6 @@ import { Pill } from '@/ui/pill';
 import { Section } from '@/ui/section';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { CodeDisplay } from './code-display';
 
 function RecoveryCodeSheet({ code, onClose }: { code: string; onClose: () => void }): ReactElement {
   const { sharing } = useDevice();

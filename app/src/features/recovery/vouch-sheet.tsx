@@ -13,10 +13,10 @@ import type { ActiveMember } from '@/data/use-members';
 import { useNow } from '@/data/use-now';
 import { useRows } from '@/data/use-rows';
 import { Button } from '@/ui/button';
+import { CodeDisplay } from '@/ui/code-display';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { CodeDisplay } from './code-display';
 
 function IssuedVouch({ vouch, memberName }: { vouch: IssuedInvite; memberName: string }): ReactElement {
   const invite = useRows(invites).find(({ id }) => id === vouch.id);
