@@ -71,7 +71,8 @@ export function Pressable({
       onPress={handlePress}
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}
-      style={targetStyle}
+      // A browser's focus ring follows the target's corners.
+      style={{ ...targetStyle, borderRadius }}
     >
       {renderContent}
     </NativePressable>
