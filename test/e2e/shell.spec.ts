@@ -104,6 +104,7 @@ test.describe('shell', { tag: '@meetings' }, () => {
     await page.keyboard.press('Escape');
 
     await expect(page.getByRole('dialog')).toHaveAccessibleName('New invite code');
+    await expect(page.getByRole('button', { name: 'Expires after' })).toBeFocused();
   });
 
   test('an unknown address offers the way Home', async ({ page }) => {
