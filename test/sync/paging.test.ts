@@ -18,6 +18,20 @@ test('a new device backfills more than one page of rows in creation order', asyn
   expect(await listNoteTexts(await ann.openSecondDevice())).toEqual(texts);
 });
 
+test('the reader of an empty table is told when its backfill ends', async () => {
+  const [ann] = (await createForum(1)).devices;
+  ann.network.setMode('offline');
+  await ann.storage.clear();
+  await ann.restart();
+  let latestPage;
+  ann.sync.subscribeToTable(notes, () => (latestPage = ann.sync.readPage(notes, { limit: 1 })));
+
+  ann.network.setMode('online');
+  await ann.sync.waitUntilSynced();
+
+  expect(await latestPage).toEqual({ rows: [], hasMore: false });
+});
+
 test('pages of a partition follow one another, newest first, across segments', async () => {
   const [ann] = (await createForum(1)).devices;
   for (const index of range(280)) await addNote(ann, { text: String(index), topic: index % 2 ? 'odd' : 'even/0' });

@@ -39,6 +39,7 @@ export class Replica {
 
   private readonly store: SegmentStore;
   private readonly confirmed: ConfirmedRows;
+  private publishedBackfillBounds: Checkpoint['backfillBounds'] = {};
 
   constructor(
     private readonly options: SyncClientOptions,
@@ -188,8 +189,16 @@ export class Replica {
     this.publish(overlay, [...tables, ...this.overlay.changedTables, ...overlay.changedTables]);
   }
 
+  /** A backfill that ends with an empty page changes no row, but it changes `hasMore` of the table's pages. */
+  private listBackfilledTables(): AnyTable[] {
+    return Object.keys(this.publishedBackfillBounds)
+      .filter((name) => this.checkpoint?.backfillBounds[name] === undefined)
+      .flatMap((name) => this.options.registry.tables.get(name) ?? []);
+  }
+
   private publish(overlay: Overlay, changedTables: readonly AnyTable[]): void {
-    const tables = new Set(changedTables);
+    const tables = new Set([...changedTables, ...this.listBackfilledTables()]);
+    this.publishedBackfillBounds = this.checkpoint?.backfillBounds ?? {};
     this.overlay = overlay;
     for (const table of tables) {
       const confirmedRows = this.confirmed.getWholeTable(table);
