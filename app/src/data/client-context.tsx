@@ -4,7 +4,6 @@ import type { Account } from '@forum/core/features/accounts/routes';
 import type { SyncClient } from '@forum/core/sync/sync-client-types';
 import { createContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import type { Device } from '@/device/device';
 import { useDevice } from '@/device/device-context';
 import { useRequiredContext } from '@/ui/use-required-context';
 
@@ -12,7 +11,7 @@ const ClientContext = createContext<Client | null>(null);
 
 interface ClientProviderProps {
   /** Runs before `children` first render, if the restored sign-in is a member's. It must not reject. */
-  preload: (sync: SyncClient, device: Device) => Promise<void>;
+  preload: (sync: SyncClient) => Promise<void>;
   children: ReactNode;
 }
 
@@ -22,7 +21,7 @@ export function ClientProvider({ preload, children }: ClientProviderProps): Reac
   const [outcome, setOutcome] = useState<{ client: Client } | { error: unknown }>();
 
   useEffect(() => {
-    const creation = createClient(device, (sync) => preload(sync, device)).then(
+    const creation = createClient(device, preload).then(
       (client) => ({ client }),
       (error: unknown) => ({ error }),
     );

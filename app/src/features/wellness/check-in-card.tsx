@@ -1,8 +1,7 @@
 import { getFirstName } from '@forum/core/features/forum/member-name';
-import { readCheckIns } from '@forum/core/features/wellness/check-ins';
+import { readLatestCheckIns } from '@forum/core/features/wellness/check-ins';
 import type { Scores } from '@forum/core/features/wellness/scores';
 import { checkIns } from '@forum/core/features/wellness/tables';
-import { getPlainDate } from '@forum/core/time/plain-date';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
@@ -21,9 +20,8 @@ import { WheelGraphic } from './wheel/wheel-graphic';
 const NARROW_WINDOW_WIDTH = 360;
 const EMBLEM_SCORES: Scores = { business: 4, family: 8, health: 6, emotional: 5, relationships: 7, energy: 8.5 };
 
-export const todayCheckInQuery = definePreloadedQuery([checkIns], (sync, { clock, localization }) =>
-  readCheckIns(sync, getPlainDate(clock.now(), localization.getTimeZone()), 1),
-);
+/** Two, because another device may have synced yesterday's check-in after today's. */
+export const latestCheckInsQuery = definePreloadedQuery([checkIns], (sync) => readLatestCheckIns(sync, 2));
 
 function useWheelDiameter(): number {
   return useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 72 : 104;
@@ -71,7 +69,7 @@ function DoneCard({ scores }: { scores: Scores }): ReactElement {
 export function CheckInCard(): ReactElement {
   const sync = useSync();
   const today = useToday();
-  const latestCheckIns = useCheckIns(today, 1) ?? todayCheckInQuery.getResult(sync);
+  const latestCheckIns = useCheckIns(today, 1) ?? latestCheckInsQuery.getResult(sync);
   if (!latestCheckIns) return <Card tone="sunken" style={styles.card} />;
   const checkIn = latestCheckIns.find(({ date }) => date === today);
   return checkIn ? <DoneCard scores={checkIn.scores} /> : <PromptCard />;

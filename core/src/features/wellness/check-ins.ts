@@ -1,5 +1,6 @@
 import { deriveRowId } from '../../sync/ids';
 import type { SyncClient } from '../../sync/sync-client-types';
+import type { Row } from '../../sync/table';
 import { recordCheckIn } from './commands';
 import { listDates } from './days';
 import { DIMENSIONS, MAX_SCORE, type Scores } from './scores';
@@ -11,6 +12,10 @@ export interface CheckIn {
   scores: Scores;
   note: string;
   pending?: true;
+}
+
+function convertToCheckIn({ date, entry: { scores, note }, pending }: Row<typeof checkIns>): CheckIn {
+  return { date, scores, note, pending };
 }
 
 export function saveCheckIn(sync: SyncClient, { date, scores, note }: CheckIn): Promise<void> {
@@ -27,7 +32,10 @@ export async function readCheckIns(sync: SyncClient, endDate: string, dayCount: 
   const rows = await Promise.all(
     listDates(endDate, dayCount).map((date) => sync.getRow(checkIns, deriveRowId(checkIns, { memberId, date }))),
   );
-  return rows
-    .filter((row) => row !== undefined)
-    .map(({ date, entry: { scores, note }, pending }) => ({ date, scores, note, pending }));
+  return rows.filter((row) => row !== undefined).map(convertToCheckIn);
+}
+
+/** Returns the `limit` check-ins that were created last. Unlike `readCheckIns`, it does not load the table's id index. */
+export async function readLatestCheckIns(sync: SyncClient, limit: number): Promise<CheckIn[]> {
+  return (await sync.readPage(checkIns, { limit })).rows.map(convertToCheckIn);
 }
