@@ -1,3 +1,4 @@
+import { assignActionItem, completeActionItem } from '@forum/core/features/meetings/actions/commands';
 import { actionItems } from '@forum/core/features/meetings/actions/tables';
 import { configureRole, swapRole } from '@forum/core/features/meetings/roles/commands';
 import { roleSettings } from '@forum/core/features/meetings/roles/tables';
@@ -61,4 +62,13 @@ test('the open action items of a leaver lose their owner', async () => {
   await lockWithAction(a, (await createMeeting(a)).id, { text: 'send deck', ownerId: b.memberId });
   await removeMember(a, b);
   expect(await a.sync.listRows(actionItems)).toMatchObject([{ text: 'send deck', ownerId: null }]);
+});
+
+test('a completed action item keeps a leaver as its owner when its due date is corrected', async () => {
+  const [a, b] = await createForum();
+  const id = await lockWithAction(a, (await createMeeting(a)).id, { text: 'send deck', ownerId: b.memberId });
+  await a.sync.execute(completeActionItem, { id });
+  await removeMember(a, b);
+  await a.sync.execute(assignActionItem, { id, ownerId: b.memberId, dueDate: '2027-02-12' });
+  expect(await a.sync.getRow(actionItems, id)).toMatchObject({ ownerId: b.memberId, dueDate: '2027-02-12' });
 });
