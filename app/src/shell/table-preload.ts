@@ -4,7 +4,7 @@ import { agendaItems } from '@forum/core/features/meetings/agenda/tables';
 import { meetingMinutes } from '@forum/core/features/meetings/minutes/tables';
 import { delay } from 'es-toolkit/promise/delay';
 import { useEffect } from 'react';
-import { useSync } from '@/data/sync-context';
+import { useSync, useSyncStatus } from '@/data/sync-context';
 
 /** The lazy tables that grow with a forum's age. The vault's are left out: they are read only once it is unlocked. */
 const PRELOADED_TABLES = [agendaItems, meetingMinutes, meetingRsvps, attendanceMarks, ledgerEntries];
@@ -15,7 +15,10 @@ const LOAD_INTERVAL_MS = 250;
 /** Loads large tables while the member looks at Home, so that their screens open without reading storage. */
 export function TablePreload(): null {
   const sync = useSync();
+  const isBackfilling = useSyncStatus((status) => status.isBackfilling);
   useEffect(() => {
+    // A table's first load decrypts all its rows under the replica's lock, which would delay the pages that Home needs.
+    if (isBackfilling) return;
     const controller = new AbortController();
     async function loadTables(): Promise<void> {
       for (const table of PRELOADED_TABLES) {
@@ -26,6 +29,6 @@ export function TablePreload(): null {
     // The screen that needs a table shows its failure.
     loadTables().catch(() => undefined);
     return () => controller.abort();
-  }, [sync]);
+  }, [sync, isBackfilling]);
   return null;
 }
