@@ -46,10 +46,11 @@ test.describe('check 10: a message goes from pending to sent, and arrives once',
     await openForumThread(page, idris);
     await expect.poll(() => countUnread(nora)).toBe(0);
 
+    await expect.poll(() => network.connections.length).toBeGreaterThan(0);
+    const hungConnectionCount = network.connections.length;
     for (const { serverSide } of network.connections) serverSide.onMessage(() => undefined);
     await submitPendingMessage(page);
     await expect.poll(() => listBodies(idris)).toContain(TEXT);
-    const hungConnectionCount = network.connections.length;
     while (network.connections.length === hungConnectionCount) await page.clock.runFor(1000);
 
     await expectSentOnce(page, idris);
