@@ -120,6 +120,27 @@ describe('eviction on a device', () => {
     expect(message).toMatchObject({ body: 'Expiring', expiresAt: new Date(nextExpiryTime).toISOString() });
   });
 
+  test('is undone at the next connection if the device’s clock was ahead', async () => {
+    const nora = await createForumWithExpiringMessage();
+    await evictExpiredMessages(nora.sync, Date.now() + DAY_MS);
+
+    const { sync } = await restartTestMember(server, nora);
+    await sync.waitUntilSynced();
+
+    const tableRows = await Promise.all([messages, messageReactions, mediaItems].map((table) => sync.listRows(table)));
+    expect(tableRows.map((rows) => rows.length)).toEqual([3, 1, 1]);
+  });
+
+  test('is not undone if the message has expired on the server too', async () => {
+    const nora = await createForumWithExpiringMessage();
+    await evictExpiredMessages(nora.sync, Date.now() + DAY_MS);
+    server.clock.advanceTime(DAY_MS);
+
+    const restartedNora = await restartTestMember(server, nora);
+
+    expect(await listBodies(restartedNora)).toEqual(['Before', 'Reply']);
+  });
+
   test('does not disturb the server’s later deletion', async () => {
     const nora = await createForumWithExpiringMessage();
     await evictExpiredMessages(nora.sync, Date.now() + DAY_MS);

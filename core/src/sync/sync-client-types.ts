@@ -80,8 +80,11 @@ export interface SyncClient {
    */
   execute: <Schema extends z.ZodType>(command: Command<Schema>, args: z.input<Schema>) => Promise<void>;
   dismissRefusedCommand: (commandId: string) => Promise<void>;
-  /** Erases rows of paged tables from this device alone. Only for rows that the server is certain to delete too. */
-  evictRows: (rows: readonly { table: AnyTable; id: string }[]) => Promise<void>;
+  /**
+   * Erases rows of paged tables from this device alone. The server must delete them too once its time, in milliseconds,
+   * reaches `dueTime`. If the next connection shows an earlier time, the replica is rebuilt.
+   */
+  evictRows: (rows: readonly { table: AnyTable; id: string }[], dueTime: number) => Promise<void>;
 
   /**
    * Returns every row of an eager or loaded lazy table in creation order, else `undefined`. The array and its rows

@@ -77,7 +77,7 @@ export async function openSyncClient(options: SyncClientOptions): Promise<SyncCl
     generateId: () => generateId(platform.crypto),
     getServerTime: () => tab.clock.getTime(),
     dismissRefusedCommand: (commandId) => tab.replica.discardCommand(commandId),
-    evictRows: (rows) => tab.replica.evictRows(rows),
+    evictRows: (rows, dueTime) => tab.replica.evictRows(rows, dueTime),
 
     async execute(command, args) {
       const { name } = command;

@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit/array/sortBy';
 import type { SyncClient } from '../../sync/sync-client-types';
 import { DAY_MS } from '../../time/plain-date';
 import { buildMessageDeletion } from './deletion';
@@ -6,6 +7,10 @@ import { isMessageExpired, isMessageSent } from './threads';
 
 /** A disappearing message that is this much older than the newest one was erased before that one arrived. */
 const SCAN_PERIOD_MS = (Math.max(...RETENTION_DAY_COUNTS) + 1) * DAY_MS;
+
+function getExpiryTime({ expiresAt }: Message): number {
+  return expiresAt === null ? Infinity : Date.parse(expiresAt);
+}
 
 async function listDisappearingMessages(sync: SyncClient): Promise<Message[]> {
   const disappearingMessages: Message[] = [];
@@ -27,11 +32,12 @@ async function listDisappearingMessages(sync: SyncClient): Promise<Message[]> {
  * deletions. Returns the time in milliseconds at which the next message expires, or `Infinity`.
  */
 export async function evictExpiredMessages(sync: SyncClient, serverTime: number): Promise<number> {
-  const disappearingMessages = await listDisappearingMessages(sync);
+  const disappearingMessages = sortBy(await listDisappearingMessages(sync), [getExpiryTime]);
   const expiredMessages = disappearingMessages.filter((message) => isMessageExpired(message, serverTime));
-  if (expiredMessages.length > 0) await sync.evictRows(expiredMessages.flatMap(buildMessageDeletion));
-  return disappearingMessages
-    .map(({ expiresAt }) => Date.parse(expiresAt ?? ''))
-    .filter((expiryTime) => expiryTime > serverTime)
-    .reduce((earliestTime, expiryTime) => Math.min(earliestTime, expiryTime), Infinity);
+  const lastExpiredMessage = expiredMessages.at(-1);
+  if (lastExpiredMessage) {
+    await sync.evictRows(expiredMessages.flatMap(buildMessageDeletion), getExpiryTime(lastExpiredMessage));
+  }
+  const nextMessage = disappearingMessages[expiredMessages.length];
+  return nextMessage ? getExpiryTime(nextMessage) : Infinity;
 }

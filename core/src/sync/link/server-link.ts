@@ -29,6 +29,9 @@ export class ServerLink {
   private partialRows: ChangesFrame['rows'] = [];
   private waitingFlushIds: string[] = [];
   private activeFlush: { pingId: number; flushIds: string[] } | undefined;
+  /** The ping that follows the latest 'ready' frame. */
+  private readyPingId: number | undefined;
+  private needsRebuild = false;
 
   constructor(
     private readonly options: SyncClientOptions,
@@ -82,7 +85,7 @@ export class ServerLink {
 
   private sendHello(): void {
     const { checkpoint, outbox, views } = this.replica;
-    const isResumable = checkpoint?.schemaHash === getSchemaHash(this.options.registry);
+    const isResumable = !this.needsRebuild && checkpoint?.schemaHash === getSchemaHash(this.options.registry);
     const forum = views.get(forums)?.[0] as Forum | undefined;
     this.socket.sendFrame({
       type: 'hello',
@@ -113,6 +116,7 @@ export class ServerLink {
         if (frame.reason === 'outdated') this.handlers.onStatus({ connection: 'outdated' });
         return this.sender?.retryAfterBackoff();
       case 'pong':
+        if (frame.id === this.readyPingId) return this.rebuildIfEvictedEarly(frame.serverTime);
         if (frame.id !== this.activeFlush?.pingId) return;
         this.activeFlush.flushIds.forEach(this.handlers.onFlushed);
         this.activeFlush = undefined;
@@ -131,6 +135,17 @@ export class ServerLink {
     this.sender?.handleReceipt(frame.receipt);
   }
 
+  /** A catch-up sends only rows that changed, so nothing but a rebuild brings evicted rows back. */
+  private async rebuildIfEvictedEarly(serverTime: number): Promise<void> {
+    const { queueGeneration } = this;
+    const hasEvictedEarly = await this.replica.hasEvictedEarly(serverTime);
+    const isClosed = queueGeneration !== this.queueGeneration;
+    if (!hasEvictedEarly || isClosed) return;
+    this.needsRebuild = true;
+    this.queueGeneration += 1;
+    this.socket.reconnect(0);
+  }
+
   /** The server also sends 'ready' after a rebuild on an open socket, having dropped the requests in flight. */
   private handleReady(): void {
     this.resetSubscription();
@@ -141,7 +156,8 @@ export class ServerLink {
         this.enqueueTask(() => this.applyChanges({ type: 'changes', removals: [], rows: [], receipt })),
     });
     this.handlers.onStatus({ connection: 'online', hasStorageFailure: false });
-    this.socket.sendPing(false);
+    this.needsRebuild = false;
+    this.readyPingId = this.socket.sendPing(false);
     this.sendOutbox();
     this.sendFlush();
     this.requestBackfill();

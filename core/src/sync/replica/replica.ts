@@ -19,6 +19,9 @@ import { isRowVisible } from './segment';
 import { getSegmentKey } from './segment-keys';
 import { SegmentStore, type ChangedSegments, type RowEdits } from './segment-store';
 
+/** The server time by which every row that was evicted since the last rebuild is due for deletion. */
+const EVICTION_DUE_TIME_KEY = 'sync/eviction-due-time';
+
 interface ReplicaHandlers {
   /** Called after the visible rows of `tables`, the outbox or the checkpoint changed. */
   onPublished: (tables: ReadonlySet<AnyTable>) => void;
@@ -96,7 +99,7 @@ export class Replica {
     });
   }
 
-  evictRows(rows: readonly { table: AnyTable; id: string }[]): Promise<void> {
+  evictRows(rows: readonly { table: AnyTable; id: string }[], dueTime: number): Promise<void> {
     return this.runExclusive(async () => {
       const removals: RowEdits['removals'] = [];
       const segmentKeys: string[] = [];
@@ -107,12 +110,23 @@ export class Replica {
         removals.push([table.name, locator]);
         segmentKeys.push(getSegmentKey(table, locator));
       }
+      if (removals.length === 0) return;
+      const latestDueTime = Math.max(dueTime, await this.readEvictionDueTime());
       // Another tab may have written these segments without its broadcast having arrived.
       await this.store.invalidateSegments(segmentKeys);
-      const segments = await this.store.writeRows({ removals, rows: [] }, [], false);
+      const segments = await this.store.writeRows(
+        { removals, rows: [] },
+        [[EVICTION_DUE_TIME_KEY, latestDueTime]],
+        false,
+      );
       this.handlers.onStored(segments);
       await this.replayOutbox(segments);
     });
+  }
+
+  /** Whether a row was evicted that is not due at `serverTime`, as happens if the device's clock was ahead. */
+  async hasEvictedEarly(serverTime: number): Promise<boolean> {
+    return serverTime < (await this.readEvictionDueTime());
   }
 
   applyChanges(frame: ChangesFrame): Promise<void> {
@@ -138,6 +152,11 @@ export class Replica {
   private async readCheckpoint(): Promise<Checkpoint | undefined> {
     const [checkpoint] = await this.options.storage.getMany([CHECKPOINT_KEY]);
     return checkpoint as Checkpoint | undefined;
+  }
+
+  private async readEvictionDueTime(): Promise<number> {
+    const [dueTime = 0] = (await this.options.storage.getMany([EVICTION_DUE_TIME_KEY])) as [number?];
+    return dueTime;
   }
 
   /** Picks up another tab's change to the outbox whose broadcast has not arrived yet. */
@@ -166,6 +185,7 @@ export class Replica {
     isRebuild: boolean,
   ): Promise<void> {
     const otherEntries = [[CHECKPOINT_KEY, checkpoint ?? null] as const, ...diffOutbox(this.outbox, outbox)];
+    if (isRebuild) otherEntries.push([EVICTION_DUE_TIME_KEY, null]);
     const segments = await this.store.writeRows(edits, otherEntries, isRebuild);
     this.checkpoint = checkpoint;
     this.outbox = outbox;
