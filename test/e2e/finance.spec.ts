@@ -63,6 +63,7 @@ test('$90 split among three gives balances and suggestions', { tag: '@check7' },
   await getButton(page, 'Record that B paid A 30.00').dblclick();
   await expect(getButton(page, 'Record that C paid A 30.00')).toBeEnabled();
   await expect(getBalances(page)).toHaveText(['A+30.00', 'BSettled', 'C−30.00']);
+  await expect(page.locator(':focus').getByRole('button', { name: /^Record that C/ })).toBeVisible();
 
   await getBalances(page).first().click();
   await expect(page.getByRole('link', { name: /B paid A.*−30\.00/ })).toBeVisible();

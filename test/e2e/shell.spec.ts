@@ -27,6 +27,7 @@ test.describe('shell', { tag: '@meetings' }, () => {
       await page.getByRole('navigation').getByRole('link', { name }).click();
       await expect(page).toHaveTitle(`${name} · Private Forum`);
       await expect(page).toHaveURL(url);
+      await expect(page.getByRole('heading', { level: 1 })).toBeFocused();
     }
   });
 
@@ -92,6 +93,21 @@ test.describe('shell', { tag: '@meetings' }, () => {
 
     await expect(page.getByRole('dialog')).toBeHidden();
     await expect(page.getByRole('button', { name: 'Member: Nora Ashdown' })).toBeFocused();
+  });
+
+  test('the focus moves to the heading of each screen after the first', async ({ createForum, openAs }) => {
+    const [nora] = await createForum(['Nora Ashdown']);
+    const page = await openAs(nora);
+    const getHeading = (name) => page.getByRole('heading', { name, level: 1 });
+    await page.goto('/more');
+    await expect(getHeading('More')).not.toBeFocused();
+
+    await page.getByRole('link', { name: 'Members' }).press('Enter');
+    await expect(getHeading('Members')).toBeFocused();
+
+    await page.getByRole('link', { name: 'Back to More' }).click();
+    await expect(getHeading('More')).toBeFocused();
+    await expect(getHeading('More')).toHaveCSS('outline-style', 'none');
   });
 
   test('Escape closes only the topmost sheet', async ({ createForum, openAs }) => {

@@ -7,6 +7,7 @@ import { AppSwitcherCover } from '@/features/locks/app-switcher-cover';
 import { LocksProvider } from '@/features/locks/lock-context';
 import { NotificationsProvider } from '@/features/notifications/notifications-context';
 import { ConfirmProvider } from '@/ui/confirm';
+import { FocusRecovery } from '@/ui/focus-recovery';
 import { KeyboardProvider } from '@/ui/keyboard';
 import { Stack } from '@/ui/layout';
 import { ThemeProvider, useColors } from '@/ui/theme';
@@ -32,6 +33,7 @@ function Routes(): ReactElement {
           <Slot />
         </NotificationsProvider>
       </DeferredLinksProvider>
+      <FocusRecovery />
     </NavigationThemeProvider>
   );
 }

@@ -10,6 +10,16 @@ body {
   outline-offset: 2px;
 }
 
+/* A list's container clips a ring outside it. */
+[role='region']:focus-visible {
+  outline-offset: -2px;
+}
+
+/* focus-recovery.web.ts sets this attribute on an element that is not a control. */
+[data-focus-placeholder] {
+  outline: none;
+}
+
 input:not([type='range']):focus-within,
 textarea:focus {
   outline: 2px solid var(--primary);
