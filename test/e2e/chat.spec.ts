@@ -96,7 +96,10 @@ test('a thread is read and answered by keyboard alone', { tag: '@chat' }, async 
   const unreadButton = page.getByRole('button', { name: '50 unread messages', exact: true });
   await page.getByRole('link', { name: /^Chat/ }).first().press('Enter');
 
-  await unreadButton.press('Enter');
+  await expect(unreadButton).toBeVisible();
+  await page.getByRole('region', { name: 'Messages' }).press('Tab');
+  await expect(unreadButton).toBeFocused();
+  await page.keyboard.press('Enter');
   await expect(page.getByText('New messages', { exact: true })).toBeInViewport();
   await expect(getNote(0).locator('..')).toHaveCSS('background-color', 'rgba(0, 0, 0, 0)');
   await getNote(0).getByRole('button').focus();

@@ -4,6 +4,7 @@ import { useCallback, useState, type ReactElement, type RefObject } from 'react'
 import { Platform, StyleSheet, type NativeScrollEvent } from 'react-native';
 import { ListBoundary } from '@/ui/list-boundary';
 import { ListCell } from '@/ui/list-cell';
+import { SKIPPABLE_LIST_PROPS } from '@/ui/skippable-list';
 import { spacing } from '@/ui/tokens';
 import { TimelineRow } from './timeline-row';
 import { useScrollCorrection } from './use-scroll-correction';
@@ -63,6 +64,7 @@ export function TimelineList({
         CellRendererComponent={ListCell}
         {...props}
         {...scrollCorrectionProps}
+        {...SKIPPABLE_LIST_PROPS}
         ref={listRef}
         role="region"
         aria-label="Messages"

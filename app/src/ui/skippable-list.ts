@@ -1,0 +1,2 @@
+/** A phone's screen reader has its own gestures for leaving a list. */
+export const SKIPPABLE_LIST_PROPS: object = {};
