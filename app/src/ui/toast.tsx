@@ -6,6 +6,7 @@ import { createStore, useStore, type StoreApi } from 'zustand';
 import { IconButton } from './icon-button';
 import { Row, Stack } from './layout';
 import { Text, TextSlot } from './text';
+import { getToastPosition } from './toast-position';
 import { sizes, spacing } from './tokens';
 import { useRequiredContext } from './use-required-context';
 
@@ -35,7 +36,7 @@ function ToastView({ outletId }: { outletId?: string }): ReactElement {
   const insets = useSafeAreaInsets();
   const toast = useStore(store, (state) => (state.outletIds.at(-1) === outletId ? state.toast : null));
   return (
-    <View role="status" style={[styles.area, { top: insets.top + spacing.xxxl }]}>
+    <View role="status" style={[styles.area, toast && getToastPosition(insets, outletId !== undefined)]}>
       {toast && (
         <Row
           radius="group"
