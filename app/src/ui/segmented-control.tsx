@@ -8,6 +8,9 @@ import { Text } from './text';
 import { useColors } from './theme';
 import { radii, sizes, spacing } from './tokens';
 
+/** With more options, an equal share of a small phone's width does not fit a two-word label. */
+const MAX_EQUAL_WIDTH_OPTIONS = 3;
+
 interface SegmentedControlProps<Value extends OptionValue> {
   /** The group's name for screen readers. */
   label: string;
@@ -34,7 +37,7 @@ export function SegmentedControl<Value extends OptionValue>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={options.length > MAX_EQUAL_WIDTH_OPTIONS ? styles.labelWidth : styles.equalWidth}
             shapeStyle={[
               styles.segment,
               isSelected && { backgroundColor: colors.surface, borderColor: colors.control },
@@ -52,7 +55,8 @@ export function SegmentedControl<Value extends OptionValue>({
 }
 
 const styles = StyleSheet.create({
-  target: { flex: 1 },
+  equalWidth: { flex: 1 },
+  labelWidth: { flexGrow: 1, flexShrink: 1 },
   segment: {
     flexDirection: 'row',
     alignItems: 'center',
