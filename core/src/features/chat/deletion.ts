@@ -1,6 +1,6 @@
 import { deleteRow, updateRow, type Change } from '../../sync/changes';
 import type { CommandContext } from '../../sync/command';
-import { isModerator } from '../../sync/guards';
+import { isModerator, type Viewer } from '../../sync/guards';
 import { mediaItems } from '../media/tables';
 import { messageReactions, messages, type Message } from './tables';
 import { getReactionId } from './threads';
@@ -9,7 +9,7 @@ export type DeletableMessage = Pick<Message, 'id' | 'mediaId' | 'reactorIds'>;
 
 /** A member deletes their own messages. The Moderator also deletes any in the forum channel. */
 export function canDeleteMessage(
-  viewer: Pick<CommandContext, 'actor' | 'forum'>,
+  viewer: Viewer,
   { senderId, recipientId }: Pick<Message, 'senderId' | 'recipientId'>,
 ): boolean {
   return senderId === viewer.actor.id || (recipientId === null && isModerator(viewer));
