@@ -66,24 +66,22 @@ export async function buildCommit(
   const writes: RecordWrite[] = [];
   const delta: Delta = { cursor, rows: [], removals: [] };
 
-  const addTombstone = (table: AnyTable, row: RawRow): void => {
-    const { id, sequence } = row;
-    const audience = table.getAudience(row);
-    const partition = getPartition(table, row);
-    const record = { forum_id: forumId, version, table_name: table.name, row_id: id, sequence, partition, audience };
-    writes.push({ tableName: 'tombstones', operation: 'insert', record });
-    delta.removals.push(createRemovalEntry(table, { id, sequence, partition }, audience));
-  };
-
   for (const { table, before, after } of foldChanges(changes, await readStoredRows(pool, forumId, changes), version)) {
     if (after) {
       const record = toDatabaseRecord(forumId, table, after);
       writes.push({ tableName: table.name, operation: before ? 'update' : 'insert', record });
       delta.rows.push(createRowEntry(table, after));
-      if (before && isNarrowed(table.getAudience(before), table.getAudience(after))) addTombstone(table, before);
     } else if (before) {
       writes.push({ tableName: table.name, operation: 'delete', record: { forum_id: forumId, id: before.id } });
-      addTombstone(table, before);
+    }
+
+    if (before && (!after || isNarrowed(table.getAudience(before), table.getAudience(after)))) {
+      const { id, sequence } = before;
+      const audience = table.getAudience(before);
+      const partition = getPartition(table, before);
+      const record = { forum_id: forumId, version, table_name: table.name, row_id: id, sequence, partition, audience };
+      writes.push({ tableName: 'tombstones', operation: 'insert', record });
+      delta.removals.push(createRemovalEntry(table, { id, sequence, partition }, audience));
     }
   }
   return { writes, delta };

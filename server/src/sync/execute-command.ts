@@ -14,16 +14,21 @@ export async function executeCommand(
   frame: CommandFrame,
 ): Promise<Receipt | undefined> {
   const { forumId } = channel;
-  const request = { commitId: frame.id, actorId, sender };
+  const commitId = frame.id;
   try {
     await channel.commit({
-      ...request,
+      commitId,
+      actorId,
+      sender,
       // A refusal is a commit too, so it is also conditional on the version that it read.
-      createPlan: (context) =>
-        planCommand(dependencies, { ...context, forumId, actorId }, frame).catch((error: unknown) => {
+      async createPlan({ read, now }) {
+        try {
+          return await planCommand(dependencies, { read, now, forumId, actorId }, frame);
+        } catch (error) {
           if (error instanceof RefusalError) return { changes: [], refusal: error.message };
           throw error;
-        }),
+        }
+      },
     });
   } catch (error) {
     if (!(error instanceof RefusalError || error instanceof RetryError)) throw error;
@@ -32,7 +37,7 @@ export async function executeCommand(
     if (storedReceipt) return storedReceipt;
     if (error instanceof RetryError) throw error;
     dependencies.logger.warn({ err: error.cause, command: frame.name }, 'Command violated a database constraint');
-    await channel.commit({ ...request, createPlan: () => ({ changes: [], refusal: error.message }) });
+    await channel.commit({ commitId, actorId, sender, createPlan: () => ({ changes: [], refusal: error.message }) });
   }
   return undefined;
 }
