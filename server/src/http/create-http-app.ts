@@ -9,7 +9,7 @@ import type { ServerServices } from '../server-context';
 import { sendErrorResponse } from './http-error';
 
 const MAX_BODY_BYTES = 512 * 1024;
-const REQUEST_TIMEOUT_MS = 120_000;
+const REQUEST_TIMEOUT_MS = 200_000;
 
 const CONTENT_SECURITY_POLICY = {
   defaultSrc: ["'none'"],

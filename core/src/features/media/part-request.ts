@@ -2,7 +2,8 @@ import type { Api } from '../../http/api';
 import type { Bytes } from '../../platform';
 import { ConnectionRequiredError } from '../../sync/errors';
 
-const PART_TIMEOUT_MS = 120_000;
+/** Five concurrent parts fit in this time at 27 KB a second. */
+const PART_TIMEOUT_MS = 200_000;
 /** With any other `redirect` and `window`, the Fetch standard clones the body in case it must be sent again. */
 const SINGLE_SEND_OPTIONS = { redirect: 'error', window: null } as const;
 

@@ -13,7 +13,7 @@ import { writeCachedPart } from './part-cache';
 import { requestPart } from './part-request';
 import { cancelUploadRoute, continueUploadRoute, SEALED_PART_CONTENT_TYPE } from './routes';
 
-const CONCURRENT_PART_COUNT = 3;
+const CONCURRENT_PART_COUNT = 5;
 const AUTOMATIC_RETRY_COUNT = 3;
 
 export interface MediaContent {

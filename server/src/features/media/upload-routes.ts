@@ -18,8 +18,8 @@ import {
 import { discardUpload } from './erase-blobs';
 import { storePart } from './store-part';
 
-export const UPLOAD_URL_LIFETIME_MS = 15 * 60 * 1000;
-const MAX_TARGETS_PER_RESPONSE = 18;
+export const UPLOAD_URL_LIFETIME_MS = 30 * 60 * 1000;
+const MAX_TARGETS_PER_RESPONSE = 40;
 
 const UPLOAD_ENDED_MESSAGE = 'This upload has ended. Add the file again.';
 
