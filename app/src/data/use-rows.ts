@@ -1,4 +1,4 @@
-import { matchesWhere, type AnyTable, type Row, type Where } from '@forum/core/sync/table';
+import { createRowPredicate, type AnyTable, type Row, type Where } from '@forum/core/sync/table';
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { suspendUntilSettled } from './suspend-until-settled';
@@ -23,6 +23,6 @@ export function useRows<T extends AnyTable>(table: T, where?: Where<T>): readonl
   if (!rows) throw new Error(`useRows cannot read the paged table "${table.name}": call usePagedRows`);
   const stableWhere = useStableValue(where);
   return useStableValue(
-    useMemo(() => (stableWhere ? rows.filter((row) => matchesWhere(row, stableWhere)) : rows), [rows, stableWhere]),
+    useMemo(() => (stableWhere ? rows.filter(createRowPredicate(stableWhere)) : rows), [rows, stableWhere]),
   );
 }

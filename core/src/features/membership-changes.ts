@@ -1,7 +1,7 @@
 import type { Change } from '../sync/changes';
 import type { CommandContext, Reader } from '../sync/command';
 import { members, type Member } from '../sync/system-tables';
-import { matchesWhere, type AnyTable, type ReadableRow, type Where } from '../sync/table';
+import { createRowPredicate, type AnyTable, type ReadableRow, type Where } from '../sync/table';
 import { releaseLeaverDeepDives } from './deep-dives/release';
 import { updateMeetingsForMembership } from './meetings/membership';
 import { unassignParkingItems } from './parking-lot/release';
@@ -30,7 +30,8 @@ function overlayMember(read: Reader, member: Member): Reader {
     async listRows<T extends AnyTable>(table: T, where?: Where<T>) {
       if (table.name !== members.name) return read.listRows(table, where);
       const membersById = new Map((await read.listRows(members)).map((row) => [row.id, row])).set(member.id, member);
-      return [...membersById.values()].filter((row) => matchesWhere({ ...row }, where ?? {})) as ReadableRow<T>[];
+      const includesRow = createRowPredicate(where ?? {});
+      return [...membersById.values()].filter((row) => includesRow({ ...row })) as ReadableRow<T>[];
     },
   };
 }

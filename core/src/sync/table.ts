@@ -114,8 +114,9 @@ export function defineTable<C extends Columns>(name: string, options: TableOptio
   return Object.assign(table, { columns, args: z.object(argShape as ArgShape<C>) }) as Table<C>;
 }
 
-export function matchesWhere(row: Readonly<Record<string, unknown>>, where: object): boolean {
-  return Object.entries(where).every(([columnName, value]) => row[columnName] === value);
+export function createRowPredicate(where: object): (row: Readonly<Record<string, unknown>>) => boolean {
+  const conditions = Object.entries(where);
+  return (row) => conditions.every(([columnName, value]) => row[columnName] === value);
 }
 
 /** Returns the value of the row's partition column, or `''` if `table` has none. */

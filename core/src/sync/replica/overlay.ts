@@ -3,7 +3,7 @@ import type { Command, Reader } from '../command';
 import { ConnectionRequiredError } from '../errors';
 import type { RowVisitor } from '../sync-client-types';
 import { forums, members } from '../system-tables';
-import { getPartition, matchesWhere, type AnyTable, type RawRow, type ReadableRow } from '../table';
+import { getPartition, createRowPredicate, type AnyTable, type RawRow, type ReadableRow } from '../table';
 import type { ConfirmedRows, RowScan } from './confirmed-rows';
 
 /** Sorts pending rows after every confirmed row. */
@@ -56,7 +56,7 @@ export class Overlay implements Reader {
   };
 
   listRows = async <T extends AnyTable>(table: T, where: object = {}): Promise<readonly ReadableRow<T>[]> => {
-    const includesRow = (row: RawRow): boolean => matchesWhere(row, where);
+    const includesRow = createRowPredicate(where);
     if (table.loading !== 'paged') {
       const rows = this.mergeWholeTable(table, await this.confirmed.loadWholeTable(table));
       return rows.filter(includesRow) as ReadableRow<T>[];

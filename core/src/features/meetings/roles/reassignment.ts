@@ -2,7 +2,7 @@ import { groupBy } from 'es-toolkit/array/groupBy';
 import { applyChange, deleteRow, upsertRow, type Change } from '../../../sync/changes';
 import type { CommandContext, Reader } from '../../../sync/command';
 import { members } from '../../../sync/system-tables';
-import { matchesWhere, type AnyTable, type RawRow, type ReadableRow, type Where } from '../../../sync/table';
+import { createRowPredicate, type AnyTable, type RawRow, type ReadableRow, type Where } from '../../../sync/table';
 import { meetingRsvps } from '../../attendance/tables';
 import { hasStarted, sortByStart } from '../schedule';
 import { meetings } from '../tables';
@@ -24,7 +24,7 @@ async function listRowsAfter<T extends AnyTable>(
     if (row) rowsById.set(change.id, row);
     else rowsById.delete(change.id);
   }
-  return [...rowsById.values()].filter((row) => matchesWhere(row, where)) as ReadableRow<T>[];
+  return [...rowsById.values()].filter(createRowPredicate(where)) as ReadableRow<T>[];
 }
 
 async function listRotationMembers(read: Reader, changes: readonly Change[]): Promise<RotationMember[]> {
