@@ -105,7 +105,9 @@ export async function createSyncEngine(options: SyncEngineOptions): Promise<Sync
         const { rowCount } = await db.pool.query(text, [forumId, channel.head?.version]);
         refuseUnless(rowCount === 1, 'The forum changed just now. Try again.');
         for (const subscriber of channel.subscribers) subscriber.endAccess('membership-ended');
-        await bus.announceChange(forumId);
+        await bus.announceChange(forumId).catch((error: unknown) => {
+          logger.warn({ err: error }, 'NOTIFY failed; other processes will find the deletion by polling');
+        });
       }),
 
     async disconnectDevice(deviceId, reason = 'device-revoked') {
